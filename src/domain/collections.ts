@@ -1,0 +1,19 @@
+export function groupBy<T, Key>(items: T[], getKey: (item: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function toggleItem<T>(items: T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Keeps the result sorted, so that toggling a value twice gives an equal array. */
+export function toggleNumber(values: number[], value: number): number[] {
+  return toggleItem(values, value).sort((first, second) => first - second);
+}

@@ -1,0 +1,76 @@
+import dayjs from 'dayjs';
+
+// Dates (`2027-03-14`) and times (`08:00`) are wall-clock strings in the device's zone.
+// A timestamp is milliseconds since the epoch; an instant is its ISO string.
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface WallClock {
+  date: string;
+  time: string;
+}
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function toDateString(moment: Date | number): string {
+  const local = new Date(moment);
+  return `${local.getFullYear()}-${padTwoDigits(local.getMonth() + 1)}-${padTwoDigits(local.getDate())}`;
+}
+
+export function toWallClock(moment: Date | number | string): WallClock {
+  const local = new Date(moment);
+  return {
+    date: toDateString(local),
+    time: `${padTwoDigits(local.getHours())}:${padTwoDigits(local.getMinutes())}`,
+  };
+}
+
+/** A time that a clock change skips resolves to the same time one shift later. */
+export function toTimestamp(date: string, time: string): number {
+  return dayjs(`${date}T${time}`).valueOf();
+}
+
+export function toInstant(timestamp: number): string {
+  return new Date(timestamp).toISOString();
+}
+
+// Calendar arithmetic starts from noon because some zones skip or repeat midnight.
+function parseAtNoon(date: string): dayjs.Dayjs {
+  return dayjs(`${date}T12:00`);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return toDateString(parseAtNoon(date).add(dayCount, 'day').valueOf());
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonths(date: string, monthCount: number): string {
+  return toDateString(parseAtNoon(date).add(monthCount, 'month').valueOf());
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  // Date-only strings parse as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return parseAtNoon(date).day();
+}
+
+export function getWeekStart(date: string, firstWeekday: number): string {
+  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+}
+
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+}
