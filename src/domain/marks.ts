@@ -1,0 +1,51 @@
+import type * as z from 'zod';
+
+import { groupBy } from './collections';
+import { decimalTextSchema, percentTextSchema } from './decimal';
+import { type Mark, markSchema } from './schema';
+import { compareStrings } from './text';
+
+export const MAX_PERCENT = 150;
+
+export const markFormSchema = markSchema.omit({ id: true }).extend({
+  score: decimalTextSchema.pipe(markSchema.shape.score),
+  maxScore: decimalTextSchema.pipe(markSchema.shape.maxScore),
+  weight: percentTextSchema.pipe(markSchema.shape.weight),
+});
+
+export type MarkFormValues = z.input<typeof markFormSchema>;
+export type MarkDraft = z.output<typeof markFormSchema>;
+type Score = Pick<Mark, 'score' | 'maxScore'>;
+
+function getUncappedPercent({ score, maxScore }: Score): number {
+  return (score * 100) / maxScore;
+}
+
+export function getMarkPercent(score: Score): number {
+  return Math.min(MAX_PERCENT, getUncappedPercent(score));
+}
+
+export function isPercentCapped(score: Score): boolean {
+  return getUncappedPercent(score) > MAX_PERCENT;
+}
+
+/** Unrounded. Weights are relative, so they need not sum to 100. */
+export function weightedAverage(marks: (Score & Pick<Mark, 'weight'>)[]): number | null {
+  if (marks.length === 0) return null;
+  const totalWeight = marks.reduce((sum, mark) => sum + mark.weight, 0);
+  return marks.reduce((sum, mark) => sum + getMarkPercent(mark) * mark.weight, 0) / totalWeight;
+}
+
+/** The mean of the averages of the subjects that have marks. */
+export function getOverallAverage(marks: Mark[]): number | null {
+  const marksBySubject = [...groupBy(marks, (mark) => mark.subjectId).values()];
+  const averages = marksBySubject.flatMap((subjectMarks) => weightedAverage(subjectMarks) ?? []);
+  return averages.length === 0 ? null : averages.reduce((sum, average) => sum + average) / averages.length;
+}
+
+/** Oldest first. */
+export function listSubjectMarks(marks: Mark[], subjectId: string | null): Mark[] {
+  return marks
+    .filter((mark) => mark.subjectId === subjectId)
+    .sort((first, second) => compareStrings(first.date, second.date));
+}
