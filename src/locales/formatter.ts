@@ -1,0 +1,89 @@
+import type { Due } from '@/domain/assignments/due';
+import { addDays, toWallClock } from '@/domain/dates';
+import { roundToTenth } from '@/domain/decimal';
+import type { LocaleSettings } from '@/services/system/SystemService';
+
+import { t } from './i18n';
+
+const REFERENCE_SUNDAY = '2027-01-03';
+
+const DATE_STYLES = {
+  day: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  longDay: { weekday: 'long', day: 'numeric', month: 'long' },
+  numericDay: { day: 'numeric', month: 'numeric', numberingSystem: 'latn' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatter {
+  locale: LocaleSettings;
+  /** Whether the locale writes 4/5 for 4 May. */
+  isDayFirst(): boolean;
+  /** The default style shows the year only when it is not the current one. */
+  formatDate(date: string, style?: DateStyle): string;
+  formatWeekday(weekday: number, style: 'weekday' | 'longWeekday'): string;
+  formatTime(time: string): string;
+  formatDue(due: Due): string;
+  formatMoment(moment: number | string): string;
+  formatPercent(percent: number | null): string;
+}
+
+export function createFormatter(locale: LocaleSettings, currentYear: number): Formatter {
+  // Constructing a format is slow on Hermes, so each is made on first use.
+  const formats: Partial<Record<DateStyle | 'time', Intl.DateTimeFormat>> = {};
+
+  function getOptions(style: DateStyle | 'time'): Intl.DateTimeFormatOptions {
+    if (style !== 'time') return DATE_STYLES[style];
+    if (locale.uses24HourClock) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+    return {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: locale.uses24HourClock === false ? 'h12' : undefined,
+    };
+  }
+
+  // Wall-clock strings are formatted as UTC, so the device's zone cannot shift them.
+  function formatWallClock(style: DateStyle | 'time', date: string, time: string): string {
+    formats[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
+      ...getOptions(style),
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
+    return formats[style].format(Date.parse(`${date}T${time}:00Z`));
+  }
+
+  function formatDate(date: string, style?: DateStyle): string {
+    return formatWallClock(
+      style ?? (date.startsWith(`${currentYear}-`) ? 'day' : 'dayWithYear'),
+      date,
+      '12:00',
+    );
+  }
+
+  function formatTime(time: string): string {
+    return formatWallClock('time', REFERENCE_SUNDAY, time);
+  }
+
+  function formatDue({ dueDate, dueTime }: Due): string {
+    return dueTime ? `${formatDate(dueDate)}, ${formatTime(dueTime)}` : formatDate(dueDate);
+  }
+
+  return {
+    locale,
+    formatDate,
+    formatTime,
+    formatDue,
+    isDayFirst: () => /22.*11/.test(formatDate('2027-11-22', 'numericDay')),
+    formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
+    formatMoment(moment) {
+      const { date, time } = toWallClock(moment);
+      return formatDue({ dueDate: date, dueTime: time });
+    },
+    formatPercent: (percent) =>
+      percent === null ? '—' : t('common.percent', { value: roundToTenth(percent).toFixed(1) }),
+  };
+}

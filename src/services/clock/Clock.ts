@@ -1,0 +1,5 @@
+export interface Clock {
+  now(): Date;
+  /** Returns a function that cancels the timeout. */
+  setTimeout(callback: () => void, delayMs: number): () => void;
+}

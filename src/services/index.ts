@@ -1,0 +1,18 @@
+import type { Clock } from './clock/Clock';
+import type { DateTimePicker } from './dateTimePicker/DateTimePicker';
+import type { FileService } from './files/FileService';
+import type { PhotoService } from './photos/PhotoService';
+import type { ReminderScheduler } from './scheduler/ReminderScheduler';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { SystemService } from './system/SystemService';
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface Services {
+  clock: Clock;
+  dateTimePicker: DateTimePicker;
+  files: FileService;
+  photos: PhotoService;
+  scheduler: ReminderScheduler;
+  storage: KeyValueStorage;
+  system: SystemService;
+}

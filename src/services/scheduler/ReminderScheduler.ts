@@ -1,0 +1,37 @@
+/** `undetermined` means that the system can still show its prompt. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
+
+export interface ScheduledNotification {
+  id: string;
+  /** Null if the device did not keep it. */
+  fireAt: string | null;
+}
+
+export interface NotificationResponse {
+  /** Equal when the device delivers the same tap twice. */
+  key: string;
+  action: 'open' | 'done' | 'snooze';
+  notificationId: string;
+  assignmentId: string | null;
+}
+
+export interface ReminderScheduler {
+  /** How many notifications may be pending. */
+  readonly capacity: number;
+  /** Replaces a pending notification with the same `id`. Rejects if the device refuses it. */
+  schedule(
+    id: string,
+    fireAt: string,
+    title: string,
+    body: string,
+    assignmentId: string | null,
+  ): Promise<'scheduled' | 'denied'>;
+  cancel(id: string): Promise<void>;
+  /** Also removes delivered notifications. */
+  cancelAll(): Promise<void>;
+  listScheduled(): Promise<ScheduledNotification[]>;
+  permissionStatus(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
+}

@@ -1,0 +1,22 @@
+import type { Settings } from '@/domain/schema';
+
+export interface LocaleSettings {
+  languageTag: string;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+  /** Null leaves the choice to the locale. */
+  uses24HourClock: boolean | null;
+}
+
+export interface SystemService {
+  appVersion: string;
+  getLocaleSettings(): LocaleSettings;
+  /** Returns a function that unsubscribes. */
+  subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+  /** Whether the device is in another zone than when the JavaScript runtime started. */
+  hasTimeZoneChanged(): boolean;
+  /** Themes what the system draws for the app, such as the keyboard and its dialogs. */
+  setNativeTheme(theme: Settings['theme']): void;
+  reloadApp(): Promise<void>;
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,32 @@
+import type { Config } from 'tailwindcss';
+
+import { THEME_COLORS } from './src/theme/colors';
+import { FONT_FAMILIES, TEXT_SIZES } from './src/theme/typography';
+
+// `ThemeProvider` gives these variables their light or dark values.
+const colors = Object.fromEntries(Object.keys(THEME_COLORS.light).map((name) => [name, `var(--${name})`]));
+
+const fontSize = Object.fromEntries(
+  Object.entries(TEXT_SIZES).map(([name, size]): [string, [string, string]] => [
+    name,
+    [`${size.fontSize}px`, `${size.lineHeight}px`],
+  ]),
+);
+
+export default {
+  content: ['./src/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each Poppins weight is a font family of its own.
+  corePlugins: { fontWeight: false },
+  theme: {
+    extend: {
+      colors,
+      fontSize,
+      fontFamily: FONT_FAMILIES,
+      borderRadius: { field: '12px', row: '16px', sheet: '24px', card: '32px' },
+      maxWidth: { content: '680px' },
+    },
+  },
+} satisfies Config;
