@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { deleteRows } from './deletion';
 import { type Subject, subjectSchema, type Tables, type WriteContext } from './schema';
 import { deleteWhere, findById, updateWhere } from './tables';
 import { collapseWhitespace } from './text';
@@ -68,8 +69,9 @@ export function deleteSubject(tables: Tables, subjectId: string, targetId: strin
   const sessions = updateWhere(tables.sessions, belongsToSubject, { subjectId: null });
 
   if (targetId === null) {
-    const assignments = deleteWhere(tables.assignments, belongsToSubject);
-    return { ...tables, subjects, sessions, assignments, marks: deleteWhere(tables.marks, belongsToSubject) };
+    const assignmentIds = tables.assignments.filter(belongsToSubject).map(({ id }) => id);
+    const markIds = tables.marks.filter(belongsToSubject).map(({ id }) => id);
+    return { ...deleteRows(tables, { assignmentIds, markIds }).tables, subjects, sessions };
   }
 
   const courses = [targetId, subjectId].flatMap((id) => findById(tables.subjects, id)?.courses ?? []);

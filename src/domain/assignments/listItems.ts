@@ -20,7 +20,7 @@ interface Expansion {
   expandedSeriesIds: string[] | 'all';
 }
 
-function toListItem(assignment: Assignment): ListItem {
+export function toListItem(assignment: Assignment): ListItem {
   return { kind: 'assignment', key: `assignment:${assignment.id}`, assignment };
 }
 

@@ -53,7 +53,7 @@ function getElapsedSeconds(session: FocusSession, now: number): number {
   return Math.min(session.plannedMinutes * 60, session.actualSeconds + intervalSeconds);
 }
 
-function isActive({ state }: FocusSession): boolean {
+export function isSessionActive({ state }: FocusSession): boolean {
   return state === 'running' || state === 'paused';
 }
 
@@ -67,7 +67,7 @@ export function resumeSession(session: FocusSession, now: number): FocusSession 
 }
 
 export function stopSession(session: FocusSession, now: number): FocusSession {
-  if (!isActive(session)) return session;
+  if (!isSessionActive(session)) return session;
   const actualSeconds = getElapsedSeconds(session, now);
   const state = actualSeconds < MIN_COUNTED_SECONDS ? 'abandoned' : 'completed';
   return { ...session, state, actualSeconds, endedAt: toInstant(now), resumedAt: undefined };
@@ -90,7 +90,7 @@ export function skipBreak(session: FocusSession): FocusSession {
 }
 
 export function findCurrentSession(sessions: FocusSession[]): FocusSession | undefined {
-  return sessions.find(isActive) ?? sessions.at(-1);
+  return sessions.find(isSessionActive) ?? sessions.at(-1);
 }
 
 export function getFocusPhase(session: FocusSession | undefined, now: number): FocusPhase {

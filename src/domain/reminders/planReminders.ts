@@ -30,6 +30,10 @@ function createAppNotification(kind: AppNotification['kind'], timestamp: number)
   return { kind, id: kind, assignmentId: null, fireAt: toInstant(timestamp) };
 }
 
+export function isFocusNotification(id: string): boolean {
+  return id === 'focusEnd' || id === 'breakEnd';
+}
+
 function planAssignmentNotifications(
   { assignments, subjects, settings }: Tables,
   now: number,

@@ -6,6 +6,7 @@ import {
   MAX_SUBJECT_NAME_LENGTH,
   MAX_TITLE_LENGTH,
   type Subject,
+  subjectSchema,
   type Tables,
 } from '../schema';
 import { findSubjectByName } from '../subjects';
@@ -13,7 +14,7 @@ import { truncateText } from '../text';
 import type { CalendarEvent, DatedEvent } from './readCalendar';
 
 /** The course key of events that name no course. */
-export const NO_COURSE = '';
+const NO_COURSE = '';
 
 export interface ReviewItem {
   event: DatedEvent;
@@ -53,6 +54,11 @@ interface FallbackNames {
 /** A zone-independent value for detecting that the school moved a deadline. */
 export function getSourceDue({ dueInstant, dueDate, dueTime }: DatedEvent): string {
   return dueInstant ?? (dueTime ? `${dueDate}T${dueTime}` : dueDate);
+}
+
+/** The validation message for a new subject's name, if it is invalid. */
+export function findTargetError({ subjectId, newName }: CourseTarget): string | undefined {
+  return subjectId ? undefined : subjectSchema.shape.name.safeParse(newName).error?.issues[0]?.message;
 }
 
 export function isSelectedByDefault({ status, existing }: ReviewItem): boolean {

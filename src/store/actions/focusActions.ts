@@ -1,0 +1,104 @@
+import {
+  type BackgroundSource,
+  listPhotos,
+  MAX_PHOTO_COUNT,
+  selectBackground,
+} from '@/domain/focus/backgrounds';
+import type { CropRect } from '@/domain/focus/crop';
+import {
+  findCurrentSession,
+  isSessionActive,
+  pauseSession,
+  resumeSession,
+  skipBreak,
+  startBreak,
+  startSession,
+  stopSession,
+} from '@/domain/focus/sessions';
+import type { FocusSession, TimerLengths } from '@/domain/schema';
+import { deleteWhere, findById, upsertRows } from '@/domain/tables';
+import { t } from '@/locales/i18n';
+import type { PickedPhoto } from '@/services/photos/PhotoService';
+
+import type { StoreContext } from '../context';
+
+export interface FocusActions {
+  startSession(lengths: TimerLengths, subjectId: string | null): void;
+  pauseSession(): void;
+  resumeSession(): void;
+  stopSession(): void;
+  startBreak(): void;
+  skipBreak(): void;
+  selectBackground(source: BackgroundSource): void;
+  pickPhoto(): Promise<PickedPhoto | null>;
+  /** Resolves to whether the photo was added. */
+  addPhoto(photo: PickedPhoto, crop: CropRect): Promise<boolean>;
+  removePhoto(id: string): Promise<void>;
+}
+
+export function createFocusActions({
+  store,
+  services: { photos },
+  updateTables,
+  showNotice,
+}: StoreContext): FocusActions {
+  function updateCurrentSession(transition: (session: FocusSession, now: number) => FocusSession): void {
+    updateTables(({ sessions }, { now }) => {
+      const session = findCurrentSession(sessions);
+      return session ? { sessions: upsertRows(sessions, [transition(session, now.getTime())]) } : {};
+    });
+  }
+
+  function setBackground(source: BackgroundSource): void {
+    updateTables(({ backgrounds }, { createId }) => ({
+      backgrounds: selectBackground(backgrounds, source, createId),
+    }));
+  }
+
+  function listPhotoFileNames(): string[] {
+    return listPhotos(store.getState().tables.backgrounds).map((photo) => photo.ref);
+  }
+
+  return {
+    startSession: (lengths, subjectId) =>
+      updateTables(({ sessions, subjects }, write) => {
+        if (sessions.some(isSessionActive)) return {};
+        return {
+          sessions: [...sessions, startSession(lengths, findById(subjects, subjectId)?.id ?? null, write)],
+        };
+      }),
+    pauseSession: () => updateCurrentSession(pauseSession),
+    resumeSession: () => updateCurrentSession(resumeSession),
+    stopSession: () => updateCurrentSession(stopSession),
+    startBreak: () => updateCurrentSession(startBreak),
+    skipBreak: () => updateCurrentSession(skipBreak),
+    selectBackground: setBackground,
+
+    async pickPhoto() {
+      try {
+        return await photos.pickPhoto();
+      } catch {
+        showNotice(t('notice.photoFailed'));
+        return null;
+      }
+    },
+
+    async addPhoto(photo, crop) {
+      if (listPhotoFileNames().length >= MAX_PHOTO_COUNT) return false;
+      try {
+        setBackground({ kind: 'photo', ref: await photos.saveCroppedPhoto(photo, crop) });
+        return true;
+      } catch {
+        showNotice(t('notice.photoFailed'));
+        return false;
+      }
+    },
+
+    async removePhoto(id) {
+      updateTables(({ backgrounds }) => ({ backgrounds: deleteWhere(backgrounds, (row) => row.id === id) }));
+      await photos
+        .deletePhotosExcept(listPhotoFileNames())
+        .catch(() => showNotice(t('notice.photoRemovalFailed')));
+    },
+  };
+}

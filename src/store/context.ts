@@ -1,0 +1,81 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
+
+import { type AchievementKey, type AchievementText, evaluateAchievements } from '@/domain/achievements';
+import { localizeDueInstants } from '@/domain/assignments/due';
+import type { DeviceState, Tables, WriteContext } from '@/domain/schema';
+import { t } from '@/locales/i18n';
+import type { Services } from '@/services';
+
+import { createInitialState, type PlannerState, type PlannerStore } from './state';
+import { createTimer } from './timer';
+
+const NOTICE_DURATION_MS = 4000;
+
+/** What actions and followers share. */
+export interface StoreContext {
+  store: PlannerStore;
+  services: Services;
+  /** Applies a change to any number of tables as one state update, and evaluates achievements. */
+  updateTables(getChanges: (tables: Tables, write: WriteContext) => Partial<Tables>): void;
+  /** Replaces every table, as a load, import or erase does, and makes the app ready. */
+  replaceTables(tables: Tables, device?: DeviceState): void;
+  updateDevice(changes: DeviceState): void;
+  createWriteContext(): WriteContext;
+  showNotice(message: string): void;
+}
+
+function getAchievementText(key: AchievementKey): AchievementText {
+  return { title: t(`achievements.${key}.title`), description: t(`achievements.${key}.description`) };
+}
+
+export function createStoreContext(services: Services): StoreContext {
+  const store = createStore<PlannerState>(() => createInitialState(services));
+  const noticeTimer = createTimer(services.clock);
+
+  function createWriteContext(): WriteContext {
+    return { now: services.clock.now(), createId: () => randomUUID() };
+  }
+
+  return {
+    store,
+    services,
+    createWriteContext,
+
+    updateTables(getChanges) {
+      const write = createWriteContext();
+      const state = store.getState();
+      const tables = { ...state.tables, ...getChanges(state.tables, write) };
+      const { achievements, unlockedKeys } = evaluateAchievements(tables, write.now, getAchievementText);
+      store.setState({
+        tables: { ...tables, achievements },
+        now: write.now.getTime(),
+        pendingUnlocks: [...state.pendingUnlocks, ...unlockedKeys],
+      });
+    },
+
+    replaceTables(newTables, device = store.getState().device) {
+      const now = services.clock.now();
+      const tables = { ...newTables, assignments: localizeDueInstants(newTables.assignments) };
+      const { achievements } = evaluateAchievements(tables, now, getAchievementText);
+      store.setState({
+        status: 'ready',
+        tables: { ...tables, achievements },
+        device,
+        now: now.getTime(),
+        deletions: [],
+        pendingUnlocks: [],
+        lastGoodCopy: null,
+      });
+    },
+
+    updateDevice(changes) {
+      store.setState(({ device }) => ({ device: { ...device, ...changes } }));
+    },
+
+    showNotice(message) {
+      store.setState({ notice: message });
+      noticeTimer.start(() => store.setState({ notice: null }), NOTICE_DURATION_MS);
+    },
+  };
+}

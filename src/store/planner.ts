@@ -1,0 +1,84 @@
+import { createFormatter } from '@/locales/formatter';
+import type { Services } from '@/services';
+
+import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
+import { type BackupActions, createBackupActions } from './actions/backupActions';
+import { type CalendarImportActions, createCalendarImportActions } from './actions/calendarImportActions';
+import { createDeletionActions, type DeletionActions } from './actions/deletionActions';
+import { createFocusActions, type FocusActions } from './actions/focusActions';
+import { createMarkActions, type MarkActions } from './actions/markActions';
+import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
+import { createSubjectActions, type SubjectActions } from './actions/subjectActions';
+import { createUiActions, type UiActions } from './actions/uiActions';
+import { createStoreContext } from './context';
+import { createPersistence } from './persistence/persistence';
+import { createReminderSync } from './reminders/reminderSync';
+import { subscribeToResponses } from './reminders/responses';
+import type { PlannerStore } from './state';
+import { startTicker } from './ticker';
+import { reloadOnTimeZoneChange } from './timeZoneReload';
+
+export type PlannerActions = AssignmentActions &
+  BackupActions &
+  CalendarImportActions &
+  DeletionActions &
+  FocusActions &
+  MarkActions &
+  SettingsActions &
+  SubjectActions &
+  UiActions;
+
+/** The whole app without its screens. */
+export interface Planner {
+  store: PlannerStore;
+  services: Services;
+  actions: PlannerActions;
+  /** Loads the data and listens to the device. Returns a function that stops listening. */
+  start(): () => void;
+}
+
+export function createPlanner(services: Services): Planner {
+  const context = createStoreContext(services);
+  const { store } = context;
+  const reminderSync = createReminderSync(context);
+  const persistence = createPersistence(context);
+  const deletionActions = createDeletionActions(context);
+  startTicker(context);
+  reloadOnTimeZoneChange(context, persistence);
+
+  function handleForegroundChange(isForeground: boolean): void {
+    if (isForeground === store.getState().isForeground) return;
+    if (!isForeground) return store.setState({ isForeground });
+    // The locale, the 24-hour setting and the year can change while the app is away.
+    const formatter = createFormatter(
+      services.system.getLocaleSettings(),
+      services.clock.now().getFullYear(),
+    );
+    store.setState({ isForeground, formatter });
+  }
+
+  return {
+    store,
+    services,
+    actions: {
+      ...deletionActions,
+      ...createAssignmentActions(context, deletionActions),
+      ...createBackupActions(context, persistence),
+      ...createCalendarImportActions(context),
+      ...createFocusActions(context),
+      ...createMarkActions(context),
+      ...createSettingsActions(context, reminderSync),
+      ...createSubjectActions(context),
+      ...createUiActions(context),
+    },
+    start() {
+      const unsubscribeFromResponses = subscribeToResponses(context);
+      const unsubscribeFromForeground = services.system.subscribeToForeground(handleForegroundChange);
+      if (store.getState().status === 'loading') void persistence.load();
+      return () => {
+        unsubscribeFromResponses();
+        unsubscribeFromForeground();
+      };
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { HOUR_MS, toInstant } from '@/domain/dates';
+import { limitToCapacity, type PlannedNotification, planReminders } from '@/domain/reminders/planReminders';
+import { updateReminderRows } from '@/domain/reminders/reminderRows';
+import { collectIds, indexById } from '@/domain/tables';
+import { describeNotification } from '@/locales/descriptions';
+import type { ScheduledNotification } from '@/services/scheduler/ReminderScheduler';
+
+import type { StoreContext } from '../context';
+
+/** iOS rejects a date that has passed by the time the request arrives. */
+const MIN_LEAD_TIME_MS = 2000;
+/** An inexact Android alarm can be this late, so a notification is not cancelled just because its time passed. */
+const LATE_DELIVERY_MS = 6 * HOUR_MS;
+
+interface Reconciler {
+  /** Reads the device's list. Every notification is scheduled again afterwards, because a force-stop keeps the list but not the alarms. */
+  readDevice(): Promise<void>;
+  /** Makes the device match the plan. Attempts every request, and rejects afterwards if any failed. */
+  reconcile(): Promise<void>;
+  /** Whether the last reconcile found anything to schedule. */
+  hasPlannedNotifications(): boolean;
+}
+
+export function createReconciler({ store, services: { scheduler, clock } }: StoreContext): Reconciler {
+  /** What the device holds, so that a change costs scheduler calls only for what differs. */
+  let pending = new Map<string, PlannedNotification | ScheduledNotification>();
+  let plannedCount = 0;
+
+  function planDeviceState(now: number): {
+    expected: PlannedNotification[];
+    inFlight: PlannedNotification[];
+  } {
+    const { tables, device } = store.getState();
+    const plan = planReminders(tables, new Date(now - LATE_DELIVERY_MS), device);
+    const earliestFireAt = toInstant(now + MIN_LEAD_TIME_MS);
+    const inFlight = plan.filter(
+      ({ id, fireAt }) => fireAt < earliestFireAt && pending.get(id)?.fireAt === fireAt,
+    );
+    const occupiedSlotCount = inFlight.filter(({ fireAt }) => Date.parse(fireAt) > now).length;
+    const upcoming = plan.filter(({ fireAt }) => fireAt >= earliestFireAt);
+    return { expected: limitToCapacity(upcoming, scheduler.capacity - occupiedSlotCount), inFlight };
+  }
+
+  function recordReminderRows(expected: PlannedNotification[], now: number): void {
+    const { tables } = store.getState();
+    const reminders = updateReminderRows(tables.reminders, expected, now);
+    if (reminders !== tables.reminders) store.setState({ tables: { ...tables, reminders } });
+  }
+
+  async function cancelNotification(id: string): Promise<void> {
+    await scheduler.cancel(id);
+    pending.delete(id);
+  }
+
+  async function scheduleNotification(notification: PlannedNotification): Promise<void> {
+    const { id, fireAt, assignmentId } = notification;
+    const { permission, formatter } = store.getState();
+    const isOutdated = pending.has(id) && pending.get(id)?.fireAt !== fireAt;
+    try {
+      // Earlier requests take time, so the lead time is checked again.
+      if (permission !== 'granted' || Date.parse(fireAt) - clock.now().getTime() < MIN_LEAD_TIME_MS) return;
+      const { title, body } = describeNotification(notification, formatter);
+      const result = await scheduler.schedule(id, fireAt, title, body, assignmentId);
+      if (result === 'denied') store.setState({ permission: 'denied' });
+      else pending.set(id, notification);
+    } finally {
+      // A request that could not be replaced must not fire at its old time.
+      if (isOutdated && pending.get(id) !== notification) await cancelNotification(id);
+    }
+  }
+
+  return {
+    async readDevice() {
+      pending = indexById(await scheduler.listScheduled());
+    },
+
+    async reconcile() {
+      const now = clock.now().getTime();
+      const { expected, inFlight } = planDeviceState(now);
+      plannedCount = expected.length;
+      recordReminderRows(expected, now);
+
+      const retainedIds = collectIds([...expected, ...inFlight]);
+      const staleIds = [...pending.keys()].filter((id) => !retainedIds.has(id));
+      const changed = expected.filter((notification) => !shallow(notification, pending.get(notification.id)));
+
+      const errors: unknown[] = [];
+      const recordError = (error: unknown): number => errors.push(error);
+      for (const id of staleIds) await cancelNotification(id).catch(recordError);
+      for (const notification of changed) await scheduleNotification(notification).catch(recordError);
+      if (errors.length > 0)
+        throw new Error(`Scheduler requests failed: count=${errors.length}`, { cause: errors[0] });
+    },
+
+    hasPlannedNotifications: () => plannedCount > 0,
+  };
+}
