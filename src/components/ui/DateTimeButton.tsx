@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '@/hooks/usePlanner';
+
+import { type DateTimeProps, DateTimeTrigger } from './DateTimeTrigger';
+import { SelectButton } from './SelectButton';
+
+interface DateTimeButtonProps extends DateTimeProps {
+  /** Shown instead of `value`, which is then only where the picker starts. */
+  placeholder?: string;
+}
+
+export function DateTimeButton({ placeholder, ...props }: DateTimeButtonProps): ReactNode {
+  const { formatDate, formatTime } = useFormatter();
+  const isDate = props.mode === 'date';
+  const valueText = placeholder ?? (isDate ? formatDate(props.value) : formatTime(props.value));
+  return (
+    <DateTimeTrigger {...props}>
+      {(openPicker) => (
+        <SelectButton
+          label={props.label}
+          valueText={valueText}
+          icon={isDate ? 'calendar-outline' : 'time-outline'}
+          onPress={openPicker}
+        />
+      )}
+    </DateTimeTrigger>
+  );
+}

@@ -1,0 +1,60 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { create } from 'zustand';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useReloadGuard } from '@/hooks/useReloadGuard';
+
+const useOverlayCount = create<number>(() => 0);
+
+/** Renders overlays above `children`, and hides `children` from screen readers meanwhile. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useOverlayCount((count) => count > 0);
+  return (
+    <PortalProvider>
+      <View role="main" aria-hidden={isCovered} collapsable={false} className="flex-1">
+        {children}
+      </View>
+    </PortalProvider>
+  );
+}
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The modal layer under every dialog and sheet. The scrim, Android Back and the VoiceOver escape gesture close it. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  useAndroidBack(onClose);
+  useReloadGuard();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    useOverlayCount.setState((count) => count + 1);
+    return () => useOverlayCount.setState((count) => count - 1);
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        className="absolute inset-0"
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 bg-scrim"
+        />
+        {children}
+      </View>
+    </Portal>
+  );
+}

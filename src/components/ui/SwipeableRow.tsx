@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TRANSITION } from '@/theme/motion';
+
+import { playHapticFeedback } from './haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** Smaller than the tab gesture's, so a swipe that starts on a row belongs to the row. */
+const ACTIVATION_DISTANCE = 10;
+const COMMIT_DISTANCE = 80;
+
+export interface SwipeAction {
+  label: string;
+  icon: IconName;
+  onCommit: () => void;
+}
+
+interface SwipeableRowProps {
+  leftSwipe: SwipeAction;
+  rightSwipe?: SwipeAction;
+  children: ReactNode;
+}
+
+function SwipeUnderlay({ action, isRightSwipe }: { action: SwipeAction; isRightSwipe: boolean }): ReactNode {
+  const sideClass = isRightSwipe ? 'justify-start bg-successFill' : 'justify-end bg-dangerFill';
+  return (
+    <View
+      aria-hidden
+      className={`absolute inset-0 flex-row items-center gap-2 rounded-row px-4 ${sideClass}`}
+    >
+      <Icon name={action.icon} tone="onAccent" />
+      <Text variant="detail" weight="semibold" tone="onAccent">
+        {action.label}
+      </Text>
+    </View>
+  );
+}
+
+/** Runs an action when the row is released past a threshold. It never stays open, so lists can recycle it. */
+export function SwipeableRow({ leftSwipe, rightSwipe, children }: SwipeableRowProps): ReactNode {
+  const offset = useSharedValue(0);
+  const [direction, setDirection] = useState(0);
+  const revealedAction = direction > 0 ? rightSwipe : leftSwipe;
+  const maxOffset = rightSwipe ? Infinity : 0;
+
+  function commitSwipe(distance: number): void {
+    setDirection(0);
+    playHapticFeedback();
+    (distance > 0 ? rightSwipe : leftSwipe)?.onCommit();
+  }
+
+  const panGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => {
+      const distance = Math.min(translationX, maxOffset);
+      if (Math.sign(distance) !== Math.sign(offset.get())) scheduleOnRN(setDirection, Math.sign(distance));
+      offset.set(distance);
+    })
+    .onEnd((_event, wasReleased) => {
+      const distance = offset.get();
+      if (wasReleased && Math.abs(distance) >= COMMIT_DISTANCE) {
+        offset.set(0);
+        scheduleOnRN(commitSwipe, distance);
+      } else {
+        offset.set(withTiming(0, TRANSITION, (isFinished) => isFinished && scheduleOnRN(setDirection, 0)));
+      }
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View collapsable={false} className="mb-2">
+        {direction !== 0 && revealedAction && (
+          <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
+        )}
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
