@@ -1,0 +1,72 @@
+import '@/theme/global.css';
+
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { OverlayHost } from '@/components/ui/Overlay';
+import { PlannerContext, usePlannerState } from '@/hooks/usePlanner';
+import { i18n } from '@/locales/i18n';
+import type { Services } from '@/services';
+import { createPlanner, type Planner } from '@/store/planner';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import { OnboardingScreen } from './screens/OnboardingScreen';
+import { RecoveryScreen } from './screens/RecoveryScreen';
+
+function CurrentFlow(): ReactNode {
+  const status = usePlannerState((state) => state.status);
+  const isOnboardingDone = usePlannerState((state) => state.tables.settings.onboardingDone);
+  if (status === 'loading') return null;
+  if (status !== 'ready') return <RecoveryScreen problem={status} />;
+  return isOnboardingDone ? <RootNavigator /> : <OnboardingScreen />;
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [planner] = useState(() => createPlanner(services));
+  return <PlannerApp planner={planner} />;
+}
+
+/** The app around an existing planner, for an entry point that also needs the planner's actions. */
+export function PlannerApp({ planner }: { planner: Planner }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isDataLoaded = useStore(planner.store, (state) => state.status !== 'loading');
+  const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => planner.start(), [planner]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <PlannerContext value={planner}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <ThemeProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <ErrorBoundary>
+                  <OverlayHost>
+                    <CurrentFlow />
+                    <ToastHost />
+                  </OverlayHost>
+                </ErrorBoundary>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </ThemeProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </PlannerContext>
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+  StackActions,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePlanner, usePlannerState } from '@/hooks/usePlanner';
+import { useTheme } from '@/hooks/useTheme';
+import type { NavigationRequest } from '@/store/state';
+import { type ColorScheme, THEME_COLORS } from '@/theme/colors';
+
+import { AchievementsScreen } from '../screens/AchievementsScreen';
+import { AssignmentEditScreen } from '../screens/AssignmentEditScreen';
+import { BackgroundsScreen } from '../screens/BackgroundsScreen';
+import { CalendarImportScreen } from '../screens/CalendarImportScreen';
+import { CropPhotoScreen } from '../screens/CropPhotoScreen';
+import { FinalsCalculatorScreen } from '../screens/FinalsCalculatorScreen';
+import { MarkEditScreen } from '../screens/MarkEditScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SubjectEditScreen } from '../screens/SubjectEditScreen';
+import { SubjectMarksScreen } from '../screens/SubjectMarksScreen';
+import { SubjectsScreen } from '../screens/SubjectsScreen';
+import { TipScreen } from '../screens/TipScreen';
+import { TipsScreen } from '../screens/TipsScreen';
+import { UpcomingRemindersScreen } from '../screens/UpcomingRemindersScreen';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function createNavigationTheme(colorScheme: ColorScheme): Theme {
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = THEME_COLORS[colorScheme];
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: page, card: page } };
+}
+
+function followRequest(navigation: NavigationContainerRef<StackParams>, request: NavigationRequest): void {
+  if (request.target === 'newSubject') return navigation.navigate('SubjectEdit', {});
+  if (request.target !== 'assignment') {
+    return navigation.dispatch(
+      StackActions.popTo('Tabs', { screen: request.target === 'focus' ? 'Focus' : 'Assignments' }),
+    );
+  }
+  const { assignmentId } = request;
+  const route = navigation.getCurrentRoute();
+  const isAlreadyOpen =
+    route?.name === 'AssignmentEdit' &&
+    (route.params as StackParams['AssignmentEdit']).assignmentId === assignmentId;
+  // Pushing keeps any form that is open underneath.
+  if (!isAlreadyOpen) navigation.dispatch(StackActions.push('AssignmentEdit', { assignmentId }));
+}
+
+export function RootNavigator(): ReactNode {
+  const { actions } = usePlanner();
+  const { colorScheme } = useTheme();
+  const theme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const navigation = useNavigationContainerRef<StackParams>();
+  const request = usePlannerState((state) => state.navigationRequest);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !request) return;
+    followRequest(navigation, request);
+    actions.setNavigationRequest(null);
+  }, [actions, isReady, navigation, request]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      {/* With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AssignmentEdit" getComponent={() => AssignmentEditScreen} />
+        <Stack.Screen name="CalendarImport" getComponent={() => CalendarImportScreen} />
+        <Stack.Screen name="Subjects" getComponent={() => SubjectsScreen} />
+        <Stack.Screen name="SubjectEdit" getComponent={() => SubjectEditScreen} />
+        <Stack.Screen name="SubjectMarks" getComponent={() => SubjectMarksScreen} />
+        <Stack.Screen name="MarkEdit" getComponent={() => MarkEditScreen} />
+        <Stack.Screen name="FinalsCalculator" getComponent={() => FinalsCalculatorScreen} />
+        <Stack.Screen name="Backgrounds" getComponent={() => BackgroundsScreen} />
+        <Stack.Screen
+          name="CropPhoto"
+          getComponent={() => CropPhotoScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Achievements" getComponent={() => AchievementsScreen} />
+        <Stack.Screen name="Tips" getComponent={() => TipsScreen} />
+        <Stack.Screen name="Tip" getComponent={() => TipScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="UpcomingReminders" getComponent={() => UpcomingRemindersScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

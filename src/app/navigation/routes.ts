@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PickedPhoto } from '@/services/photos/PhotoService';
+
+export const TAB_NAMES = ['Assignments', 'Calendar', 'Marks', 'Focus', 'More'] as const;
+
+export type TabName = (typeof TAB_NAMES)[number];
+export type TabParams = Record<TabName, undefined>;
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Without `assignmentId`, the other params prefill a new assignment. */
+  AssignmentEdit: { assignmentId?: string; subjectId?: string | null; dueDate?: string };
+  CalendarImport: undefined;
+  Subjects: undefined;
+  SubjectEdit: { subjectId?: string };
+  SubjectMarks: { subjectId: string };
+  /** Without `markId`, the other params prefill a new mark. */
+  MarkEdit: { markId?: string; subjectId?: string; assignmentId?: string };
+  FinalsCalculator: { subjectId?: string };
+  Backgrounds: undefined;
+  CropPhoto: { photo: PickedPhoto };
+  Achievements: undefined;
+  Tips: undefined;
+  Tip: { tipId: string };
+  Settings: undefined;
+  UpcomingReminders: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+// React Navigation reads this global to type `useNavigation` everywhere.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends StackParams {}
+  }
+}

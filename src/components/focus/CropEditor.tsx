@@ -1,0 +1,116 @@
+import { Image } from 'expo-image';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { clampCropPosition, type CropPosition, getCropRect, MAX_ZOOM, MIN_ZOOM } from '@/domain/focus/crop';
+import type { PickedPhoto } from '@/services/photos/PhotoService';
+
+import { IconButton } from '../ui/Button';
+
+const BUTTON_PAN_DISTANCE = 40;
+const BUTTON_ZOOM_FACTOR = 1.25;
+
+interface CropEditorProps {
+  photo: PickedPhoto;
+  aspectRatio: number;
+  position: CropPosition;
+  onChange: Dispatch<SetStateAction<CropPosition>>;
+}
+
+/** A frame at the screen's ratio. The photo is moved under it by dragging and pinching, or with the buttons. */
+export function CropEditor({ photo, aspectRatio, position, onChange }: CropEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [frameHeight, setFrameHeight] = useState(1);
+  const crop = getCropRect(photo, aspectRatio, position);
+  const scale = frameHeight / crop.height;
+
+  function panPhoto(deltaX: number, deltaY: number): void {
+    onChange(({ centerX, centerY, zoom }) =>
+      clampCropPosition(photo, aspectRatio, {
+        zoom,
+        centerX: centerX - deltaX / scale,
+        centerY: centerY - deltaY / scale,
+      }),
+    );
+  }
+
+  function zoomPhoto(factor: number): void {
+    onChange((current) => clampCropPosition(photo, aspectRatio, { ...current, zoom: current.zoom * factor }));
+  }
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pan()
+      .runOnJS(true)
+      .onChange(({ changeX, changeY }) => panPhoto(changeX, changeY)),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => zoomPhoto(scaleChange)),
+  );
+
+  const imageStyle = {
+    width: photo.width * scale,
+    height: photo.height * scale,
+    left: -crop.originX * scale,
+    top: -crop.originY * scale,
+  };
+
+  return (
+    <>
+      <View
+        className="flex-1 items-center"
+        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+      >
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('crop.preview')}
+            className="absolute overflow-hidden rounded-sheet bg-raised"
+            style={{ height: frameHeight, width: frameHeight * aspectRatio }}
+          >
+            <View aria-hidden pointerEvents="none" className="absolute" style={imageStyle}>
+              <Image source={{ uri: photo.uri }} cachePolicy="memory" style={{ flex: 1 }} />
+            </View>
+          </View>
+        </GestureDetector>
+      </View>
+      <View className="flex-row justify-center gap-1 py-3">
+        <IconButton
+          icon="arrow-back"
+          label={t('crop.moveLeft')}
+          onPress={() => panPhoto(-BUTTON_PAN_DISTANCE, 0)}
+        />
+        <IconButton
+          icon="arrow-forward"
+          label={t('crop.moveRight')}
+          onPress={() => panPhoto(BUTTON_PAN_DISTANCE, 0)}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={t('common.moveUp')}
+          onPress={() => panPhoto(0, -BUTTON_PAN_DISTANCE)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={t('common.moveDown')}
+          onPress={() => panPhoto(0, BUTTON_PAN_DISTANCE)}
+        />
+        <IconButton
+          icon="remove"
+          label={t('crop.zoomOut')}
+          disabled={position.zoom <= MIN_ZOOM}
+          onPress={() => zoomPhoto(1 / BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon="add"
+          label={t('crop.zoomIn')}
+          disabled={position.zoom >= MAX_ZOOM}
+          onPress={() => zoomPhoto(BUTTON_ZOOM_FACTOR)}
+        />
+      </View>
+    </>
+  );
+}

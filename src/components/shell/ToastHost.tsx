@@ -1,0 +1,100 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { FLOATING_SHADOW } from '@/theme/colors';
+import { TRANSITION } from '@/theme/motion';
+
+import { UnlockBanner } from '../achievements/UnlockBanner';
+import { Button } from '../ui/Button';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingAddButton';
+import { Text, type Tone } from '../ui/Text';
+
+function ToastMessage({
+  message,
+  tone,
+  children,
+}: {
+  message: string;
+  tone?: Tone;
+  children?: ReactNode;
+}): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View
+      role="alert"
+      pointerEvents={children ? 'auto' : 'none'}
+      className="flex-row items-center rounded-row bg-raised"
+      style={FLOATING_SHADOW}
+    >
+      <Text variant="detail" tone={tone} className="flex-1 px-4 py-3">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
+function ToastStack(): ReactNode {
+  const { t } = useTranslation();
+  const { undoDeletions } = useActions();
+  const notice = usePlannerState((state) => state.notice);
+  const hasSaveFailed = usePlannerState((state) => state.hasSaveFailed);
+  const unlockedKey = usePlannerState((state) => state.pendingUnlocks[0]);
+  const deletions = usePlannerState((state) => state.deletions);
+  const deletedCount = deletions.reduce(
+    (count, { assignments, marks }) => count + assignments.length + marks.length,
+    0,
+  );
+
+  return (
+    <View pointerEvents="box-none" className="w-full max-w-md gap-2 px-4">
+      {unlockedKey && <UnlockBanner key={unlockedKey} achievementKey={unlockedKey} />}
+      {hasSaveFailed && <ToastMessage tone="danger" message={t('notice.saveFailed')} />}
+      {notice !== null && <ToastMessage message={notice} />}
+      {deletedCount > 0 && (
+        <ToastMessage message={t('notice.deleted', { count: deletedCount })}>
+          <Button variant="plain" label={t('common.undo')} onPress={undoDeletions} />
+        </ToastMessage>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { stack: () => <ToastStack /> };
+
+/** The store decides what shows and for how long. The library slides it in, clear of the keyboard. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : TRANSITION.duration;
+  const isVisible = usePlannerState(
+    (state) =>
+      state.hasSaveFailed ||
+      state.notice !== null ||
+      state.deletions.length > 0 ||
+      state.pendingUnlocks.length > 0,
+  );
+
+  useEffect(() => {
+    if (isVisible) Toast.show({});
+    else Toast.hide();
+  }, [isVisible]);
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="stack"
+      position="bottom"
+      autoHide={false}
+      swipeable={false}
+      animationConfig={{ type: 'timing', duration }}
+      bottomOffset={insets.bottom + FLOATING_BUTTON_CLEARANCE}
+    />
+  );
+}
