@@ -1,0 +1,56 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { PlannerApp } from '@/app/App';
+import { createPlanner } from '@/store/planner';
+
+import { ControlPanel } from './preview/ControlPanel';
+import { NotificationCard } from './preview/NotificationCard';
+import { createPreviewApi } from './preview/previewApi';
+import { browserDateTimePicker } from './standIns/browserDateTimePicker';
+import { createBrowserClock } from './standIns/browserClock';
+import { createBrowserFiles } from './standIns/browserFiles';
+import { browserPhotos } from './standIns/browserPhotos';
+import { createBrowserScheduler } from './standIns/browserScheduler';
+import { createBrowserSystem } from './standIns/browserSystem';
+
+const clock = createBrowserClock();
+const scheduler = createBrowserScheduler(clock);
+const system = createBrowserSystem(scheduler);
+const planner = createPlanner({
+  clock,
+  dateTimePicker: browserDateTimePicker,
+  files: createBrowserFiles(clock),
+  photos: browserPhotos,
+  scheduler,
+  storage: AsyncStorage,
+  system,
+});
+
+window.preview = createPreviewApi({ planner, clock, scheduler, system });
+
+function Preview(): ReactNode {
+  return (
+    <div className="preview">
+      <div className="phone">
+        <PlannerApp planner={planner} />
+        <NotificationCard scheduler={scheduler} />
+      </div>
+      <ControlPanel api={window.preview} planner={planner} scheduler={scheduler} />
+    </div>
+  );
+}
+
+async function startPreview(): Promise<void> {
+  // Skia's module needs CanvasKit when it is evaluated, which inline requires defer until after this.
+  const start = performance.now();
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  performance.measure('canvaskit', { start });
+  registerRootComponent(Preview);
+}
+
+void startPreview();

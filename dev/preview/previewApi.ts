@@ -1,0 +1,62 @@
+import { parseBackup } from '@/domain/backup';
+import type { PermissionStatus } from '@/services/scheduler/ReminderScheduler';
+import type { Planner } from '@/store/planner';
+
+import type { BrowserClock } from '../standIns/browserClock';
+import type { BrowserSystem } from '../standIns/browserSystem';
+import type { LocalNotification, MemoryScheduler } from '../standIns/memoryScheduler';
+
+/** The preview's controls, for the panel and for scripts. */
+export interface PreviewApi {
+  /** The pending notifications, soonest first. */
+  pending(): LocalNotification[];
+  advance(durationMs: number): Promise<void>;
+  /** Replaces all data with a backup, given as an object or as its JSON text. */
+  load(backup: unknown): Promise<void>;
+  /** Changes the permission as the system settings would. */
+  setPermission(permission: PermissionStatus): Promise<void>;
+  setForeground(isForeground: boolean): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewApi;
+  }
+}
+
+interface PreviewParts {
+  planner: Planner;
+  clock: BrowserClock;
+  scheduler: MemoryScheduler;
+  system: BrowserSystem;
+}
+
+/** A change takes one timeout to be saved and reconciled, and a second one if it asked for permission. */
+async function waitForFollowers(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve));
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
+export function createPreviewApi({ planner, clock, scheduler, system }: PreviewParts): PreviewApi {
+  return {
+    pending: () => scheduler.state.getState().pending,
+    advance(durationMs) {
+      clock.advance(durationMs);
+      return waitForFollowers();
+    },
+    load(backup) {
+      planner.actions.restoreBackup(
+        parseBackup(typeof backup === 'string' ? backup : JSON.stringify(backup)),
+      );
+      return waitForFollowers();
+    },
+    setPermission(permission) {
+      system.changePermission(permission);
+      return waitForFollowers();
+    },
+    setForeground(isForeground) {
+      system.setForeground(isForeground);
+      return waitForFollowers();
+    },
+  };
+}

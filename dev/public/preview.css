@@ -1,0 +1,121 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+.preview {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  font:
+    14px/1.5 Poppins_400Regular,
+    sans-serif;
+}
+.phone {
+  position: relative;
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  overflow: hidden;
+}
+/* A phone draws no focus ring around a text input. The app's own border shows the focus. */
+.phone input,
+.phone textarea {
+  outline: none;
+}
+.panel {
+  display: none;
+}
+.notifications {
+  position: absolute;
+  inset: 8px 8px auto;
+  z-index: 1;
+}
+.notification {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 12px;
+  border-radius: 20px;
+  color: white;
+  background: #2c2c38;
+  box-shadow: 0 8px 24px #0006;
+}
+.preview .action {
+  min-height: 44px;
+  padding: 0 14px;
+  border-radius: 12px;
+  color: white;
+  background: #494960;
+}
+.preview .action:disabled {
+  opacity: 0.5;
+}
+.notification .content {
+  width: 100%;
+  min-height: 44px;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+.preview strong,
+.panel h2 {
+  display: block;
+  font-family: Poppins_600SemiBold, sans-serif;
+  font-weight: normal;
+}
+.preview .picker {
+  min-height: 48px;
+  padding: 0 16px;
+  border: 1px solid gray;
+  border-radius: 12px;
+  font-size: 18px;
+  color: CanvasText;
+  background: transparent;
+}
+
+@media (min-width: 900px) {
+  .preview {
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    background: #0e0d18;
+  }
+  .phone {
+    flex: none;
+    box-sizing: content-box;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border: 8px solid #33334a;
+    border-radius: 36px;
+  }
+  .panel {
+    display: flex;
+    flex-direction: column;
+    gap: 8px;
+    width: 340px;
+    height: min(844px, 100vh - 48px);
+    color: white;
+  }
+  .panel h2 {
+    margin-top: 12px;
+    font-size: 16px;
+  }
+  .panel .actions {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+  }
+  .panel ol {
+    overflow-y: auto;
+  }
+  .panel li {
+    padding: 8px 0;
+    border-top: 1px solid #33334a;
+    overflow-wrap: anywhere;
+  }
+}
