@@ -18,8 +18,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each Poppins weight is a font family of its own.
-  corePlugins: { fontWeight: false },
+  // Each Poppins weight is a font family of its own, and React Native needs no CSS reset.
+  corePlugins: { fontWeight: false, preflight: false },
   theme: {
     extend: {
       colors,

@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
+    <header class="visually-hidden"><h1>Termlark preview</h1></header>
     <div id="root"></div>
   </body>
 </html>

@@ -31,6 +31,13 @@ body,
 .panel {
   display: none;
 }
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
 .notifications {
   position: absolute;
   inset: 8px 8px auto;
@@ -45,6 +52,16 @@ body,
   color: white;
   background: #2c2c38;
   box-shadow: 0 8px 24px #0006;
+}
+.notification button,
+.panel button,
+.panel select {
+  padding: 0;
+  border: 0;
+  font: inherit;
+  color: inherit;
+  background: none;
+  cursor: pointer;
 }
 .preview .action {
   min-height: 44px;
@@ -102,7 +119,7 @@ body,
     color: white;
   }
   .panel h2 {
-    margin-top: 12px;
+    margin: 12px 0 0;
     font-size: 16px;
   }
   .panel .actions {
@@ -111,6 +128,9 @@ body,
     gap: 8px;
   }
   .panel ol {
+    margin: 0;
+    padding: 0;
+    list-style: none;
     overflow-y: auto;
   }
   .panel li {

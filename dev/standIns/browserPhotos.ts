@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import type { PhotoService } from '@/services/photos/PhotoService';
@@ -23,7 +22,7 @@ export const browserPhotos: PhotoService = {
   async saveCroppedPhoto(photo, crop) {
     const canvas = new OffscreenCanvas(crop.width, crop.height);
     canvas.getContext('2d')?.drawImage(await loadImage(photo.uri), -crop.originX, -crop.originY);
-    const fileName = `${randomUUID()}.jpg`;
+    const fileName = `${crypto.randomUUID()}.jpg`;
     await set(fileName, await canvas.convertToBlob({ type: 'image/jpeg' }), photoStore);
     return fileName;
   },

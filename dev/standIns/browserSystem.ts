@@ -34,6 +34,7 @@ export function createBrowserSystem(scheduler: MemoryScheduler): BrowserSystem {
 
   return {
     appVersion: appConfig.expo.version,
+    createId: () => crypto.randomUUID(),
     getLocaleSettings,
     setForeground,
     changePermission,

@@ -1,9 +1,12 @@
 /** Opens the browser's file chooser. Resolves to null if it is cancelled. */
-export function chooseFile(accept = ''): Promise<File | null> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
-    input.addEventListener('cancel', () => resolve(null));
+export async function chooseFile(accept = ''): Promise<File | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true });
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
     input.click();
   });
+  input.remove();
+  return input.files?.[0] ?? null;
 }

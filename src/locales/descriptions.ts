@@ -47,12 +47,13 @@ export function joinDetails(details: (string | false | null | undefined)[]): str
 }
 
 export function describeTables({ subjects, assignments, marks, sessions }: Tables): string {
-  return [
+  const counts: string[] = [
     t('count.subjects', { count: subjects.length }),
     t('count.assignments', { count: assignments.length }),
     t('count.marks', { count: marks.length }),
-    t('count.sessions', { count: sessions.length }),
-  ].join(', ');
+  ];
+  if (sessions.length > 0) counts.push(t('count.sessions', { count: sessions.length }));
+  return counts.join(', ');
 }
 
 export function describeFileError(error: unknown): string {

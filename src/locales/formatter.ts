@@ -14,6 +14,7 @@ const DATE_STYLES = {
   numericDay: { day: 'numeric', month: 'numeric', numberingSystem: 'latn' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
   longWeekday: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -25,7 +26,7 @@ export interface Formatter {
   isDayFirst(): boolean;
   /** The default style shows the year only when it is not the current one. */
   formatDate(date: string, style?: DateStyle): string;
-  formatWeekday(weekday: number, style: 'weekday' | 'longWeekday'): string;
+  formatWeekday(weekday: number, style: 'weekday' | 'narrowWeekday' | 'longWeekday'): string;
   formatTime(time: string): string;
   formatDue(due: Due): string;
   formatMoment(moment: number | string): string;

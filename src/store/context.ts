@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { type AchievementKey, type AchievementText, evaluateAchievements } from '@/domain/achievements';
@@ -34,7 +33,7 @@ export function createStoreContext(services: Services): StoreContext {
   const noticeTimer = createTimer(services.clock);
 
   function createWriteContext(): WriteContext {
-    return { now: services.clock.now(), createId: () => randomUUID() };
+    return { now: services.clock.now(), createId: services.system.createId };
   }
 
   return {

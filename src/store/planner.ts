@@ -63,7 +63,7 @@ export function createPlanner(services: Services): Planner {
     actions: {
       ...deletionActions,
       ...createAssignmentActions(context, deletionActions),
-      ...createBackupActions(context, persistence),
+      ...createBackupActions(context, persistence, reminderSync),
       ...createCalendarImportActions(context),
       ...createFocusActions(context),
       ...createMarkActions(context),

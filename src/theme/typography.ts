@@ -4,6 +4,9 @@ export const FONT_FAMILIES = {
   bold: 'Poppins_700Bold',
 };
 
+/** Titles follow the system's text size only this far, so that a long word still fits on one line. */
+export const MAX_TITLE_SCALE = 1.3;
+
 export const TEXT_SIZES = {
   title: { fontSize: 24, lineHeight: 34 },
   subtitle: { fontSize: 20, lineHeight: 28 },

@@ -40,15 +40,23 @@ export function AssignmentsScreen(): ReactNode {
 
   const addAssignment = (): void => navigation.navigate('AssignmentEdit', { subjectId: filter.subjectId });
 
+  const filterChips = emptyReason !== 'nothingYet' && (
+    <FilterChips subjectId={filter.subjectId} type={filter.type} onChange={updateFilter} />
+  );
+
   return (
     <Screen isTab isScrollable={false}>
       {isSearchOpen ? (
-        <SearchBar query={filter.query} onChange={(query) => updateFilter({ query })} onClose={closeSearch} />
+        <>
+          <SearchBar
+            query={filter.query}
+            onChange={(query) => updateFilter({ query })}
+            onClose={closeSearch}
+          />
+          {filterChips}
+        </>
       ) : (
-        <QuickAddBar onOpenSearch={() => setIsSearchOpen(true)} />
-      )}
-      {emptyReason !== 'nothingYet' && (
-        <FilterChips subjectId={filter.subjectId} type={filter.type} onChange={updateFilter} />
+        <QuickAddBar onOpenSearch={() => setIsSearchOpen(true)}>{filterChips}</QuickAddBar>
       )}
       <PermissionBanner />
       <AssignmentList

@@ -36,7 +36,7 @@ export function FocusScreen(): ReactNode {
     <>
       <Backdrop source={background} />
       <Screen isTab>
-        <View className="min-h-14 justify-end">
+        <View className="min-h-16 justify-end">
           {isIdle && (
             <LengthPicker lengths={lengths} onChange={(timerLengths) => updateSettings({ timerLengths })} />
           )}

@@ -48,6 +48,7 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            dragActivationFailOffset={40}
             itemEntering={null}
             itemExiting={null}
             scrollableRef={scrollRef}

@@ -77,7 +77,7 @@ export function ReminderFields({ original }: { original?: Assignment }): ReactNo
 
   return (
     <>
-      <Field label={t('reminders.title')}>
+      <Field label={t('reminders.offsets')}>
         <OffsetChips offsets={reminderOffsets} onChange={setReminderOffsets} />
         {times.map(({ key, timestamp }) => (
           <View key={key} className="flex-row items-center gap-2">

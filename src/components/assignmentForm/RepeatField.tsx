@@ -60,7 +60,7 @@ function RepeatDetails({ repeat, dueDate, onChange }: RepeatDetailsProps): React
             <Chip
               key={weekday}
               role="checkbox"
-              text={formatWeekday(weekday, 'weekday')}
+              text={formatWeekday(weekday, 'narrowWeekday')}
               label={formatWeekday(weekday, 'longWeekday')}
               isSelected={repeat.weekdays.includes(weekday)}
               onPress={() => onChange({ ...repeat, weekdays: toggleNumber(repeat.weekdays, weekday) })}

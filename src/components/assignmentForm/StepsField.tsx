@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
 import { upsertRows } from '@/domain/tables';
+import { useServices } from '@/hooks/usePlanner';
 import { describeValidationError } from '@/locales/descriptions';
 
 import { IconButton } from '../ui/Button';
@@ -17,11 +17,12 @@ import { useDraftField } from './useDraftField';
 
 export function StepsField(): ReactNode {
   const { t } = useTranslation();
+  const { system } = useServices();
   const [steps, setSteps] = useDraftField('steps');
   const { errors } = useFormState<AssignmentDraft>({ name: 'steps' });
 
   function addStep(): void {
-    setSteps([...steps, { id: randomUUID(), title: '', done: false }]);
+    setSteps([...steps, { id: system.createId(), title: '', done: false }]);
   }
 
   return (

@@ -97,7 +97,9 @@ export const AssignmentRow = memo(function AssignmentRow({
             {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
             {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
             {series && <Icon name="repeat" size={16} tone="muted" />}
-            <View className="ml-auto max-w-24">{!isCompleted && <Countdown assignment={assignment} />}</View>
+            <View className="ml-auto max-w-[45%]">
+              {!isCompleted && <Countdown assignment={assignment} />}
+            </View>
           </View>
           <View className="flex-row gap-1.5">
             <View className="pt-1">{subject && <ColorDot color={subject.color} />}</View>

@@ -36,10 +36,10 @@ export function DayCell({
       label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
-      className="flex-1 items-center"
+      className="flex-1 items-center border-t border-raised py-1"
     >
       <View
-        className={`min-h-9 min-w-9 items-center justify-center rounded-full border ${isSelected ? 'border-accent bg-accent' : outlineClass}`}
+        className={`min-h-8 min-w-8 items-center justify-center rounded-full border ${isSelected ? 'border-accent bg-accent' : outlineClass}`}
       >
         <Text
           variant="detail"

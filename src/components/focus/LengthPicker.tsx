@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TIMER_PRESETS, timerLengthsFormSchema } from '@/domain/focus/sessions';
 import type { TimerLengths } from '@/domain/schema';
@@ -9,16 +10,15 @@ import type { TimerLengths } from '@/domain/schema';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { FormTextField } from '../ui/FormTextField';
-import { SegmentedControl } from '../ui/SegmentedControl';
-
-const CUSTOM_OPTION = 'custom';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface LengthPickerProps {
   lengths: TimerLengths;
   onChange: (lengths: TimerLengths) => void;
 }
 
-function toOption({ focusMinutes, breakMinutes }: TimerLengths): string {
+function formatLengths({ focusMinutes, breakMinutes }: TimerLengths): string {
   return `${focusMinutes}/${breakMinutes}`;
 }
 
@@ -49,16 +49,35 @@ function CustomLengthsForm({ lengths, onChange }: LengthPickerProps): ReactNode 
   );
 }
 
+function LengthOption({
+  label,
+  isSelected,
+  onPress,
+}: {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const outlineClass = isSelected ? 'border-onAccent' : 'border-glassOutline';
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={`justify-center rounded-full border bg-glass px-5 ${outlineClass}`}
+    >
+      <Text variant="detail" weight={isSelected ? 'bold' : 'regular'} tone="onAccent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function LengthPicker({ lengths, onChange }: LengthPickerProps): ReactNode {
   const { t } = useTranslation();
   const [isCustomizing, setIsCustomizing] = useState(false);
-  const presetOptions = TIMER_PRESETS.map(toOption);
-
-  function selectOption(option: string): void {
-    const preset = TIMER_PRESETS.find((candidate) => toOption(candidate) === option);
-    if (preset) onChange(preset);
-    else setIsCustomizing(true);
-  }
+  const selectedPreset = TIMER_PRESETS.find((preset) => formatLengths(preset) === formatLengths(lengths));
 
   function applyCustomLengths(customLengths: TimerLengths): void {
     setIsCustomizing(false);
@@ -66,19 +85,29 @@ export function LengthPicker({ lengths, onChange }: LengthPickerProps): ReactNod
   }
 
   return (
-    <>
-      <SegmentedControl
-        label={t('focus.lengths')}
-        options={[...presetOptions, CUSTOM_OPTION]}
-        value={presetOptions.includes(toOption(lengths)) ? toOption(lengths) : CUSTOM_OPTION}
-        getOptionLabel={(option) => (option === CUSTOM_OPTION ? t('focus.custom') : option)}
-        onChange={selectOption}
+    <View
+      role="radiogroup"
+      aria-label={t('focus.lengths')}
+      className="flex-row flex-wrap justify-center gap-2"
+    >
+      {TIMER_PRESETS.map((preset) => (
+        <LengthOption
+          key={preset.focusMinutes}
+          label={formatLengths(preset)}
+          isSelected={preset === selectedPreset}
+          onPress={() => onChange(preset)}
+        />
+      ))}
+      <LengthOption
+        label={t('focus.custom')}
+        isSelected={!selectedPreset}
+        onPress={() => setIsCustomizing(true)}
       />
       {isCustomizing && (
         <Dialog title={t('focus.lengths')} onClose={() => setIsCustomizing(false)}>
           <CustomLengthsForm lengths={lengths} onChange={applyCustomLengths} />
         </Dialog>
       )}
-    </>
+    </View>
   );
 }

@@ -10,7 +10,13 @@ import { TextInput } from '../ui/TextInput';
 import { MissingFieldPrompt } from './MissingFieldPrompt';
 import { QuickAddChips } from './QuickAddChips';
 
-export function QuickAddBar({ onOpenSearch }: { onOpenSearch: () => void }): ReactNode {
+interface QuickAddBarProps {
+  onOpenSearch: () => void;
+  /** Shown under a blank line. The line's own chips replace it while typing. */
+  children: ReactNode;
+}
+
+export function QuickAddBar({ onOpenSearch, children }: QuickAddBarProps): ReactNode {
   const { t } = useTranslation();
   const model = useQuickAdd();
   const inputRef = useRef<NativeTextInput>(null);
@@ -48,6 +54,7 @@ export function QuickAddBar({ onOpenSearch }: { onOpenSearch: () => void }): Rea
           <IconButton icon="search" label={t('search.open')} onPress={onOpenSearch} />
         )}
       </View>
+      <View style={{ display: result ? 'none' : 'flex' }}>{children}</View>
       {result && (
         <View className="px-4">
           {error !== undefined && <FieldError message={error} />}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -29,7 +30,7 @@ function ToastMessage({
     <View
       role="alert"
       pointerEvents={children ? 'auto' : 'none'}
-      className="flex-row items-center rounded-row bg-raised"
+      className="flex-row items-center rounded-row border border-controlOutline bg-raised"
       style={FLOATING_SHADOW}
     >
       <Text variant="detail" tone={tone} className="flex-1 px-4 py-3">
@@ -69,9 +70,10 @@ function ToastStack(): ReactNode {
 
 const TOAST_CONFIG: ToastConfig = { stack: () => <ToastStack /> };
 
-/** The store decides what shows and for how long. The library slides it in, clear of the keyboard. */
+/** The store decides what shows and for how long. The library slides it in. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const duration = useReducedMotion() ? 0 : TRANSITION.duration;
   const isVisible = usePlannerState(
     (state) =>
@@ -94,7 +96,9 @@ export function ToastHost(): ReactNode {
       autoHide={false}
       swipeable={false}
       animationConfig={{ type: 'timing', duration }}
-      bottomOffset={insets.bottom + FLOATING_BUTTON_CLEARANCE}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + FLOATING_BUTTON_CLEARANCE}
     />
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_TITLE_SCALE } from '@/theme/typography';
+
 const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
 
 const VARIANTS = {
@@ -40,7 +42,8 @@ export function Text({
   const weightClass = WEIGHT_CLASSES[weight ?? VARIANTS[variant].weight];
   return (
     <NativeText
-      className={`max-w-full ${VARIANTS[variant].sizeClass} ${weightClass} ${TONE_CLASSES[tone]} ${className}`}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      className={`min-w-0 max-w-full ${VARIANTS[variant].sizeClass} ${weightClass} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../dates';
+import { addDays, countDaysBetween } from '../dates';
 import type { Assignment, WriteContext } from '../schema';
 import { type AssignmentDraft, toDraft } from './draft';
 import { editAssignment } from './editing';
@@ -79,21 +79,26 @@ function removeOpenAfter(occurrences: Assignment[], endDate: string): EditResult
   return { saved: occurrences.filter((occurrence) => !removed.includes(occurrence)), removed };
 }
 
-/** Moves existing occurrences onto a new pattern's dates, so that their ticks and notes are kept. */
+/**
+ * Moves existing occurrences onto a new pattern's dates, so that their ticks and notes are kept.
+ * Each moves by `shiftDays`, as the first did, or else to the next free date from that week on.
+ */
 function moveOntoPattern(
   first: Assignment,
   following: Assignment[],
-  endDate: string,
+  { endDate, shiftDays }: { endDate: string; shiftDays: number },
   context: WriteContext,
 ): EditResult {
-  const dates = listDatesAfter(first, endDate);
-  const freeDates = new Set(dates.filter((date) => !following.some(({ dueDate }) => dueDate === date)));
+  const dates = new Set(listDatesAfter(first, endDate));
+  const freeDates = new Set(dates);
+  for (const { dueDate } of following) freeDates.delete(addDays(dueDate, shiftDays));
   const result: EditResult = { saved: [first], removed: [] };
 
   for (const occurrence of following) {
-    const dueDate = dates.includes(occurrence.dueDate)
-      ? occurrence.dueDate
-      : [...freeDates].find((date) => countDaysBetween(occurrence.dueDate, date) > -7);
+    const shiftedDate = addDays(occurrence.dueDate, shiftDays);
+    const dueDate = dates.has(shiftedDate)
+      ? shiftedDate
+      : [...freeDates].find((date) => countDaysBetween(shiftedDate, date) > -7);
     if (dueDate) {
       freeDates.delete(dueDate);
       result.saved.push({ ...editAssignment(occurrence, { dueDate }, context.now), series: first.series });
@@ -127,7 +132,8 @@ export function editWithFollowing(
   const { endDate, ...rule } = draft.repeat;
   if (!hasSamePattern(before, draft)) {
     const series = { id: original.series?.id ?? context.createId(), ...rule, startDate: draft.dueDate };
-    return moveOntoPattern({ ...edited, series }, following, endDate, context);
+    const shiftDays = countDaysBetween(original.dueDate, draft.dueDate);
+    return moveOntoPattern({ ...edited, series }, following, { endDate, shiftDays }, context);
   }
   if (endDate === before.repeat?.endDate) return { saved: [edited, ...following], removed: [] };
 

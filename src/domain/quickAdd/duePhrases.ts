@@ -4,12 +4,14 @@
 const WEEKDAY = '(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun|(?:mon|tues|wednes|thurs|fri|satur|sun)day)';
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const COUNT = '(?:\\d{1,3}|an?|one|two|three|four|five|six|seven|eight|nine|ten)';
+const ORDINAL_DAY = '\\d{1,2}(?:st|nd|rd|th)';
+const DAY = `(?:${ORDINAL_DAY}|\\d{1,2})`;
+// Nobody gives a deadline as 80 days, but a title can.
+const COUNT = '(?:[1-3]?\\d|an?|one|two|three|four|five|six|seven|eight|nine|ten)';
 const DUE_WORD = '(?:(?:is )?due(?: on| by| for)?:?|deadline:?|by|before|until)';
 const WEEKDAY_PREFIX = `(?:(?<weekday>${WEEKDAY}),? )?`;
 
-export type DateKind = 'calendar' | 'numeric' | 'relative' | 'weekday';
+export type DateKind = 'calendar' | 'numeric' | 'ordinal' | 'relative' | 'weekday';
 export type TimeKind = 'meridiem' | 'clock' | 'hour' | 'named';
 
 export interface Phrase<Kind> {
@@ -48,10 +50,13 @@ const DATE_PATTERNS: [DateKind, RegExp][] = [
     ),
   ],
   ['numeric', createSuffixPattern(`${DUE_WORD} ${WEEKDAY_PREFIX}`, '\\d{1,2}/\\d{1,2}(?:/\\d{2})?')],
+  ['ordinal', createSuffixPattern(`${DATE_PREFIX}(?<weekday>${WEEKDAY}),? (?:the )?`, ORDINAL_DAY)],
+  ['ordinal', createSuffixPattern('due (?:on |by )?(?:the )?', ORDINAL_DAY)],
   [
     'weekday',
     createSuffixPattern(DATE_PREFIX, `${WEEKDAY} (?:this|next) week|(?:(?:this|next) (?:week )?)?${WEEKDAY}`),
   ],
+  ['relative', createSuffixPattern(`${DUE_WORD} (?:the )?`, 'day after tomorrow')],
   [
     'relative',
     createSuffixPattern(
@@ -76,6 +81,10 @@ const NUMBER_LABEL =
   /(?:^| )(?:chapters?|ch|pages?|pp?|pg|unit|part|questions?|q|exercises?|ex|lesson|section|module|week|act|scene|task|set|number|no)\.?$/i;
 /** "Essay on September 11" names a topic. */
 const TOPIC_NOUN = /(?:^| )(?:essay|report|paper|notes|article|research|documentary)$/i;
+/** After these words "today" means the present day: "Why democracy matters today". */
+const PRESENT_DAY_CONTEXT = /(?:^| )(?:world|society|life|matters?|relevant|important|still|used)$/i;
+/** "A week on Friday" is not the coming Friday. */
+const WEEK_COUNT = new RegExp(`(?:^| )${COUNT} weeks?$`, 'i');
 /** "Multiply by 1/2" names a fraction. */
 const ARITHMETIC_VERB = /\b(?:multipl|divid|divis|scal(?:e|ing)|enlarg|reduc|increas|decreas)/i;
 
@@ -91,6 +100,8 @@ function matchSuffix<Kind>(line: string, patterns: [Kind, RegExp][]): Phrase<Kin
 function isPartOfTitle({ kind, before, text, value }: Phrase<DateKind>): boolean {
   if (value === 'SAT') return before !== before.toUpperCase();
   if (NON_DEADLINE_CONTEXT.test(before) && text === value) return true;
+  if (kind === 'weekday') return /^on /i.test(text) && WEEK_COUNT.test(before);
+  if (kind === 'relative') return /^today$/i.test(text) && PRESENT_DAY_CONTEXT.test(before);
   if (kind === 'numeric') return /^by /i.test(text) && ARITHMETIC_VERB.test(before);
   if (kind !== 'calendar') return false;
   if (/^the /i.test(text)) return NON_DEADLINE_CONTEXT.test(before);

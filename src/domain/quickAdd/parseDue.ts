@@ -49,16 +49,25 @@ function parseDate(text: string, referenceDate: string, dayFirst: boolean): stri
   return result?.text.length === text.length ? toDateString(result.date()) : null;
 }
 
+/** chrono-node does not read "the 19th" without a month. Two months always contain the day, if any month does. */
+function findNextDayOfMonth(day: number, today: string): string | undefined {
+  const dates = Array.from({ length: 62 }, (_, dayCount) => addDays(today, dayCount));
+  return dates.find((date) => date.endsWith(`-${padTwoDigits(day)}`));
+}
+
 function resolveDate(
   { kind, value, weekday }: Phrase<DateKind>,
   today: string,
   dayFirst: boolean,
 ): string | null {
-  if (kind === 'relative') return parseDate(value, today, false);
+  if (kind === 'relative') return parseDate(value.replace(/day after tomorrow/i, 'in 2 days'), today, false);
   if (kind === 'weekday') return parseDate(value.replace(/^(\w+ week) (\w+)$/i, '$2 $1'), today, false);
 
   const earliestDate = addDays(today, -RECENT_PAST_DAYS);
-  const date = parseDate(value, earliestDate, kind === 'numeric' && dayFirst);
+  const date =
+    kind === 'ordinal'
+      ? findNextDayOfMonth(parseInt(value, 10), today)
+      : parseDate(value, earliestDate, kind === 'numeric' && dayFirst);
   if (!date || date < earliestDate || countDaysBetween(today, date) > MAX_DAYS_AHEAD) return null;
   const weekdayDate = weekday && parseDate(weekday, today, false);
   return weekdayDate && getWeekday(weekdayDate) !== getWeekday(date) ? null : date;

@@ -24,6 +24,13 @@ export interface RawEvent {
   isRecurring: boolean;
 }
 
+/** ical.js misreads bare CR line ends, blank lines inside a folded line, and trailing spaces. */
+function normalizeLines(text: string): string {
+  const lines = text.split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  const isFolded = (index: number): boolean => /^[ \t]/.test(lines[index + 1] ?? '');
+  return lines.map((line, index) => (isFolded(index) ? line : line.trimEnd())).join('\r\n');
+}
+
 function parseCalendars(fileText: string): ICAL.Component[] {
   const text = requireText(fileText);
   if (text.startsWith('<')) throw new InputError('webPage');
@@ -31,8 +38,7 @@ function parseCalendars(fileText: string): ICAL.Component[] {
   if (!/END:VCALENDAR$/i.test(text)) throw new InputError('truncatedCalendar');
 
   try {
-    // ical.js accepts neither bare CR line ends nor a blank line inside a folded line.
-    const parsed: unknown[] = ICAL.parse(text.replace(/[\r\n]+/g, '\r\n'));
+    const parsed: unknown[] = ICAL.parse(normalizeLines(text));
     const documents = typeof parsed[0] === 'string' ? [parsed] : (parsed as unknown[][]);
     return documents.map((document) => new ICAL.Component(document));
   } catch (error) {

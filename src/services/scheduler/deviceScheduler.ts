@@ -136,6 +136,8 @@ export function createDeviceScheduler(): ReminderScheduler {
       function handleResponse(response: Notifications.NotificationResponse): void {
         listener(toResponse(response));
         Notifications.clearLastNotificationResponse();
+        // Android leaves a notification in the shade after a tap on one of its buttons.
+        void Notifications.dismissNotificationAsync(response.notification.request.identifier);
       }
 
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

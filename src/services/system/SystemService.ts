@@ -10,6 +10,8 @@ export interface LocaleSettings {
 
 export interface SystemService {
   appVersion: string;
+  /** Returns a random UUID. */
+  createId(): string;
   getLocaleSettings(): LocaleSettings;
   /** Returns a function that unsubscribes. */
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;

@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, AppState } from 'react-native';
@@ -13,6 +14,7 @@ export function createDeviceSystem(): SystemService {
 
   return {
     appVersion: Constants.expoConfig?.version ?? '',
+    createId: () => randomUUID(),
     getLocaleSettings() {
       const { firstWeekday, uses24hourClock } = getCalendars()[0];
       return {

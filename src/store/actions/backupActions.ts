@@ -7,6 +7,7 @@ import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
 import type { Persistence } from '../persistence/persistence';
+import type { ReminderSync } from '../reminders/reminderSync';
 import { type PickResult, readPickedFile } from './readPickedFile';
 
 export interface BackupActions {
@@ -18,9 +19,13 @@ export interface BackupActions {
   eraseAllData(): Promise<void>;
 }
 
-export function createBackupActions(context: StoreContext, persistence: Persistence): BackupActions {
+export function createBackupActions(
+  context: StoreContext,
+  persistence: Persistence,
+  reminderSync: ReminderSync,
+): BackupActions {
   const { store, replaceTables, showNotice } = context;
-  const { clock, files, photos, scheduler } = context.services;
+  const { clock, files, photos } = context.services;
 
   return {
     async exportBackup() {
@@ -61,7 +66,7 @@ export function createBackupActions(context: StoreContext, persistence: Persiste
       const results = await Promise.allSettled([
         files.deleteAllFiles(),
         photos.deletePhotosExcept([]),
-        scheduler.cancelAll(),
+        reminderSync.clearNotifications(),
       ]);
       if (results.some(({ status }) => status === 'rejected')) showNotice(t('notice.eraseIncomplete'));
     },

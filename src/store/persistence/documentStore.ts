@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
 import { SCHEMA_VERSION } from '@/domain/schema';
@@ -25,7 +24,7 @@ export interface DocumentStore {
 }
 
 /** Stores one JSON document per table. A commit writes fresh keys, then switches the head key to them. */
-export function createDocumentStore(storage: KeyValueStorage): DocumentStore {
+export function createDocumentStore(storage: KeyValueStorage, createId: () => string): DocumentStore {
   let committedPartKeys: Record<string, string[]> = {};
   let isUninitialized = false;
 
@@ -67,7 +66,7 @@ export function createDocumentStore(storage: KeyValueStorage): DocumentStore {
       if (isUninitialized) await storage.setItem(HEAD_KEY, EMPTY_HEAD);
       isUninitialized = false;
 
-      const manifestKey = KEY_PREFIX + randomUUID();
+      const manifestKey = KEY_PREFIX + createId();
       const partKeys = { ...committedPartKeys };
       const entries: [string, string][] = [];
       for (const [name, data] of Object.entries(documents)) {

@@ -16,8 +16,8 @@ export interface Persistence {
 /** Follows the store: saves the tables that change, and keeps the last good copy. */
 export function createPersistence(context: StoreContext): Persistence {
   const { store } = context;
-  const { storage, files } = context.services;
-  const documentStore = createDocumentStore(storage);
+  const { storage, files, system } = context.services;
+  const documentStore = createDocumentStore(storage, system.createId);
   let savedDocuments: Documents = {};
   let copiedTables: Tables | null = null;
 

@@ -8,6 +8,7 @@ import { describeNotification } from '@/locales/descriptions';
 import type { ScheduledNotification } from '@/services/scheduler/ReminderScheduler';
 
 import type { StoreContext } from '../context';
+import { runAllSteps } from './runAllSteps';
 
 /** iOS rejects a date that has passed by the time the request arrives. */
 const MIN_LEAD_TIME_MS = 2000;
@@ -15,8 +16,12 @@ const MIN_LEAD_TIME_MS = 2000;
 const LATE_DELIVERY_MS = 6 * HOUR_MS;
 
 interface Reconciler {
-  /** Reads the device's list. Every notification is scheduled again afterwards, because a force-stop keeps the list but not the alarms. */
+  /**
+   * Reads the device's list. The next reconcile schedules every notification again,
+   * because a force-stop keeps the list but not the alarms.
+   */
   readDevice(): Promise<void>;
+  clearDevice(): Promise<void>;
   /** Makes the device match the plan. Attempts every request, and rejects afterwards if any failed. */
   reconcile(): Promise<void>;
   /** Whether the last reconcile found anything to schedule. */
@@ -73,7 +78,14 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
 
   return {
     async readDevice() {
+      // Forgetting the content first makes the next reconcile schedule everything, even if listing fails.
+      pending = indexById([...pending.values()].map(({ id, fireAt }) => ({ id, fireAt })));
       pending = indexById(await scheduler.listScheduled());
+    },
+
+    async clearDevice() {
+      await scheduler.cancelAll();
+      pending.clear();
     },
 
     async reconcile() {
@@ -86,12 +98,10 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
       const staleIds = [...pending.keys()].filter((id) => !retainedIds.has(id));
       const changed = expected.filter((notification) => !shallow(notification, pending.get(notification.id)));
 
-      const errors: unknown[] = [];
-      const recordError = (error: unknown): number => errors.push(error);
-      for (const id of staleIds) await cancelNotification(id).catch(recordError);
-      for (const notification of changed) await scheduleNotification(notification).catch(recordError);
-      if (errors.length > 0)
-        throw new Error(`Scheduler requests failed: count=${errors.length}`, { cause: errors[0] });
+      await runAllSteps([
+        ...staleIds.map((id) => () => cancelNotification(id)),
+        ...changed.map((notification) => () => scheduleNotification(notification)),
+      ]);
     },
 
     hasPlannedNotifications: () => plannedCount > 0,

@@ -2,6 +2,7 @@ import type { StoreContext } from '../context';
 import { createRetryingTask } from '../retryingTask';
 import type { PlannerState } from '../state';
 import { createReconciler } from './reconciler';
+import { runAllSteps } from './runAllSteps';
 
 /** `reminders` is absent: the reconciler writes that table, and must not trigger itself. */
 const PLAN_INPUT_TABLES = ['assignments', 'subjects', 'sessions', 'settings'] as const;
@@ -9,6 +10,8 @@ const PLAN_INPUT_TABLES = ['assignments', 'subjects', 'sessions', 'settings'] as
 export interface ReminderSync {
   /** Shows the system prompt if it can still be shown. */
   requestPermission(): Promise<void>;
+  /** Removes delivered notifications as well as pending ones. */
+  clearNotifications(): Promise<void>;
 }
 
 function needsReconcile(state: PlannerState, previous: PlannerState): boolean {
@@ -35,16 +38,26 @@ export function createReminderSync(context: StoreContext): ReminderSync {
     context.updateDevice({ hasRequestedPermission: true });
   }
 
-  async function syncReminders(): Promise<void> {
-    if (store.getState().status !== 'ready') return;
-    if (shouldReadDevice) {
+  async function refreshFromDevice(): Promise<void> {
+    if (!shouldReadDevice) return;
+    shouldReadDevice = false;
+    try {
       store.setState({ permission: await services.scheduler.permissionStatus() });
       await reconciler.readDevice();
-      shouldReadDevice = false;
+    } catch (error) {
+      shouldReadDevice = true;
+      throw error;
     }
-    await reconciler.reconcile();
-    if (reconciler.hasPlannedNotifications() && !store.getState().device.hasRequestedPermission)
-      await requestPermission();
+  }
+
+  async function requestPermissionOnce(): Promise<void> {
+    const { hasRequestedPermission } = store.getState().device;
+    if (!hasRequestedPermission && reconciler.hasPlannedNotifications()) await requestPermission();
+  }
+
+  async function syncReminders(): Promise<void> {
+    if (store.getState().status !== 'ready') return;
+    await runAllSteps([refreshFromDevice, reconciler.reconcile, requestPermissionOnce]);
   }
 
   const syncTask = createRetryingTask(context, syncReminders);
@@ -56,5 +69,11 @@ export function createReminderSync(context: StoreContext): ReminderSync {
     if (state.isForeground !== previous.isForeground || needsReconcile(state, previous)) syncTask.schedule();
   });
 
-  return { requestPermission };
+  return {
+    requestPermission,
+    async clearNotifications() {
+      await reconciler.clearDevice();
+      syncTask.schedule();
+    },
+  };
 }
