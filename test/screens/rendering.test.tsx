@@ -1,0 +1,50 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { Text } from '@/components/ui/Text';
+import { MINUTE_MS } from '@/domain/dates';
+
+import { buildAssignment, buildAssignments } from '../support/builders';
+import { pressControl, renderApp } from './renderApp';
+
+// Every row and screen contains text, so counting renders of Text shows what rendered.
+jest.mock('@/components/ui/Text', () => ({ Text: jest.fn(jest.requireActual('@/components/ui/Text').Text) }));
+
+const DUE_SOON = buildAssignment({ dueDate: '2027-03-10', dueTime: '10:30' });
+
+async function listRenderedTexts(runChange) {
+  Text.mockClear();
+  await runChange();
+  return Text.mock.calls.map(([props]) => String(props.children));
+}
+
+test('a tick renders no other row', async () => {
+  await renderApp({ assignments: buildAssignments(6) });
+  const texts = await listRenderedTexts(() => pressControl('Done: Item 2', 'checkbox'));
+  expect(screen.queryByText('Item 2')).toBeNull();
+  expect(texts.filter((text) => text.startsWith('Item'))).toEqual([]);
+});
+
+test('a minute renders only the countdowns that change', async () => {
+  const phone = await renderApp({ assignments: [DUE_SOON, ...buildAssignments(3)] });
+  expect(await listRenderedTexts(() => act(() => phone.clock.advance(MINUTE_MS + 1)))).toEqual([
+    '29 min left',
+  ]);
+});
+
+test('the focus clock renders nothing but itself', async () => {
+  const phone = await renderApp();
+  await pressControl('Focus', 'tab');
+  await pressControl('Start');
+  await act(() => phone.waitUntilIdle());
+  expect(await listRenderedTexts(() => act(() => phone.clock.advance(1000)))).toEqual([]);
+  expect(screen.getByRole('timer')).toHaveAccessibleName('24:59');
+});
+
+test('no timeout of the app runs in the background', async () => {
+  const phone = await renderApp({ assignments: [DUE_SOON] });
+  await pressControl('Focus', 'tab');
+  await pressControl('Start');
+  await act(() => phone.setForeground(false));
+  // The stand-in scheduler holds one timeout for each pending notification.
+  expect(phone.clock.timeouts.size).toBe(phone.pending.length);
+});

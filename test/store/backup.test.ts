@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs';
+
+import { parseBackup } from '@/domain/backup';
+
+import { buildAssignment } from '../support/builders';
+import { launchPhone } from '../support/FakePhone';
+
+/** Has every field of every table. Later releases must keep reading it. */
+const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
+
+function modifyBackup(applyChange) {
+  const backup = JSON.parse(BACKUP_TEXT);
+  applyChange(backup);
+  return JSON.stringify(backup);
+}
+
+function reverseKeys(_key, value) {
+  return value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).reverse())
+    : value;
+}
+
+test('a version 1 backup is read whole', () => {
+  expect({ schemaVersion: 1, ...parseBackup(BACKUP_TEXT) }).toEqual(JSON.parse(BACKUP_TEXT));
+});
+
+test('export, erase, import and export gives the same backup', async () => {
+  const phone = await launchPhone();
+  await phone.importBackup(BACKUP_TEXT);
+  await phone.actions.exportBackup();
+  const firstExport = phone.exportedText;
+
+  await phone.actions.eraseAllData();
+  await phone.importBackup(firstExport);
+  await phone.actions.exportBackup();
+
+  expect(JSON.parse(phone.exportedText)).toEqual(JSON.parse(firstExport));
+});
+
+test('reminders are pending after erase and import, with no restart', async () => {
+  const phone = await launchPhone();
+  await phone.importBackup(BACKUP_TEXT);
+  await phone.actions.eraseAllData();
+  await phone.importBackup(BACKUP_TEXT);
+  expect(phone.pending).toHaveLength(3);
+});
+
+test.each([
+  ['a byte-order mark', `\uFEFF${BACKUP_TEXT}`],
+  ['CRLF', BACKUP_TEXT.replaceAll('\n', '\r\n')],
+  ['tabs and reversed keys', JSON.stringify(JSON.parse(BACKUP_TEXT), reverseKeys, '\t')],
+])('a backup saved again with %s reads the same', (_description, text) => {
+  expect(parseBackup(text)).toEqual(parseBackup(BACKUP_TEXT));
+});
+
+test.each([
+  ['is empty', '', 'empty'],
+  ['is cut short', BACKUP_TEXT.slice(0, 900), 'cut short'],
+  ['is other JSON', '[1, 2]', 'isn’t a Termlark backup'],
+  ['lacks a table', modifyBackup((backup) => delete backup.marks), 'missing or not allowed: marks'],
+  [
+    'has 31 February',
+    BACKUP_TEXT.replace('2027-03-05', '2027-02-31'),
+    'assignments › 2 › dueDate: "2027-02-31"',
+  ],
+  [
+    'repeats an id',
+    modifyBackup((backup) => backup.assignments.push(backup.assignments[0])),
+    'appears twice: assignments › 3 › id',
+  ],
+  [
+    'names a missing subject',
+    modifyBackup((backup) => backup.subjects.pop()),
+    'subject that isn’t in the file',
+  ],
+  [
+    'names a missing assignment',
+    modifyBackup((backup) => backup.assignments.pop()),
+    'assignment that isn’t in the file',
+  ],
+  ['is from a newer version', '{"schemaVersion": 2}', 'Update the app'],
+])(
+  'a backup that %s is refused with the cause and changes nothing',
+  async (_description, text, expectedReason) => {
+    const phone = await launchPhone({ assignments: [buildAssignment()] });
+    const { tables } = phone;
+    expect(await phone.importBackup(text)).toEqual({
+      status: 'failed',
+      reason: expect.stringContaining(expectedReason),
+    });
+    expect(phone.tables).toBe(tables);
+  },
+);
+
+test('a file over 25 MB is refused without being read', async () => {
+  const phone = await launchPhone();
+  phone.pickedFile = { byteCount: 25 * 1024 * 1024 + 1, readText: jest.fn() };
+  expect(await phone.actions.pickBackup()).toEqual({
+    status: 'failed',
+    reason: 'The file is larger than 25 MB.',
+  });
+  expect(phone.pickedFile.readText).not.toHaveBeenCalled();
+});
+
+test('an export made right after a delete can be imported', async () => {
+  const phone = await launchPhone({ assignments: [buildAssignment()] });
+  phone.actions.deleteAssignment('algebra', 'single');
+  await phone.actions.exportBackup();
+  expect(parseBackup(phone.exportedText).assignments).toEqual([]);
+});
+
+test('an export holds no photos', async () => {
+  const phone = await launchPhone();
+  await phone.actions.addPhoto();
+  await phone.actions.exportBackup();
+  expect(parseBackup(phone.exportedText).backgrounds).toEqual([]);
+});
+
+test('an import keeps the photos on this phone', async () => {
+  const phone = await launchPhone();
+  await phone.actions.addPhoto();
+  await phone.importBackup(BACKUP_TEXT);
+  expect(phone.tables.backgrounds).toMatchObject([
+    { ref: 'ocean', selected: true },
+    { kind: 'photo', selected: false },
+  ]);
+});
+
+test('erase leaves no tables, photos, files or notifications', async () => {
+  const phone = await launchPhone({ assignments: [buildAssignment()] });
+  await phone.actions.addPhoto();
+  await phone.actions.exportBackup();
+
+  await phone.actions.eraseAllData();
+  await phone.setForeground(false);
+
+  expect([...phone.storage.values.values()].join()).not.toMatch(/algebra|maths/i);
+  expect(phone).toMatchObject({ photoFileNames: [], lastGoodCopy: null, exportedText: null, pending: [] });
+});

@@ -1,0 +1,251 @@
+import { createDraft, toDraft } from '@/domain/assignments/draft';
+import { getRepeat } from '@/domain/assignments/series';
+import { parseQuickAdd } from '@/domain/quickAdd/parseQuickAdd';
+import { findById } from '@/domain/tables';
+
+import { buildCalendar } from '../../support/builders';
+import { getLocalParts, shiftDate } from './ReminderModel';
+
+// Each command applies one event to both the app and the model. `input` holds random values to draw on.
+
+const MINUTE_MS = 60_000;
+
+function getDate({ phone, input }) {
+  return shiftDate(getLocalParts(phone.clock.timestamp).date, input.daysAhead);
+}
+
+function getNewestIds(phone, count) {
+  return phone.tables.assignments.slice(-count).map(({ id }) => id);
+}
+
+function editInApp(phone, id, changes, scope) {
+  const assignment = findById(phone.tables.assignments, id);
+  phone.actions.updateAssignment(
+    id,
+    { ...toDraft(assignment, getRepeat(phone.tables.assignments, assignment)), ...changes },
+    scope,
+  );
+}
+
+/** Wraps a command that needs an existing item. It does nothing when there is none. */
+function withItem(runCommand) {
+  return (context) => {
+    const item = context.model.items[context.input.index % context.model.items.length];
+    return item && runCommand(context, item);
+  };
+}
+
+function createItems(context, weekCount) {
+  const {
+    phone,
+    model,
+    input: { title, time, offsets },
+  } = context;
+  const dueDate = getDate(context);
+  const repeat =
+    weekCount > 1
+      ? {
+          frequency: 'weekly',
+          weekdays: [new Date(dueDate).getUTCDay()],
+          endDate: shiftDate(dueDate, (weekCount - 1) * 7),
+        }
+      : null;
+  phone.actions.addAssignment(
+    createDraft({ subjectId: 'maths', title, dueDate, dueTime: time, reminderOffsets: offsets, repeat }),
+  );
+  const ids = getNewestIds(phone, weekCount);
+  model.items.push(
+    ...ids.map((id, week) => ({
+      id,
+      title,
+      time,
+      offsets,
+      date: shiftDate(dueDate, week * 7),
+      seriesKey: repeat && ids[0],
+    })),
+  );
+}
+
+function respondToNotification({ phone, model, input }, action) {
+  const reminders = phone.delivered.filter(({ assignmentId }) => assignmentId);
+  const notification = reminders.at(-1 - (input.index % 2));
+  if (!notification) return;
+  phone.scheduler.respond(notification, action);
+  const item = model.items.find(({ id }) => id === notification.assignmentId);
+  if (item && action === 'done') model.setDone(item, true);
+  if (item && action === 'snooze') model.snoozeItem(item, phone.clock.timestamp);
+}
+
+export const CHANGE_COMMANDS = {
+  create: (context) => createItems(context, 1),
+
+  createSeries: (context) => createItems(context, 2 + (context.input.index % 20)),
+
+  quickAdd({ phone, model, input }) {
+    const line = `Maths ${input.title} tomorrow 5pm`;
+    const { title, subjectId, dueDate, dueTime } = parseQuickAdd(line, {
+      now: phone.clock.now(),
+      subjects: phone.tables.subjects,
+      dayFirst: true,
+    });
+    phone.actions.addAssignment(
+      createDraft({
+        title,
+        subjectId,
+        dueDate,
+        dueTime,
+        reminderOffsets: phone.tables.settings.defaultOffsets,
+      }),
+    );
+    const date = shiftDate(getLocalParts(phone.clock.timestamp).date, 1);
+    model.items.push({
+      id: getNewestIds(phone, 1)[0],
+      title: `Maths ${input.title}`,
+      date,
+      time: '17:00',
+      offsets: [60, 1440],
+    });
+  },
+
+  edit: withItem((context, item) => {
+    const { title, time, offsets } = context.input;
+    editInApp(
+      context.phone,
+      item.id,
+      { title, dueDate: getDate(context), dueTime: time, reminderOffsets: offsets },
+      'single',
+    );
+    context.model.setDue(Object.assign(item, { title, offsets }), getDate(context), time);
+  }),
+
+  editSteps: withItem(({ phone, input }, item) =>
+    editInApp(phone, item.id, { steps: [{ id: 'step', title: input.title, done: true }] }, 'single'),
+  ),
+
+  renameWithFollowing: withItem(({ phone, model, input: { title } }, item) => {
+    if (title === item.title) return;
+    editInApp(phone, item.id, { title }, 'following');
+    for (const occurrence of model.listWithFollowing(item)) occurrence.title = title;
+  }),
+
+  postpone: withItem(({ phone, model }, item) => {
+    phone.actions.postponeAssignment(item.id);
+    model.setDue(item, shiftDate(item.date, 1), item.time);
+  }),
+
+  setOneOff: withItem((context, item) => {
+    item.oneOff = { date: getDate(context), time: context.input.time ?? '18:00' };
+    context.phone.actions.setOneOffReminder(item.id, item.oneOff);
+  }),
+
+  completeOrReopen: withItem(({ phone, model }, item) => {
+    phone.actions.toggleCompleted(item.id);
+    model.setDone(item, !item.isDone);
+  }),
+
+  deleteOne: withItem(({ phone, model }, item) => {
+    phone.actions.deleteAssignment(item.id, 'single');
+    model.deleteItems([item], phone.clock.timestamp);
+  }),
+
+  deleteWithFollowing: withItem(({ phone, model }, item) => {
+    phone.actions.deleteAssignment(item.id, 'following');
+    model.deleteItems(
+      model.listWithFollowing(item).filter((other) => other === item || !other.isDone),
+      phone.clock.timestamp,
+    );
+  }),
+
+  undo({ phone, model }) {
+    phone.actions.undoDeletions();
+    model.undoDeletions(phone.clock.timestamp);
+  },
+
+  tapDone: (context) => respondToNotification(context, 'done'),
+
+  tapSnooze: (context) => respondToNotification(context, 'snooze'),
+
+  setDefaultTime({ phone, model, input }) {
+    model.defaultTime = input.time ?? '08:00';
+    phone.actions.updateSettings({ defaultReminderTime: model.defaultTime });
+  },
+
+  async exportBackup({ phone, model }) {
+    await phone.actions.exportBackup();
+    model.backup = JSON.stringify({ items: model.items, defaultTime: model.defaultTime, undoDeadline: 0 });
+  },
+
+  async importBackup({ phone, model }) {
+    if (!model.backup) return;
+    await phone.importBackup(phone.exportedText);
+    Object.assign(model, JSON.parse(model.backup));
+  },
+
+  async importCalendar(context) {
+    const { phone, model, input } = context;
+    const uid = `event-assignment-${input.index % 3}`;
+    const instant = Date.parse(`${getDate(context)}T14:00:00Z`);
+    phone.setPickedFile(
+      buildCalendar('Canvas', [
+        [`UID:${uid}`, `SUMMARY:${uid} [Maths]`, `DTSTART:${getDate(context).replaceAll('-', '')}T140000Z`],
+      ]),
+    );
+    phone.actions.importCourses((await phone.actions.pickCalendar()).content.courses);
+
+    const { date, time } = getLocalParts(instant);
+    const item = model.items.find((other) => other.uid === uid);
+    if (!item) {
+      model.items.push({
+        id: getNewestIds(phone, 1)[0],
+        uid,
+        title: uid,
+        date,
+        time,
+        instant,
+        importedInstant: instant,
+        offsets: [60, 1440],
+      });
+    } else if (item.importedInstant !== instant && (item.date !== date || item.time !== time)) {
+      model.setDue(item, date, time);
+      Object.assign(item, { instant, importedInstant: instant });
+    }
+  },
+
+  togglePermission({ phone, model }) {
+    model.isPermitted = !model.isPermitted;
+    return phone.changePermission(model.isPermitted ? 'granted' : 'denied');
+  },
+
+  grantPermission({ phone, model }) {
+    model.isPermitted = true;
+    return phone.changePermission('granted');
+  },
+
+  restart: ({ phone }) => phone.restartApp(),
+
+  forceStop({ phone }) {
+    phone.scheduler.forceStop();
+    return phone.restartApp();
+  },
+};
+
+export const TIME_COMMANDS = {
+  waitInForeground: ({ phone, input }) => phone.clock.advance((input.minutes % 90) * MINUTE_MS),
+
+  async waitInBackground({ phone, input }) {
+    await phone.setForeground(false);
+    await phone.clock.advance(input.minutes * MINUTE_MS);
+    await phone.setForeground(true);
+  },
+
+  async waitForNextReminder({ phone }) {
+    phone.killApp();
+    const next = phone.pending.find(({ fireAt }) => Date.parse(fireAt) > phone.clock.timestamp);
+    // Whole minutes, so that no reminder is ever under the scheduler's two-second minimum.
+    if (next)
+      await phone.clock.advance(
+        Math.ceil((Date.parse(next.fireAt) - phone.clock.timestamp) / MINUTE_MS) * MINUTE_MS,
+      );
+    await phone.launchApp();
+  },
+};

@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet. Jest renders without it.
+module.exports = {};

@@ -1,0 +1,27 @@
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+
+// Android 13 reports this before the first prompt.
+export const getPermissionsAsync = jest.fn(async () => ({
+  status: 'denied',
+  granted: false,
+  canAskAgain: true,
+}));
+
+export const requestPermissionsAsync = jest.fn(() => {
+  getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true, canAskAgain: true });
+  return getPermissionsAsync();
+});
+
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
+export const cancelAllScheduledNotificationsAsync = jest.fn();
+export const cancelScheduledNotificationAsync = jest.fn();
+export const clearLastNotificationResponse = jest.fn();
+export const dismissAllNotificationsAsync = jest.fn();
+export const dismissNotificationAsync = jest.fn(async () => undefined);
+export const getAllScheduledNotificationsAsync = jest.fn(async () => []);
+export const getLastNotificationResponse = jest.fn(() => null);
+export const scheduleNotificationAsync = jest.fn();
+export const setNotificationCategoryAsync = jest.fn();
+export const setNotificationChannelAsync = jest.fn();
+export const setNotificationHandler = jest.fn();

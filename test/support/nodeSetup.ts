@@ -1,0 +1,5 @@
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: Number(process.env.TEST_SEED ?? 2027) });
+
+afterEach(() => setTimeZone());
