@@ -1,0 +1,65 @@
+import { readFileSync } from 'node:fs';
+
+import { buildCalendar, buildCanvasTerm } from '../support/builders';
+import { expect, test } from './support/fixtures';
+
+const CANVAS_TEXT = readFileSync('test/fixtures/calendars/canvas.ics', 'utf8');
+
+async function pickCalendar(app, text) {
+  await app.openFromMore('Import a school calendar');
+  await app.pickFile('Choose a calendar file', text);
+}
+
+test('a term of 80 deadlines goes into an empty app with one tap', async ({ app }) => {
+  await app.launchEmpty();
+  await app.tapButton('Import a school calendar');
+  await app.pickFile('Choose a calendar file', buildCanvasTerm(80));
+  await app.tapButton('Import 80 items');
+  await expect(app.getByRole('heading', 'Later, 74')).toBeVisible();
+});
+
+test('each course goes to an existing subject or a renamed new one', async ({ app }) => {
+  await app.launchWithTables();
+  await pickCalendar(app, CANVAS_TEXT);
+  await app.tapButton('Subject for MATH 120: New subject');
+  await app.tapButton('Maths');
+  await app.fillField('Short name for CHEM 101', 'Chemistry');
+  await app.tapButton('Import 2 items');
+  await expect(app.getRow('Problem set 4 (part b)')).toContainText('Maths');
+  await expect(app.getRow('Lab report')).toContainText('Chemistry');
+});
+
+test('other events are folded away and unticked', async ({ app }) => {
+  await app.launchEmpty();
+  await pickCalendar(app, CANVAS_TEXT);
+  await app.tapButton(/^1 past or other event/);
+  await expect(app.getByRole('checkbox', /^Drop-in help/)).not.toBeChecked();
+});
+
+test('a newer export offers a moved date and no duplicate', async ({ app }) => {
+  await app.launchEmpty();
+  await pickCalendar(app, CANVAS_TEXT);
+  await app.tapButton('Import 2 items');
+  await pickCalendar(app, CANVAS_TEXT.replaceAll('20270318', '20270325'));
+  await expect(app.getText('Moved from Thu 18 Mar, 16:00')).toBeVisible();
+  await app.tapButton('Import 1 item');
+  await expect(app.getRow('Lab report')).toHaveText([/Thu 25 Mar, 16:00/]);
+});
+
+test('a calendar of unknown shape starts unticked, with Select all', async ({ app }) => {
+  await app.launchEmpty();
+  await pickCalendar(
+    app,
+    buildCalendar('-//Google Inc//EN', [['UID:1', 'SUMMARY:Science fair', 'DTSTART;VALUE=DATE:20270320']]),
+  );
+  await expect(app.getByRole('checkbox', /^Science fair/)).not.toBeChecked();
+  await app.tapButton('Select all');
+  await app.tapButton('Import 1 item');
+  await expect(app.getRow('Science fair')).toBeVisible();
+});
+
+test('any other file gets a message that names the cause', async ({ app, page }) => {
+  await app.launchEmpty();
+  await pickCalendar(app, '<html>Sign in</html>');
+  await expect(page.getByRole('dialog')).toContainText('This is a web page, not a calendar.');
+});
