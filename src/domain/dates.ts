@@ -44,8 +44,9 @@ function parseAtNoon(date: string): dayjs.Dayjs {
   return dayjs(`${date}T12:00`);
 }
 
+/** Planning calls this for every reminder, and dayjs's `add` would be half of that time. */
 export function addDays(date: string, dayCount: number): string {
-  return toDateString(parseAtNoon(date).add(dayCount, 'day').valueOf());
+  return toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
 
 /** Clamps to the last day of a shorter month. */
@@ -56,6 +57,17 @@ export function addMonths(date: string, monthCount: number): string {
 export function countDaysBetween(startDate: string, endDate: string): number {
   // Date-only strings parse as UTC, where every day has the same length.
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Consecutive local days have consecutive numbers. */
+export function getLocalDayNumber(instant: string): number {
+  const moment = new Date(instant);
+  return Math.floor((moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+}
+
+/** One millisecond into the minute of `timestamp`, when an item due in that minute has become overdue. */
+export function getMinuteTick(timestamp: number): number {
+  return timestamp - (timestamp % MINUTE_MS) + 1;
 }
 
 /** 0 is Sunday. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/dates';
+import { getMinuteTick, MINUTE_MS } from '@/domain/dates';
 import { completeElapsedSessions, findCurrentSession, getCountdownEnd } from '@/domain/focus/sessions';
 import { upsertRows } from '@/domain/tables';
 
@@ -14,15 +14,14 @@ export function startTicker({ store, services: { clock }, updateTables }: StoreC
     if (!isForeground) return timer.cancel();
 
     const now = clock.now().getTime();
-    // One millisecond into the minute, because an item is overdue only after its due moment.
-    const nextMinute = now - (now % MINUTE_MS) + MINUTE_MS + 1;
+    const nextMinute = getMinuteTick(now) + MINUTE_MS;
     const countdownEnd = getCountdownEnd(findCurrentSession(tables.sessions), now) ?? Infinity;
     timer.start(handleTick, Math.min(nextMinute, countdownEnd) - now);
 
     const completedSessions = completeElapsedSessions(tables.sessions, now);
     if (completedSessions.length > 0)
       updateTables(({ sessions }) => ({ sessions: upsertRows(sessions, completedSessions) }));
-    else store.setState({ now });
+    else store.setState({ now: Math.max(now, getMinuteTick(now)) });
   }
 
   store.subscribe((state, previous) => {

@@ -9,6 +9,9 @@ import { FakeStorage } from '../support/FakeStorage';
 
 const launchWithAssignment = () => launchPhone({ assignments: [buildAssignment()] });
 
+const openStore = (storage) => createDocumentStore(storage, () => crypto.randomUUID());
+const readDocuments = (storage) => openStore(storage).read((documents) => documents);
+
 function replaceInStore({ values }, searchText, replacement) {
   values.forEach((value, key) => values.set(key, value.replaceAll(searchText, replacement)));
 }
@@ -51,10 +54,9 @@ test('any sequence of commits reads back as the last one', async () => {
   await fc.assert(
     fc.asyncProperty(tableVersions, async (versions) => {
       const storage = new FakeStorage();
-      const openStore = () => createDocumentStore(storage, () => crypto.randomUUID());
-      const documentStore = openStore();
+      const documentStore = openStore(storage);
       for (const table of versions) await documentStore.commit({ table });
-      expect(await openStore().read()).toEqual({ table: versions.at(-1) });
+      expect(await readDocuments(storage)).toEqual({ table: versions.at(-1) });
     }),
     { numRuns: 40 },
   );
@@ -67,6 +69,32 @@ test('a tick writes only the tables that it changes', async () => {
   await phone.waitUntilIdle();
   const tableNames = phone.storage.writtenKeys.map((key) => key.split(':')[2]).filter(Boolean);
   expect(new Set(tableNames)).toEqual(new Set(['assignments', 'reminders', 'achievements']));
+});
+
+test('random edits to a table of many pages read back in order', async () => {
+  const splice = fc.record({ index: fc.nat(400), deleteCount: fc.nat(120), insertCount: fc.nat(120) });
+  await fc.assert(
+    fc.asyncProperty(fc.array(splice, { minLength: 1 }), async (splices) => {
+      const storage = new FakeStorage();
+      const documentStore = openStore(storage);
+      let table = buildAssignments(350);
+      for (const { index, deleteCount, insertCount } of splices) {
+        table = table.toSpliced(index, deleteCount, ...buildAssignments(insertCount));
+        await documentStore.commit({ table });
+      }
+      expect(await readDocuments(storage)).toEqual({ table });
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('the first tick after a start rewrites one page of a large table', async () => {
+  const phone = await launchPhone({ assignments: buildAssignments(1000) });
+  await phone.restartApp();
+  phone.storage.writtenKeys = [];
+  phone.actions.toggleCompleted('item-450');
+  await phone.waitUntilIdle();
+  expect(phone.storage.writtenKeys.filter((key) => key.includes(':assignments:'))).toHaveLength(1);
 });
 
 describe('when a write fails', () => {

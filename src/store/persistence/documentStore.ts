@@ -1,31 +1,39 @@
 import * as z from 'zod';
 
 import { SCHEMA_VERSION } from '@/domain/schema';
-import { takePrefix } from '@/domain/text';
 import { assertSupportedVersion } from '@/domain/validation';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+
+import { joinPages, type Page, paginate, rebindPages, serializePage } from './pages';
 
 const KEY_PREFIX = 'termlark:';
 const HEAD_KEY = `${KEY_PREFIX}head`;
 /** The head of a store whose first commit has not finished. */
 const EMPTY_HEAD = 'empty';
-const MAX_PART_LENGTH = 200_000;
 
-const manifestSchema = z.object({ partKeys: z.record(z.string(), z.array(z.string())) });
-const documentSchema = z.object({ data: z.unknown() });
+/** For each document, the keys of each of its pages. */
+const manifestSchema = z.object({ pageKeys: z.record(z.string(), z.array(z.array(z.string()))) });
+const pageSchema = z.object({ data: z.unknown() });
 
 export type Documents = Record<string, unknown>;
 
 export interface DocumentStore {
-  /** Resolves to null if nothing was ever committed. Rejects if anything is missing or unreadable. */
-  read(): Promise<Documents | null>;
+  /** Resolves to null if nothing was ever committed. Rejects if anything is missing, unreadable or invalid. */
+  read<Valid extends Documents>(validate: (documents: Documents) => Valid): Promise<Valid | null>;
   /** Replaces the given documents atomically. Others keep their last committed value. */
   commit(documents: Documents): Promise<void>;
 }
 
+function mapValues<Value, Result>(
+  record: Record<string, Value>,
+  transform: (value: Value, name: string) => Result,
+): Record<string, Result> {
+  return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, transform(value, name)]));
+}
+
 /** Stores one JSON document per table. A commit writes fresh keys, then switches the head key to them. */
 export function createDocumentStore(storage: KeyValueStorage, createId: () => string): DocumentStore {
-  let committedPartKeys: Record<string, string[]> = {};
+  let committedPages: Record<string, Page[]> = {};
   let isUninitialized = false;
 
   async function readVersionedJson(keys: string[]): Promise<unknown> {
@@ -37,12 +45,31 @@ export function createDocumentStore(storage: KeyValueStorage, createId: () => st
     return json;
   }
 
+  async function readPage(keys: string[]): Promise<Page> {
+    return { keys, data: pageSchema.parse(await readVersionedJson(keys)).data };
+  }
+
   async function listOwnKeys(): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
 
+  async function removeKeysExcept(liveKeys: Set<string>): Promise<void> {
+    const unusedKeys = (await listOwnKeys()).filter((key) => !liveKeys.has(key));
+    if (unusedKeys.length > 0) await storage.multiRemove(unusedKeys);
+  }
+
+  async function writeFreshEntries(entries: [string, string][]): Promise<void> {
+    try {
+      await storage.multiSet(entries);
+    } catch (error) {
+      // Otherwise each retry on a nearly full disk would leave less room for the next.
+      await storage.multiRemove(entries.map(([key]) => key));
+      throw error;
+    }
+  }
+
   return {
-    async read() {
+    async read(validate) {
       const head = await storage.getItem(HEAD_KEY);
       if (head === EMPTY_HEAD) return null;
       if (head === null) {
@@ -50,15 +77,15 @@ export function createDocumentStore(storage: KeyValueStorage, createId: () => st
         isUninitialized = true;
         return null;
       }
-      const { partKeys } = manifestSchema.parse(await readVersionedJson([head]));
-      const entries = await Promise.all(
-        Object.entries(partKeys).map(async ([name, keys]) => [
-          name,
-          documentSchema.parse(await readVersionedJson(keys)).data,
-        ]),
+
+      const { pageKeys } = manifestSchema.parse(await readVersionedJson([head]));
+      const pageReads = Object.entries(pageKeys).map(
+        async ([name, keys]) => [name, await Promise.all(keys.map(readPage))] as const,
       );
-      committedPartKeys = partKeys;
-      return Object.fromEntries(entries);
+      const storedPages = Object.fromEntries(await Promise.all(pageReads));
+      const documents = validate(mapValues(storedPages, joinPages));
+      committedPages = mapValues(storedPages, (pages, name) => rebindPages(pages, documents[name]));
+      return documents;
     },
 
     async commit(documents) {
@@ -67,29 +94,28 @@ export function createDocumentStore(storage: KeyValueStorage, createId: () => st
       isUninitialized = false;
 
       const manifestKey = KEY_PREFIX + createId();
-      const partKeys = { ...committedPartKeys };
       const entries: [string, string][] = [];
-      for (const [name, data] of Object.entries(documents)) {
-        let text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
-        const keys: string[] = [];
-        while (text) {
-          const part = takePrefix(text, MAX_PART_LENGTH);
-          const key = `${manifestKey}:${name}:${keys.length}`;
-          keys.push(key);
-          entries.push([key, part]);
-          text = text.slice(part.length);
-        }
-        partKeys[name] = keys;
+
+      function createPage(name: string, data: unknown): Page {
+        const pageEntries = serializePage(data).map((part, index): [string, string] => [
+          `${manifestKey}:${name}:${entries.length + index}`,
+          part,
+        ]);
+        entries.push(...pageEntries);
+        return { data, keys: pageEntries.map(([key]) => key) };
       }
-      entries.push([manifestKey, JSON.stringify({ schemaVersion: SCHEMA_VERSION, partKeys })]);
 
-      await storage.multiSet(entries);
+      const changedPages = mapValues(documents, (data, name) =>
+        paginate(data, committedPages[name] ?? [], (pageData) => createPage(name, pageData)),
+      );
+      const nextPages = { ...committedPages, ...changedPages };
+      const pageKeys = mapValues(nextPages, (pages) => pages.map((page) => page.keys));
+      entries.push([manifestKey, JSON.stringify({ schemaVersion: SCHEMA_VERSION, pageKeys })]);
+
+      await writeFreshEntries(entries);
       await storage.setItem(HEAD_KEY, manifestKey);
-      committedPartKeys = partKeys;
-
-      const liveKeys = new Set([HEAD_KEY, manifestKey, ...Object.values(partKeys).flat()]);
-      const unusedKeys = (await listOwnKeys()).filter((key) => !liveKeys.has(key));
-      if (unusedKeys.length > 0) await storage.multiRemove(unusedKeys);
+      committedPages = nextPages;
+      await removeKeysExcept(new Set([HEAD_KEY, manifestKey, ...Object.values(pageKeys).flat(2)]));
     },
   };
 }

@@ -6,12 +6,18 @@ import { assertIntegrity, parseTables } from '@/domain/validation';
 import type { FileService } from '@/services/files/FileService';
 
 import type { LastGoodCopy } from '../state';
-import type { DocumentStore } from './documentStore';
+import type { Documents, DocumentStore } from './documentStore';
 
 type LoadResult =
   | { status: 'loaded'; tables: Tables; device: DeviceState }
   | { status: 'empty' }
   | { status: 'damaged' | 'missing' | 'newerVersion'; lastGoodCopy: LastGoodCopy | null };
+
+function validateDocuments(documents: Documents): Tables & { device: DeviceState } {
+  const tables = parseTables(documents);
+  assertIntegrity(dropOrphanReminders(tables));
+  return { ...tables, device: deviceStateSchema.parse(documents.device) };
+}
 
 async function loadLastGoodCopy(files: FileService): Promise<LastGoodCopy | null> {
   try {
@@ -25,11 +31,10 @@ async function loadLastGoodCopy(files: FileService): Promise<LastGoodCopy | null
 /** Never rejects and never writes. A store that cannot be read is reported as damaged, not as empty. */
 export async function loadStoredState(documentStore: DocumentStore, files: FileService): Promise<LoadResult> {
   try {
-    const documents = await documentStore.read();
+    const documents = await documentStore.read(validateDocuments);
     if (documents) {
-      const tables = parseTables(documents);
-      assertIntegrity(dropOrphanReminders(tables));
-      return { status: 'loaded', tables, device: deviceStateSchema.parse(documents.device) };
+      const { device, ...tables } = documents;
+      return { status: 'loaded', tables, device };
     }
     // Both platforms silently replace a database that they cannot open. The copy shows that one existed.
     if (await files.hasLastGoodCopy())

@@ -31,6 +31,8 @@ export function createPersistence(context: StoreContext): Persistence {
       savedDocuments = documents;
       if (store.getState().hasSaveFailed) store.setState({ hasSaveFailed: false });
     } catch (error) {
+      // A commit can fail after it took effect, so no table is assumed to be saved.
+      savedDocuments = {};
       store.setState({ hasSaveFailed: true });
       throw error;
     } finally {
