@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Termlark</title>
     <link rel="icon" href="data:," />
+    <link rel="preload" href="/canvaskit.wasm" as="fetch" crossorigin />
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>

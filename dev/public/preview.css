@@ -31,6 +31,15 @@ body,
 .panel {
   display: none;
 }
+/*
+ * A phone keeps covered screens and inactive tabs laid out but out of reach. React Navigation's web
+ * version collapses the first and leaves the second focusable.
+ */
+.phone [aria-hidden='true'][style*='display: none'],
+.phone [style*='z-index: -1'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .visually-hidden {
   position: absolute;
   width: 1px;

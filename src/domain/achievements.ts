@@ -1,5 +1,5 @@
 import { getDueTimestamp } from './assignments/due';
-import { countDaysBetween, DAY_MS, toDateString } from './dates';
+import { DAY_MS, getLocalDayNumber } from './dates';
 import type { Achievement, Assignment, Tables } from './schema';
 
 export const ACHIEVEMENT_KEYS = [
@@ -39,18 +39,17 @@ function countFocusHours(tables: Tables): number {
   return Math.floor(listFocusSeconds(tables).reduce((sum, seconds) => sum + seconds, 0) / 3600);
 }
 
-function measureLongestStreak(tables: Tables): number {
-  const dates = new Set<string>();
-  for (const { completedAt } of listCompleted(tables)) {
-    if (completedAt) dates.add(toDateString(Date.parse(completedAt)));
+function measureLongestStreak({ assignments }: Tables): number {
+  const dayNumbers = new Set<number>();
+  for (const { status, completedAt } of assignments) {
+    if (status === 'completed' && completedAt) dayNumbers.add(getLocalDayNumber(completedAt));
   }
   let longestStreak = 0;
-  let currentStreak = 0;
-  let previousDate: string | null = null;
-  for (const date of [...dates].sort()) {
-    currentStreak = previousDate && countDaysBetween(previousDate, date) === 1 ? currentStreak + 1 : 1;
-    longestStreak = Math.max(longestStreak, currentStreak);
-    previousDate = date;
+  for (const dayNumber of dayNumbers) {
+    if (dayNumbers.has(dayNumber - 1)) continue;
+    let streak = 1;
+    while (dayNumbers.has(dayNumber + streak)) streak += 1;
+    longestStreak = Math.max(longestStreak, streak);
   }
   return longestStreak;
 }

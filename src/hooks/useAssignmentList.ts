@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { type AssignmentFilter, filterAssignments } from '@/domain/assignments/filtering';
 import { getGroupingTimestamp, groupAssignments } from '@/domain/assignments/grouping';
@@ -15,7 +15,11 @@ interface AssignmentListModel {
 }
 
 export function useAssignmentList(filter: AssignmentFilter): AssignmentListModel {
-  const assignments = useTable('assignments');
+  const latestAssignments = useTable('assignments');
+  const deferredAssignments = useDeferredValue(latestAssignments);
+  // A tick is painted before the list regroups. An added or deleted row is its own feedback, so it does not wait.
+  const assignments =
+    deferredAssignments.length === latestAssignments.length ? deferredAssignments : latestAssignments;
   const subjects = useTable('subjects');
   const groupingTimestamp = usePlannerState((state) =>
     getGroupingTimestamp(state.tables.assignments, state.now),

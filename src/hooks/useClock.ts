@@ -1,12 +1,17 @@
 import { useEffect, useState } from 'react';
 
-import { SECOND_MS, toDateString } from '@/domain/dates';
+import { getMinuteTick, SECOND_MS, toDateString } from '@/domain/dates';
 
 import { usePlannerState, useServices } from './usePlanner';
 
 /** A timestamp that advances every minute, and with every write. */
 export function useNow(): number {
   return usePlannerState((state) => state.now);
+}
+
+/** Like `useNow`, but unaffected by writes within the minute. */
+export function useCurrentMinute(): number {
+  return usePlannerState((state) => getMinuteTick(state.now));
 }
 
 export function useToday(): string {

@@ -96,7 +96,11 @@ export function useQuickAdd(): QuickAddModel {
     if (!draft) return setEntry({ ...submitted, error: describeValidationError(error.issues[0]?.message) });
 
     actions.addAssignment(draft);
-    actions.showNotice(t('notice.added', { due: formatter.formatDue(draft) }));
+    // The toast waits, so that the new row is painted first.
+    services.clock.setTimeout(
+      () => actions.showNotice(t('notice.added', { due: formatter.formatDue(draft) })),
+      0,
+    );
     setEntry(EMPTY_ENTRY);
   }
 

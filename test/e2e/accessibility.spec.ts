@@ -12,7 +12,9 @@ function listSmallTargets() {
   );
   return [...controls]
     .filter(
-      (control) => control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44,
+      (control) =>
+        control.checkVisibility({ visibilityProperty: true }) &&
+        Math.min(control.offsetWidth, control.offsetHeight) < 44,
     )
     .map((control) => control.ariaLabel);
 }
@@ -23,7 +25,7 @@ function listOverflowingTexts() {
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' || isInScroller(element.parentElement));
   return [...document.querySelectorAll('[dir=auto]')]
-    .filter((text) => text.checkVisibility() && !isInScroller(text))
+    .filter((text) => text.checkVisibility({ visibilityProperty: true }) && !isInScroller(text))
     .filter(
       (text) => text.getBoundingClientRect().right > innerWidth || text.getBoundingClientRect().left < 0,
     )

@@ -1,4 +1,4 @@
-import { type NavigationProp, useNavigation, useNavigationState } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -21,7 +21,7 @@ const EDGE_RESISTANCE = 0.2;
 export function SwipeablePage({ name, children }: { name: TabName; children: ReactNode }): ReactNode {
   const navigation = useNavigation<NavigationProp<TabParams>>();
   const tabIndex = TAB_NAMES.indexOf(name);
-  const isSelected = useNavigationState((state) => state.index === tabIndex);
+
   const previousTab = TAB_NAMES[tabIndex - 1];
   const nextTab = TAB_NAMES[tabIndex + 1];
   const offset = useSharedValue(0);
@@ -48,9 +48,7 @@ export function SwipeablePage({ name, children }: { name: TabName; children: Rea
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <Animated.View style={[{ flex: 1, display: isSelected ? 'flex' : 'none' }, pageStyle]}>
-        {children}
-      </Animated.View>
+      <Animated.View style={[{ flex: 1 }, pageStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -24,7 +24,7 @@ interface AssignmentListProps {
 const getItemKey = (item: ListItem): string => item.key;
 const getItemKind = (item: ListItem): string => item.kind;
 
-export function AssignmentList({
+export const AssignmentList = memo(function AssignmentList({
   items,
   header,
   footer,
@@ -82,4 +82,4 @@ export function AssignmentList({
       {actionTarget && <QuickActionsSheet assignment={actionTarget} onClose={() => setActionTarget(null)} />}
     </>
   );
-}
+});

@@ -9,14 +9,13 @@ import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
 import { joinDetails } from '@/locales/descriptions';
 
-import { Checkbox } from '../ui/Checkbox';
 import { ColorDot } from '../ui/ColorDot';
-import { playHapticFeedback } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { type SwipeAction, SwipeableRow } from '../ui/SwipeableRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Countdown } from './Countdown';
+import { TickCheckbox } from './TickCheckbox';
 
 interface AssignmentRowProps {
   assignment: Assignment;
@@ -63,15 +62,10 @@ export const AssignmentRow = memo(function AssignmentRow({
     onCommit: () => toggleCompleted(id),
   };
 
-  function handleTick(): void {
-    playHapticFeedback();
-    toggleCompleted(id);
-  }
-
   return (
     <SwipeableRow leftSwipe={deleteAction} rightSwipe={toggleAction}>
       <View className="flex-row rounded-row border border-raised bg-page">
-        <Checkbox label={t('assignments.tick', { title })} isChecked={isCompleted} onPress={handleTick} />
+        <TickCheckbox assignment={assignment} />
         <Touchable
           label={`${title}, ${spokenDetails}`}
           onPress={() => navigation.navigate('AssignmentEdit', { assignmentId: id })}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getDueTimestamp } from '@/domain/assignments/due';
 import { toDateString } from '@/domain/dates';
 import type { Assignment } from '@/domain/schema';
-import { usePlannerState } from '@/hooks/usePlanner';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { describeCountdown } from '@/locales/descriptions';
 
 import { Text, type Tone } from '../ui/Text';
@@ -13,13 +13,12 @@ function getUrgencyTone(assignment: Assignment, now: number): Tone {
   return assignment.dueDate === toDateString(now) ? 'warning' : 'muted';
 }
 
-/** Selects its own text from the clock, so it renders only when that text changes and its row does not. */
+/** Reads the clock itself, so that its row does not render every minute. */
 export function Countdown({ assignment }: { assignment: Assignment }): ReactNode {
-  const text = usePlannerState((state) => describeCountdown(assignment, state.now));
-  const tone = usePlannerState((state) => getUrgencyTone(assignment, state.now));
+  const now = useCurrentMinute();
   return (
-    <Text variant="caption" weight="semibold" tone={tone} className="text-right">
-      {text}
+    <Text variant="caption" weight="semibold" tone={getUrgencyTone(assignment, now)} className="text-right">
+      {describeCountdown(assignment, now)}
     </Text>
   );
 }

@@ -84,20 +84,24 @@ export class AppDriver {
     return this.getByRole('region', 'Notification');
   }
 
+  tapLocator(locator) {
+    return locator.tap();
+  }
+
   tapButton(name) {
-    return this.getByRole('button', name).tap();
+    return this.tapLocator(this.getByRole('button', name));
   }
 
   tapRadio(name) {
-    return this.getByRole('radio', name).tap();
+    return this.tapLocator(this.getByRole('radio', name));
   }
 
   tapCheckbox(name) {
-    return this.getByRole('checkbox', name).tap();
+    return this.tapLocator(this.getByRole('checkbox', name));
   }
 
   openTab(name) {
-    return this.getByRole('tab', name).tap();
+    return this.tapLocator(this.getByRole('tab', name));
   }
 
   async openFromMore(name) {
