@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { PlannerApp } from '@/app/App';
 import { createPlanner } from '@/store/planner';
 
+import { cancelClickAfterDrag } from './preview/cancelClickAfterDrag';
 import { ControlPanel } from './preview/ControlPanel';
 import { NotificationCard } from './preview/NotificationCard';
 import { createPreviewApi } from './preview/previewApi';
@@ -32,6 +33,7 @@ const planner = createPlanner({
 });
 
 window.preview = createPreviewApi({ planner, clock, scheduler, system });
+cancelClickAfterDrag();
 
 function Preview(): ReactNode {
   return (

@@ -28,6 +28,10 @@ body,
 .phone textarea {
   outline: none;
 }
+/* A multi-line input grows with its text on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
 .panel {
   display: none;
 }

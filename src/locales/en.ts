@@ -71,7 +71,7 @@ export const en = {
     },
     allDone: {
       title: 'All done',
-      message: 'Nothing here is waiting for you. Enjoy it.',
+      message: 'Nothing here is waiting for you.',
       action: 'Add an assignment',
     },
   },

@@ -73,7 +73,14 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
       exit={exit}
       onSave={handleSave}
     >
-      <FormTextField name="title" label={t('common.title')} autoFocus={!params.assignmentId} />
+      <FormTextField
+        multiline
+        blurOnSubmit
+        enterKeyHint="done"
+        name="title"
+        label={t('common.title')}
+        autoFocus={!params.assignmentId}
+      />
       {original && (
         <SwitchRow
           label={t('group.completed')}
@@ -85,7 +92,7 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
       <DueFields />
       <ReminderFields original={original} />
       <ClassificationFields />
-      <FormTextField multiline name="notes" label={t('assignmentForm.notes')} />
+      <FormTextField multiline name="notes" label={t('assignmentForm.notes')} className="min-h-28" />
       <StepsField />
       <RepeatField />
       {original && (

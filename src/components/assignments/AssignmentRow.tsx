@@ -79,21 +79,21 @@ export const AssignmentRow = memo(function AssignmentRow({
           }
           className="flex-1 gap-0.5 py-3 pr-3"
         >
-          <View className="flex-row items-center gap-1.5">
-            <Text
-              weight="semibold"
-              tone={isCompleted ? 'muted' : 'ink'}
-              numberOfLines={2}
-              className={`shrink ${isCompleted ? 'line-through' : 'no-underline'}`}
-            >
-              {title}
-            </Text>
-            {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
-            {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
-            {series && <Icon name="repeat" size={16} tone="muted" />}
-            <View className="ml-auto max-w-[45%]">
-              {!isCompleted && <Countdown assignment={assignment} />}
+          <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+            <View className="grow basis-3/5 flex-row items-center gap-1.5">
+              <Text
+                weight="semibold"
+                tone={isCompleted ? 'muted' : 'ink'}
+                numberOfLines={3}
+                className={`shrink ${isCompleted ? 'line-through' : 'no-underline'}`}
+              >
+                {title}
+              </Text>
+              {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
+              {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
+              {series && <Icon name="repeat" size={16} tone="muted" />}
             </View>
+            {!isCompleted && <Countdown assignment={assignment} />}
           </View>
           <View className="flex-row gap-1.5">
             <View className="pt-1">{subject && <ColorDot color={subject.color} />}</View>

@@ -36,7 +36,7 @@ export function DayCell({
       label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
-      className="flex-1 items-center border-t border-raised py-1"
+      className="flex-1 items-center py-1"
     >
       <View
         className={`min-h-8 min-w-8 items-center justify-center rounded-full border ${isSelected ? 'border-accent bg-accent' : outlineClass}`}

@@ -56,7 +56,7 @@ export function MonthGrid({ selectedDate, assignmentsByDate, onSelect }: MonthGr
         ))}
       </View>
       {buildMonthGrid(getMonthStart(selectedDate), locale.firstWeekday).map((week, weekIndex) => (
-        <View key={weekIndex} className="flex-row">
+        <View key={weekIndex} className="flex-row border-t border-raised">
           {week.map(renderCell)}
         </View>
       ))}

@@ -25,9 +25,9 @@ export function SubjectAverageRow({ subject, marks }: { subject: Subject; marks:
       onPress={() => navigation.navigate('SubjectMarks', { subjectId: subject.id })}
       className="mb-2 flex-row flex-wrap items-center justify-end gap-x-2 rounded-row border border-raised px-4 py-3"
     >
-      <View className="grow basis-28 flex-row items-center gap-3">
+      <View className="max-w-full grow flex-row items-center gap-3">
         <ColorDot color={subject.color} size={14} />
-        <View className="flex-1">
+        <View className="shrink">
           <Text weight="semibold" numberOfLines={2}>
             {subject.name}
           </Text>

@@ -55,17 +55,17 @@ export function QuickAddBar({ onOpenSearch, children }: QuickAddBarProps): React
         )}
       </View>
       <View style={{ display: result ? 'none' : 'flex' }}>{children}</View>
-      {result && (
-        <View className="px-4">
-          {error !== undefined && <FieldError message={error} />}
-          <QuickAddChips model={model} result={result} />
-        </View>
-      )}
       {missingField && (
         <MissingFieldPrompt
           field={missingField}
           onAnswer={(value) => submitAndRefocus({ [missingField]: value })}
         />
+      )}
+      {result && (
+        <View className="px-4">
+          {error !== undefined && <FieldError message={error} />}
+          <QuickAddChips model={model} result={result} />
+        </View>
       )}
     </View>
   );

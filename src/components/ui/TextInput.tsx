@@ -25,7 +25,7 @@ export function TextInput({ label, hasError = false, className = '', ...props }:
       cursorColor={colors.accentInk}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={INPUT_STYLE}
-      className={`min-w-0 rounded-field border px-3 py-2 font-regular text-ink ${props.multiline ? 'min-h-28' : 'min-h-12'} ${borderClass} ${className}`}
+      className={`min-h-12 min-w-0 rounded-field border px-3 py-[11px] font-regular text-ink ${borderClass} ${className}`}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import {
   seriesSchema,
   stepSchema,
 } from '../schema';
+import { collapseWhitespace } from '../text';
 
 const MAX_SERIES_MONTHS = 12;
 
@@ -23,7 +24,6 @@ const stepsSchema = z
 export const assignmentDraftSchema = assignmentSchema
   .pick({
     subjectId: true,
-    title: true,
     type: true,
     dueDate: true,
     dueTime: true,
@@ -31,6 +31,8 @@ export const assignmentDraftSchema = assignmentSchema
     reminderOffsets: true,
   })
   .extend({
+    // A pasted title can contain line breaks.
+    title: z.string().transform(collapseWhitespace).pipe(assignmentSchema.shape.title),
     notes: assignmentSchema.shape.notes.unwrap(),
     steps: stepsSchema,
     oneOffReminder: assignmentSchema.shape.oneOffReminder.unwrap().nullable(),

@@ -85,6 +85,10 @@ export class ReminderModel {
 
   undoDeletions(now) {
     if (now < this.undoDeadline) this.items.push(...this.deletedItems);
+    this.expireUndo();
+  }
+
+  expireUndo() {
     this.undoDeadline = 0;
   }
 }

@@ -221,9 +221,13 @@ export const CHANGE_COMMANDS = {
     return phone.changePermission('granted');
   },
 
-  restart: ({ phone }) => phone.restartApp(),
+  restart({ phone, model }) {
+    model.expireUndo();
+    return phone.restartApp();
+  },
 
-  forceStop({ phone }) {
+  forceStop({ phone, model }) {
+    model.expireUndo();
     phone.scheduler.forceStop();
     return phone.restartApp();
   },
@@ -238,7 +242,8 @@ export const TIME_COMMANDS = {
     await phone.setForeground(true);
   },
 
-  async waitForNextReminder({ phone }) {
+  async waitForNextReminder({ phone, model }) {
+    model.expireUndo();
     phone.killApp();
     const next = phone.pending.find(({ fireAt }) => Date.parse(fireAt) > phone.clock.timestamp);
     // Whole minutes, so that no reminder is ever under the scheduler's two-second minimum.
