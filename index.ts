@@ -4,17 +4,18 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import type { Services } from '@/services';
 import { deviceClock } from '@/services/clock/deviceClock';
 import { deviceDateTimePicker } from '@/services/dateTimePicker/deviceDateTimePicker';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { devicePhotos } from '@/services/photos/devicePhotos';
 import { createDeviceScheduler } from '@/services/scheduler/deviceScheduler';
 import { createDeviceSystem } from '@/services/system/deviceSystem';
+import { startPlanner } from '@/store/planner';
 
 void preventAutoHideAsync();
 
-const services: Services = {
+// Android can remount the root component in a running process, and the store must have only one writer.
+const planner = startPlanner({
   clock: deviceClock,
   dateTimePicker: deviceDateTimePicker,
   files: deviceFiles,
@@ -22,6 +23,6 @@ const services: Services = {
   scheduler: createDeviceScheduler(),
   storage: AsyncStorage,
   system: createDeviceSystem(),
-};
+});
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { planner }));

@@ -5,8 +5,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
-import { PlannerApp } from '@/app/App';
-import { createPlanner } from '@/store/planner';
+import { App } from '@/app/App';
+import { startPlanner } from '@/store/planner';
 
 import { cancelClickAfterDrag } from './preview/cancelClickAfterDrag';
 import { ControlPanel } from './preview/ControlPanel';
@@ -22,7 +22,7 @@ import { createBrowserSystem } from './standIns/browserSystem';
 const clock = createBrowserClock();
 const scheduler = createBrowserScheduler(clock);
 const system = createBrowserSystem(scheduler);
-const planner = createPlanner({
+const planner = startPlanner({
   clock,
   dateTimePicker: browserDateTimePicker,
   files: createBrowserFiles(clock),
@@ -39,7 +39,7 @@ function Preview(): ReactNode {
   return (
     <div className="preview">
       <div className="phone">
-        <PlannerApp planner={planner} />
+        <App planner={planner} />
         <NotificationCard scheduler={scheduler} />
       </div>
       <ControlPanel api={window.preview} planner={planner} scheduler={scheduler} />

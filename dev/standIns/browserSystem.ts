@@ -40,7 +40,6 @@ export function createBrowserSystem(scheduler: MemoryScheduler): BrowserSystem {
     changePermission,
     subscribeToForeground(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
     },
     // A browser's `Date` follows the zone without a reload.
     hasTimeZoneChanged: () => false,

@@ -36,6 +36,8 @@ export interface MemoryScheduler extends ReminderScheduler {
   respond(notification: LocalNotification, action: NotificationResponse['action']): void;
   /** Cancels every alarm and leaves the list, as Android's force-stop does. */
   forceStop(): void;
+  /** Ends the app's process. Alarms continue. */
+  disconnectApp(): void;
 }
 
 /** A scheduler that fires on `clock` and is as strict as the given platform. */
@@ -118,9 +120,10 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
       responseListener = listener;
       if (launchResponse) listener(launchResponse);
       launchResponse = null;
-      return () => {
-        responseListener = null;
-      };
+    },
+
+    disconnectApp() {
+      responseListener = null;
     },
 
     respond(notification, action) {

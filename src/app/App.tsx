@@ -2,7 +2,7 @@ import '@/theme/global.css';
 
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,8 +15,7 @@ import { ToastHost } from '@/components/shell/ToastHost';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { PlannerContext, usePlannerState } from '@/hooks/usePlanner';
 import { i18n } from '@/locales/i18n';
-import type { Services } from '@/services';
-import { createPlanner, type Planner } from '@/store/planner';
+import type { Planner } from '@/store/planner';
 import { FONT_ASSETS } from '@/theme/fonts';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -31,18 +30,10 @@ function CurrentFlow(): ReactNode {
   return isOnboardingDone ? <RootNavigator /> : <OnboardingScreen />;
 }
 
-export function App({ services }: { services: Services }): ReactNode {
-  const [planner] = useState(() => createPlanner(services));
-  return <PlannerApp planner={planner} />;
-}
-
-/** The app around an existing planner, for an entry point that also needs the planner's actions. */
-export function PlannerApp({ planner }: { planner: Planner }): ReactNode {
+export function App({ planner }: { planner: Planner }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isDataLoaded = useStore(planner.store, (state) => state.status !== 'loading');
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => planner.start(), [planner]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

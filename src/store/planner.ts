@@ -33,11 +33,10 @@ export interface Planner {
   store: PlannerStore;
   services: Services;
   actions: PlannerActions;
-  /** Loads the data and listens to the device. Returns a function that stops listening. */
-  start(): () => void;
 }
 
-export function createPlanner(services: Services): Planner {
+/** Loads the data and listens to the device for the life of the process. Call it once. */
+export function startPlanner(services: Services): Planner {
   const context = createStoreContext(services);
   const { store } = context;
   const reminderSync = createReminderSync(context);
@@ -57,6 +56,10 @@ export function createPlanner(services: Services): Planner {
     store.setState({ isForeground, formatter });
   }
 
+  subscribeToResponses(context);
+  services.system.subscribeToForeground(handleForegroundChange);
+  void persistence.load();
+
   return {
     store,
     services,
@@ -70,15 +73,6 @@ export function createPlanner(services: Services): Planner {
       ...createSettingsActions(context, reminderSync),
       ...createSubjectActions(context),
       ...createUiActions(context),
-    },
-    start() {
-      const unsubscribeFromResponses = subscribeToResponses(context);
-      const unsubscribeFromForeground = services.system.subscribeToForeground(handleForegroundChange);
-      if (store.getState().status === 'loading') void persistence.load();
-      return () => {
-        unsubscribeFromResponses();
-        unsubscribeFromForeground();
-      };
     },
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 
@@ -9,7 +10,8 @@ export async function renderApp(tables = {}, preparePhone = () => undefined) {
   const phone = await launchPhone(tables);
   phone.killApp();
   await preparePhone(phone);
-  render(<App services={phone.createServices()} />);
+  await phone.launchApp();
+  render(<App planner={phone.planner} />);
   await act(() => phone.waitUntilIdle());
   await screen.findAllByRole('heading');
   return phone;
@@ -18,4 +20,8 @@ export async function renderApp(tables = {}, preparePhone = () => undefined) {
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+export function openTab(name) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }

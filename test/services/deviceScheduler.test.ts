@@ -143,3 +143,10 @@ test('cancelAll also removes delivered notifications', async () => {
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
+
+test('a reminders channel that is switched off counts as denied on Android', async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  expect(await scheduler.permissionStatus()).toBe({ ios: 'granted', android: 'denied' }[Platform.OS]);
+});

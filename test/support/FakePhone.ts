@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createPlanner } from '@/store/planner';
+import { startPlanner } from '@/store/planner';
 
 import { createMemoryScheduler } from '../../dev/standIns/memoryScheduler';
 import { buildTables, getLocalDate } from './builders';
@@ -91,9 +91,6 @@ export class FakePhone {
         getLocaleSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
         subscribeToForeground: (listener) => {
           appProcess.notifyForeground = listener;
-          return () => {
-            appProcess.notifyForeground = () => undefined;
-          };
         },
         hasTimeZoneChanged: () => this.hasTimeZoneChanged,
         setNativeTheme: () => undefined,
@@ -114,14 +111,13 @@ export class FakePhone {
   }
 
   launchApp() {
-    this.planner = createPlanner(this.createServices());
-    this.stopListening = this.planner.start();
+    this.planner = startPlanner(this.createServices());
     return this.waitUntilIdle();
   }
 
   killApp() {
     for (const cancelTimeout of this.appProcess.timeoutCancellers) cancelTimeout();
-    this.stopListening();
+    this.scheduler.disconnectApp();
   }
 
   async restartApp() {

@@ -1,4 +1,4 @@
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 // Android 13 reports this before the first prompt.
@@ -13,7 +13,7 @@ export const requestPermissionsAsync = jest.fn(() => {
   return getPermissionsAsync();
 });
 
-export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
+export const addNotificationResponseReceivedListener = jest.fn();
 export const cancelAllScheduledNotificationsAsync = jest.fn();
 export const cancelScheduledNotificationAsync = jest.fn();
 export const clearLastNotificationResponse = jest.fn();
@@ -21,6 +21,7 @@ export const dismissAllNotificationsAsync = jest.fn();
 export const dismissNotificationAsync = jest.fn(async () => undefined);
 export const getAllScheduledNotificationsAsync = jest.fn(async () => []);
 export const getLastNotificationResponse = jest.fn(() => null);
+export const getNotificationChannelAsync = jest.fn(async () => null);
 export const scheduleNotificationAsync = jest.fn();
 export const setNotificationCategoryAsync = jest.fn();
 export const setNotificationChannelAsync = jest.fn();

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { deleteCacheDirectory, deleteIfExists } from './deviceFileSystem';
 import type { FileService } from './FileService';
@@ -18,11 +19,15 @@ export const deviceFiles: FileService = {
   async pickFile() {
     deleteCacheDirectory(PICKER_DIRECTORY_NAME);
     // File providers report .ics and .json under many MIME types, so the content is validated instead.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const result = await getDocumentAsync({
+      type: '*/*',
+      // Android reads the file where it is, so an oversized one is refused without being copied.
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
     const asset = result.assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { byteCount: file.size, readText: () => file.text() };
+    return { byteCount: asset.size ?? file.size, readText: () => file.text() };
   },
 
   async shareBackup(fileName, text) {

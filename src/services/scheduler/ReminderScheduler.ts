@@ -32,6 +32,6 @@ export interface ReminderScheduler {
   listScheduled(): Promise<ScheduledNotification[]>;
   permissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
-  subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
+  /** Also reports the tap that launched the app. */
+  subscribeToResponses(listener: (response: NotificationResponse) => void): void;
 }

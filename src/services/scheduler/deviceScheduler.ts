@@ -43,7 +43,11 @@ function toPermissionStatus({
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return toPermissionStatus(await Notifications.getPermissionsAsync());
+  const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+  if (status !== 'granted' || Platform.OS !== 'android') return status;
+  // Android still reports the permission as granted when only this channel is switched off.
+  const channel = await Notifications.getNotificationChannelAsync('reminders');
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 function readDataField(
@@ -90,7 +94,7 @@ export function createDeviceScheduler(): ReminderScheduler {
     capacity: Platform.OS === 'ios' ? IOS_CAPACITY : ANDROID_CAPACITY,
 
     async schedule(id, fireAt, title, body, assignmentId) {
-      if ((await getPermissionStatus()) !== 'granted') return 'denied';
+      if (!(await Notifications.getPermissionsAsync()).granted) return 'denied';
       await ensureRegistered();
       // iOS lists a pending notification without its date, so `fireAt` is also stored in `data`.
       const payload = assignmentId
@@ -140,10 +144,9 @@ export function createDeviceScheduler(): ReminderScheduler {
         void Notifications.dismissNotificationAsync(response.notification.request.identifier);
       }
 
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      Notifications.addNotificationResponseReceivedListener(handleResponse);
       const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
-      return () => subscription.remove();
     },
   };
 }

@@ -13,8 +13,7 @@ export interface SystemService {
   /** Returns a random UUID. */
   createId(): string;
   getLocaleSettings(): LocaleSettings;
-  /** Returns a function that unsubscribes. */
-  subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+  subscribeToForeground(listener: (isForeground: boolean) => void): void;
   /** Whether the device is in another zone than when the JavaScript runtime started. */
   hasTimeZoneChanged(): boolean;
   /** Themes what the system draws for the app, such as the keyboard and its dialogs. */

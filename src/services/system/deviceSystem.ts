@@ -26,8 +26,7 @@ export function createDeviceSystem(): SystemService {
     },
     subscribeToForeground(listener) {
       // iOS reports `inactive` under a system prompt, while the app is still visible.
-      const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
-      return () => subscription.remove();
+      AppState.addEventListener('change', (state) => listener(state !== 'background'));
     },
     hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,
     setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

@@ -49,7 +49,7 @@ function handleResponse(context: StoreContext, response: NotificationResponse): 
 }
 
 /** Handles taps on notifications. A tap that arrives before the data is ready waits for it. */
-export function subscribeToResponses(context: StoreContext): () => void {
+export function subscribeToResponses(context: StoreContext): void {
   const queue: NotificationResponse[] = [];
 
   function drainQueue(): void {
@@ -57,13 +57,9 @@ export function subscribeToResponses(context: StoreContext): () => void {
     for (const response of queue.splice(0)) handleResponse(context, response);
   }
 
-  const unsubscribeFromStore = context.store.subscribe(drainQueue);
-  const unsubscribeFromScheduler = context.services.scheduler.subscribeToResponses((response) => {
+  context.store.subscribe(drainQueue);
+  context.services.scheduler.subscribeToResponses((response) => {
     queue.push(response);
     drainQueue();
   });
-  return () => {
-    unsubscribeFromStore();
-    unsubscribeFromScheduler();
-  };
 }
