@@ -20,8 +20,8 @@ const timeSchema = z.iso.time({ precision: -1 });
 const offsetsSchema = z.array(z.int().min(0).max(MAX_OFFSET_MINUTES));
 const titleSchema = z.string().trim().min(1, 'titleRequired').max(MAX_TITLE_LENGTH, 'titleTooLong');
 
-// `Date` maps years below 100 to 19xx, so a leading zero is rejected.
-export const dateSchema = z.iso.date('dateInvalid').regex(/^[1-9]/, 'dateInvalid');
+// Years run from 1000 to 8999: `Date` maps the first century to 19xx, and calendars use 9999 for "never".
+export const dateSchema = z.iso.date('dateInvalid').regex(/^[1-8]/, 'dateInvalid');
 export const timerMinutesSchema = z.int('minutesRange').min(1, 'minutesRange').max(180, 'minutesRange');
 
 export const subjectSchema = z.object({
@@ -126,6 +126,8 @@ const settingsSchema = z.object({
   defaultOffsets: offsetsSchema,
   onboardingDone: z.boolean(),
   schemaVersion: z.literal(SCHEMA_VERSION),
+  /** UIDs of the deadlines that earlier calendar imports offered, whether or not they were kept. */
+  reviewedEventUids: z.array(z.string()).optional(),
   timerLengths: z.object({ focusMinutes: timerMinutesSchema, breakMinutes: timerMinutesSchema }).optional(),
 });
 
@@ -154,7 +156,6 @@ export type Subject = z.infer<typeof subjectSchema>;
 export type Assignment = z.infer<typeof assignmentSchema>;
 export type AssignmentType = Assignment['type'];
 export type Priority = Assignment['priority'];
-export type Step = z.infer<typeof stepSchema>;
 export type Series = z.infer<typeof seriesSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Mark = z.infer<typeof markSchema>;

@@ -9,7 +9,7 @@ import { truncateText } from './text';
 const MAX_QUOTED_LENGTH = 40;
 const TABLES_WITH_IDS = ['subjects', 'assignments', 'reminders', 'marks', 'sessions', 'backgrounds'] as const;
 
-const versionedSchema = z.object({ schemaVersion: z.int().positive() });
+const versionedSchema = z.object({ schemaVersion: z.unknown().refine((value) => value !== undefined) });
 
 /** For example `assignments › 3 › dueDate: "2027-02-31"`. Rows count from 1. */
 function describeLocation(path: PropertyKey[], value: unknown): string {
@@ -24,7 +24,11 @@ function describeLocation(path: PropertyKey[], value: unknown): string {
 export function assertSupportedVersion(document: unknown): void {
   const result = versionedSchema.safeParse(document);
   if (!result.success) throw new InputError('notBackup');
-  if (result.data.schemaVersion > SCHEMA_VERSION) throw new InputError('newerVersion');
+  const { schemaVersion } = result.data;
+  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION)
+    throw new InputError('newerVersion');
+  if (schemaVersion !== SCHEMA_VERSION)
+    throw new InputError('invalidField', describeLocation(['schemaVersion'], schemaVersion));
 }
 
 /** Validates every field. */

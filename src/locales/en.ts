@@ -259,6 +259,8 @@ export const en = {
       new_other: '{{count}} new deadlines.',
       moved_one: '{{count}} date has moved.',
       moved_other: '{{count}} dates have moved.',
+      declined_one: '{{count}} that you left out or deleted is unticked.',
+      declined_other: '{{count}} that you left out or deleted are unticked.',
       event_one: '{{count}} upcoming event. Tick it if it’s a deadline.',
       event_other: '{{count}} upcoming events. Tick the ones that are deadlines.',
       imported_one: '{{count}} is already in Termlark.',

@@ -86,6 +86,7 @@ test.each([
   ],
   ['a floating time', 'DTSTART:20270319T100000', '2027-03-19', '10:00'],
   ['a bare date without VALUE=DATE', 'DTSTART:20270319', '2027-03-19', null],
+  ['a date that stands for never', 'DTSTART:99991231T235959Z', null, null],
   ['an impossible date', 'DTSTART:20270231T100000Z', null, null],
 ])('reads %s', (_description, line, dueDate, dueTime) => {
   expect(readEvent([line])).toMatchObject({ dueDate, dueTime });

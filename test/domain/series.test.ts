@@ -164,6 +164,27 @@ describe('editing this and following', () => {
     expect(saved.find(({ notes }) => notes).dueDate).toBe('2027-03-24');
   });
 
+  test('keeps a gap when the series moves to another weekday', () => {
+    const withGap = series.filter((occurrence) => occurrence !== series[2]);
+    const changes = { dueDate: '2027-03-16', repeat: moveRepeat(WEEKLY, '2027-03-17', '2027-03-16') };
+    expect(listDates(editSecond(withGap, changes).saved)).toEqual(['03-16', '03-30']);
+  });
+
+  test('does not move a completed occurrence onto a future date', () => {
+    const withCompleted = series.with(2, { ...series[2], status: 'completed' });
+    const { saved } = editSecond(withCompleted, {
+      repeat: { ...WEEKLY, frequency: 'monthly', endDate: '2027-04-30' },
+    });
+    expect(saved.at(-1)).toMatchObject({ dueDate: '2027-04-17', status: 'open' });
+  });
+
+  test('moves one weekday of several and leaves the others', () => {
+    const repeat = { ...WEEKLY, weekdays: [1, 3], endDate: '2027-03-24' };
+    const changes = { dueDate: '2027-03-16', repeat: moveRepeat(repeat, '2027-03-15', '2027-03-16') };
+    const { saved } = editSecond(createFromDraft(buildDraft({ repeat }), context), changes);
+    expect(listDates(saved)).toEqual(['03-16', '03-17', '03-23', '03-24']);
+  });
+
   test('removes open occurrences after an earlier end date', () => {
     expect(listDates(editSecond(series, { repeat: { ...WEEKLY, endDate: '2027-03-25' } }).removed)).toEqual([
       '03-31',

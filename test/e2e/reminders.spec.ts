@@ -13,6 +13,12 @@ test.describe('a delivered reminder', () => {
     await expect(app.getByRole('button', 'Completed, 1')).toBeVisible();
   });
 
+  test('a tap closes an open sheet and shows the item', async ({ app }) => {
+    await app.openQuickActions('Algebra sheet');
+    await app.tapButton(/^Due soon/);
+    await expect(app.getByRole('textbox', 'Title')).toHaveValue('Algebra sheet');
+  });
+
   test('Snooze survives a restart', async ({ app }) => {
     await app.tapButton('Snooze');
     await app.restart();

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/domain/dates';
 
 import { buildAssignment, buildAssignments } from '../support/builders';
-import { pressControl, renderApp } from './renderApp';
+import { openTab, pressControl, renderApp } from './renderApp';
 
 // Every row and screen contains text, so counting renders of Text shows what rendered.
 jest.mock('@/components/ui/Text', () => ({ Text: jest.fn(jest.requireActual('@/components/ui/Text').Text) }));
@@ -34,7 +34,7 @@ test('a minute renders only the countdowns', async () => {
 
 test('the focus clock renders nothing but itself', async () => {
   const phone = await renderApp();
-  await pressControl('Focus', 'tab');
+  await openTab('Focus');
   await pressControl('Start');
   await act(() => phone.waitUntilIdle());
   expect(await listRenderedTexts(() => act(() => phone.clock.advance(1000)))).toEqual([]);
@@ -43,7 +43,7 @@ test('the focus clock renders nothing but itself', async () => {
 
 test('no timeout of the app runs in the background', async () => {
   const phone = await renderApp({ assignments: [DUE_SOON] });
-  await pressControl('Focus', 'tab');
+  await openTab('Focus');
   await pressControl('Start');
   await act(() => phone.setForeground(false));
   // The stand-in scheduler holds one timeout for each pending notification.

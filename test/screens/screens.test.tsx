@@ -4,7 +4,7 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform, Text } from 'react-nat
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 
 import { buildAssignment, buildCanvasTerm, buildMark, buildSubjects } from '../support/builders';
-import { pressControl, renderApp } from './renderApp';
+import { openTab, pressControl, renderApp } from './renderApp';
 
 const TABLES = { assignments: [buildAssignment()], marks: [buildMark()] };
 
@@ -35,7 +35,7 @@ test.each([
   ['Privacy', 'More', ['Privacy'], 'Removing everything'],
 ])('%s renders', async (_screenName, tabName, buttonNames, expectedText) => {
   await renderApp(TABLES, (phone) => phone.setPickedFile(buildCanvasTerm(2)));
-  await pressControl(tabName, 'tab');
+  await openTab(tabName);
   for (const name of buttonNames) await pressControl(name);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ describe('with a screen reader', () => {
 
   test('an action reorders subjects', async () => {
     await renderApp({ ...TABLES, subjects: buildSubjects('Maths', 'Art') });
-    await pressControl('More', 'tab');
+    await openTab('More');
     await pressControl('Subjects');
     performAction('Art', 'moveUp');
     expect(screen.getAllByRole('button', { name: /^(Maths|Art)$/ })[0]).toHaveAccessibleName('Art');
@@ -117,3 +117,8 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+test('a row tells screen readers that it is overdue', async () => {
+  await renderApp({ assignments: [buildAssignment({ dueDate: '2027-03-09' })] });
+  expect(screen.getByRole('button', { name: /^Algebra sheet.*Overdue/ })).toBeOnTheScreen();
+});

@@ -21,13 +21,14 @@ async function reviewFile(phone, text) {
 }
 
 async function importFile(phone, text, target) {
-  const { courses } = await reviewFile(phone, text);
+  const review = await reviewFile(phone, text);
   phone.actions.importCourses(
-    courses.map((course) => ({
+    review.courses.map((course) => ({
       ...course,
       target: target ?? course.target,
       items: course.items.filter(isSelectedByDefault),
     })),
+    review,
   );
   await phone.waitUntilIdle();
 }
@@ -133,4 +134,12 @@ test('a file over 5 MB is refused without being read', async () => {
     reason: 'The file is larger than 5 MB.',
   });
   expect(phone.pickedFile.readText).not.toHaveBeenCalled();
+});
+
+test('a deadline that the student deleted is not selected again', async () => {
+  const phone = await launchPhone();
+  await importFile(phone, buildCanvasFile());
+  phone.actions.deleteAssignment(phone.tables.assignments[0].id, 'single');
+  await importFile(phone, buildCanvasFile());
+  expect(phone.tables.assignments).toEqual([]);
 });

@@ -88,3 +88,18 @@ test('removing a photo deletes only its file', async () => {
   await phone.actions.removePhoto(removed.id);
   expect(phone.photoFileNames).toEqual([kept.ref]);
 });
+
+test('completing a session does not cancel an end alarm that is late', async () => {
+  const phone = await launchWithSession();
+  phone.scheduler.forceStop();
+  await phone.advanceTo('2027-03-10T10:26');
+  expect([phone.tables.sessions[0].state, phone.pending.length]).toEqual(['completed', 1]);
+});
+
+test('stopping early cancels the end alarm', async () => {
+  const phone = await launchWithSession();
+  await phone.advanceTo('2027-03-10T10:10');
+  phone.actions.stopSession();
+  await phone.waitUntilIdle();
+  expect(phone.pending).toEqual([]);
+});

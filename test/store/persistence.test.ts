@@ -189,3 +189,11 @@ describe('recovery', () => {
     expect([phone.state.status, phone.tables.assignments.length]).toEqual(['ready', expectedCount]);
   });
 });
+
+test('invalid data never replaces the last good copy', async () => {
+  const phone = await launchWithAssignment();
+  const expectedCopy = phone.lastGoodCopy;
+  phone.actions.updateSettings({ defaultReminderTime: '25:00' });
+  await phone.setForeground(false);
+  expect(phone.lastGoodCopy).toBe(expectedCopy);
+});

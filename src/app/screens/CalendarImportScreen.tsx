@@ -20,15 +20,20 @@ export function CalendarImportScreen({ navigation }: ScreenProps<'CalendarImport
   const [result, setResult] = useState<PickResult<CalendarReview> | null>(null);
   const clearResult = (): void => setResult(null);
 
-  function importAndClose(courses: ReviewCourse[]): void {
+  function importAndClose(courses: ReviewCourse[], review: CalendarReview): void {
     // A second tap arrives after the screen has lost focus.
     if (!navigation.isFocused()) return;
-    importCourses(courses);
+    importCourses(courses, review);
     navigation.popTo('Tabs', { screen: 'Assignments' });
   }
 
   if (result?.status === 'read' && result.content.courses.length > 0) {
-    return <CalendarReviewForm review={result.content} onImport={importAndClose} />;
+    return (
+      <CalendarReviewForm
+        review={result.content}
+        onImport={(courses) => importAndClose(courses, result.content)}
+      />
+    );
   }
   return (
     <Screen

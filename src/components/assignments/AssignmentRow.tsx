@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getDueTimestamp } from '@/domain/assignments/due';
 import { isLastOccurrence } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
 import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
@@ -33,6 +34,9 @@ export const AssignmentRow = memo(function AssignmentRow({
   const subject = useSubject(assignment.subjectId);
   const isLast = usePlannerState((state) => isLastOccurrence(state.tables.assignments, assignment));
 
+  const dueTimestamp = getDueTimestamp(assignment);
+  const isPastDue = usePlannerState((state) => dueTimestamp < state.now);
+
   const { id, title, priority, series, steps = [] } = assignment;
   const isCompleted = assignment.status === 'completed';
   const stepProgress = steps.length > 0 && {
@@ -47,6 +51,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   ]);
   const spokenDetails = joinDetails([
     details,
+    isPastDue && !isCompleted && t('group.overdue'),
     priority !== 'normal' && t(`priorityLabel.${priority}`),
     stepProgress && t('steps.spokenProgress', stepProgress),
   ]);

@@ -13,6 +13,7 @@ export function ReviewSummary({ review }: { review: CalendarReview }): ReactNode
   const counts = [
     ['new', countItems('new')],
     ['moved', countItems('moved')],
+    ['declined', countItems('declined')],
     ['event', countItems('event')],
     ['imported', review.importedCount],
     ['undated', review.undatedCount],

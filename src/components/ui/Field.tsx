@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;

@@ -4,6 +4,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { usePlannerState } from '@/hooks/usePlanner';
 import { useReloadGuard } from '@/hooks/useReloadGuard';
 
 const useOverlayCount = create<number>(() => 0);
@@ -30,6 +31,12 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   useAndroidBack(onClose);
   useReloadGuard();
+
+  // A tapped notification opens its screen, which this would otherwise cover.
+  const hasNavigationRequest = usePlannerState((state) => state.navigationRequest !== null);
+  useEffect(() => {
+    if (hasNavigationRequest) onClose();
+  }, [hasNavigationRequest, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// iOS has no trait for `tab`, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             key={option}
             label={getOptionLabel(option)}
             {...(isTabBar
-              ? { role: 'tab', 'aria-selected': isSelected }
+              ? { role: TAB_ROLE, 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
             onPress={() => onChange(option)}
             className="grow py-1"

@@ -8,7 +8,7 @@ const HOURS_SHOWN_ACROSS_MIDNIGHT = 6;
 
 export type Due = Pick<Assignment, 'dueDate' | 'dueTime' | 'dueInstant'>;
 
-export interface TimeLeft {
+interface TimeLeft {
   isOverdue: boolean;
   unit: 'minute' | 'hour' | 'day';
   count: number;

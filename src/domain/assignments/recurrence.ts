@@ -1,3 +1,4 @@
+import { toggleNumber } from '../collections';
 import { addDays, addMonths, countDaysBetween, getWeekday, getWeekStart } from '../dates';
 import type { Series } from '../schema';
 import { getLatestEndDate, type Repeat } from './draft';
@@ -41,14 +42,18 @@ export function createRepeat(frequency: Repeat['frequency'], dueDate: string): R
   return { frequency, weekdays: [getWeekday(dueDate)], endDate: getDefaultEndDate(dueDate) };
 }
 
-/** Keeps a repeat valid when the form's due date moves. A single weekday follows the date. */
+/** Keeps a repeat valid when the form's due date moves. The date's weekday moves with it. */
 export function moveRepeat(repeat: Repeat, previousDueDate: string, dueDate: string): Repeat {
-  const followsDueDate = repeat.weekdays.length === 1 && repeat.weekdays[0] === getWeekday(previousDueDate);
+  const previousWeekday = getWeekday(previousDueDate);
+  const weekday = getWeekday(dueDate);
+  const movesWeekday = repeat.weekdays.includes(previousWeekday) && !repeat.weekdays.includes(weekday);
   const shiftedEndDate = addDays(repeat.endDate, countDaysBetween(previousDueDate, dueDate));
   const latestEndDate = getLatestEndDate(dueDate);
   return {
     frequency: repeat.frequency,
-    weekdays: followsDueDate ? [getWeekday(dueDate)] : repeat.weekdays,
+    weekdays: movesWeekday
+      ? [previousWeekday, weekday].reduce(toggleNumber, repeat.weekdays)
+      : repeat.weekdays,
     endDate: shiftedEndDate < latestEndDate ? shiftedEndDate : latestEndDate,
   };
 }

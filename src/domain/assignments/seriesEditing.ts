@@ -64,10 +64,14 @@ function hasSamePattern(before: AssignmentDraft, after: AssignmentDraft): boolea
   );
 }
 
+/** False when the repeat has only followed a new due date. */
+function wasRepeatEdited(before: AssignmentDraft, after: AssignmentDraft): boolean {
+  return !isEqual(before.repeat && moveRepeat(before.repeat, before.dueDate, after.dueDate), after.repeat);
+}
+
 /** The scope that an edit implies, or null if the student has to choose. */
 export function inferEditScope(before: AssignmentDraft, after: AssignmentDraft): SeriesScope | null {
-  const untouchedRepeat = before.repeat && moveRepeat(before.repeat, before.dueDate, after.dueDate);
-  if (!isEqual(untouchedRepeat, after.repeat)) return 'following';
+  if (wasRepeatEdited(before, after)) return 'following';
   if (!before.repeat) return 'single';
   const affectsOthers =
     before.dueDate !== after.dueDate || Object.keys(getSharedChanges(before, after)).length > 0;
@@ -86,7 +90,7 @@ function removeOpenAfter(occurrences: Assignment[], endDate: string): EditResult
 function moveOntoPattern(
   first: Assignment,
   following: Assignment[],
-  { endDate, shiftDays }: { endDate: string; shiftDays: number },
+  { endDate, shiftDays, fillsGaps }: { endDate: string; shiftDays: number; fillsGaps: boolean },
   context: WriteContext,
 ): EditResult {
   const dates = new Set(listDatesAfter(first, endDate));
@@ -96,17 +100,19 @@ function moveOntoPattern(
 
   for (const occurrence of following) {
     const shiftedDate = addDays(occurrence.dueDate, shiftDays);
+    // Moving it to a later free date would mark future work as done.
+    if (occurrence.status === 'completed' && !dates.has(shiftedDate)) continue;
     const dueDate = dates.has(shiftedDate)
       ? shiftedDate
       : [...freeDates].find((date) => countDaysBetween(shiftedDate, date) > -7);
     if (dueDate) {
       freeDates.delete(dueDate);
       result.saved.push({ ...editAssignment(occurrence, { dueDate }, context.now), series: first.series });
-    } else if (occurrence.status === 'open') {
+    } else {
       result.removed.push(occurrence);
     }
   }
-  result.saved.push(...[...freeDates].map((date) => createOccurrence(first, date, context)));
+  if (fillsGaps) result.saved.push(...[...freeDates].map((date) => createOccurrence(first, date, context)));
   return result;
 }
 
@@ -133,7 +139,9 @@ export function editWithFollowing(
   if (!hasSamePattern(before, draft)) {
     const series = { id: original.series?.id ?? context.createId(), ...rule, startDate: draft.dueDate };
     const shiftDays = countDaysBetween(original.dueDate, draft.dueDate);
-    return moveOntoPattern({ ...edited, series }, following, { endDate, shiftDays }, context);
+    // A plain move must not bring back an occurrence that was deleted, such as one in a holiday.
+    const fillsGaps = wasRepeatEdited(before, draft);
+    return moveOntoPattern({ ...edited, series }, following, { endDate, shiftDays, fillsGaps }, context);
   }
   if (endDate === before.repeat?.endDate) return { saved: [edited, ...following], removed: [] };
 

@@ -1,6 +1,6 @@
 import type { Due } from '../assignments/due';
 import { toInstant } from '../dates';
-import { getSessionEnd } from '../focus/sessions';
+import { findCurrentSession, getSessionEnd } from '../focus/sessions';
 import type { DeviceState, FocusSession, Tables } from '../schema';
 import { indexById } from '../tables';
 import { compareStrings } from '../text';
@@ -56,14 +56,22 @@ function planAssignmentNotifications(
     );
 }
 
-function planFocusNotifications(session: FocusSession): AppNotification[] {
+function planFocusNotifications(session: FocusSession | undefined): AppNotification[] {
+  if (!session) return [];
   if (session.state === 'running') return [createAppNotification('focusEnd', getSessionEnd(session))];
-  return session.breakEndsAt ? [createAppNotification('breakEnd', Date.parse(session.breakEndsAt))] : [];
+
+  const { endedAt, actualSeconds, plannedMinutes, breakEndsAt } = session;
+  const notifications: AppNotification[] = [];
+  // The app can complete a session just before its alarm arrives, and that must not cancel the alarm.
+  if (endedAt && actualSeconds === plannedMinutes * 60)
+    notifications.push(createAppNotification('focusEnd', Date.parse(endedAt)));
+  if (breakEndsAt) notifications.push(createAppNotification('breakEnd', Date.parse(breakEndsAt)));
+  return notifications;
 }
 
 /** Every notification that should fire after `now`, soonest first, before any device limit. */
 export function planReminders(tables: Tables, now: Date, device: DeviceState = {}): PlannedNotification[] {
-  const appNotifications = tables.sessions.flatMap(planFocusNotifications);
+  const appNotifications = planFocusNotifications(findCurrentSession(tables.sessions));
   if (device.testReminderAt)
     appNotifications.push(createAppNotification('test', Date.parse(device.testReminderAt)));
 

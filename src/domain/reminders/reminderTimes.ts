@@ -17,7 +17,7 @@ const MIN_EVENING_LEAD_MS = 10 * MINUTE_MS;
 /** Half of a shorter time could not be scheduled, so it counts as the due moment. */
 const MIN_SNOOZE_TIME_LEFT_MS = 10 * SECOND_MS;
 
-export interface ReminderSource extends Due, Pick<Assignment, 'reminderOffsets' | 'snoozedUntil'> {
+interface ReminderSource extends Due, Pick<Assignment, 'reminderOffsets' | 'snoozedUntil'> {
   oneOffReminder?: WallClock | null;
 }
 

@@ -1,10 +1,18 @@
 import { createDraft } from '../assignments/draft';
 import { createAssignment, editAssignment } from '../assignments/editing';
 import { inferAssignmentType } from '../assignments/inferType';
-import type { Assignment, Subject, Tables, WriteContext } from '../schema';
+import type { Assignment, Settings, Subject, Tables, WriteContext } from '../schema';
 import { createSubject, findSubjectByName, pickFreeColor } from '../subjects';
 import { findById, upsertRows } from '../tables';
-import { type CourseTarget, getSourceDue, type ReviewCourse, type ReviewItem } from './review';
+import {
+  type CalendarReview,
+  type CourseTarget,
+  getSourceDue,
+  type ReviewCourse,
+  type ReviewItem,
+} from './review';
+
+const MAX_REVIEWED_UID_COUNT = 2000;
 
 function findOrCreateSubject(
   subjects: Subject[],
@@ -43,6 +51,13 @@ function toAssignment(
         context,
       );
   return { ...assignment, dueInstant, calendarSource: { uid, due: getSourceDue(event) } };
+}
+
+/** Records the review's new deadlines, so that a later import does not tick one that was left out or deleted. */
+export function rememberReview(settings: Settings, review: CalendarReview): Settings {
+  const newItems = review.courses.flatMap(({ items }) => items.filter(({ status }) => status === 'new'));
+  const uids = [...(settings.reviewedEventUids ?? []), ...newItems.map(({ event }) => event.uid)];
+  return { ...settings, reviewedEventUids: uids.slice(-MAX_REVIEWED_UID_COUNT) };
 }
 
 /** Imports every item of `courses`, and remembers which subject each course went to. */

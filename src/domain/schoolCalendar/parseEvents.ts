@@ -51,9 +51,10 @@ function readText(component: ICAL.Component, name: string): string {
   return String(component.getFirstProperty(name)?.toJSON()[3] ?? '').trim();
 }
 
-function toInstantDue(timestamp: number): Due {
+function toInstantDue(timestamp: number): Due | null {
   const wholeMinute = Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
   const { date, time } = toWallClock(wholeMinute);
+  if (!dateSchema.safeParse(date).success) return null;
   return { dueDate: date, dueTime: time, dueInstant: toInstant(wholeMinute) };
 }
 

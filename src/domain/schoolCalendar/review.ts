@@ -22,8 +22,11 @@ export interface ReviewItem {
   notes: string;
   isTitleShortened: boolean;
   areNotesShortened: boolean;
-  /** `event` is a future event of an unknown platform, which may or may not be a deadline. */
-  status: 'new' | 'moved' | 'event' | 'past' | 'other' | 'imported';
+  /**
+   * `declined` is a deadline that was unticked in an earlier import, or deleted since.
+   * `event` is a future event of an unknown platform, which may or may not be a deadline.
+   */
+  status: 'new' | 'moved' | 'declined' | 'event' | 'past' | 'other' | 'imported';
   /** The assignment that this event was already imported as. */
   existing?: Assignment;
 }
@@ -115,6 +118,7 @@ export function reviewCalendar(
 ): CalendarReview {
   const aliasUids = new Set(events.flatMap((event) => event.aliasUids ?? []));
   const fileUids = new Set<string | undefined>(events.map((event) => event.uid));
+  const reviewedUids = new Set(tables.settings.reviewedEventUids);
   const datedEvents = events.filter((event) => event.dueDate !== null);
   const assignmentsByUid = new Map(tables.assignments.map((row) => [row.calendarSource?.uid, row]));
   // Matches work that was typed in by hand, and exports whose UIDs are not stable.
@@ -129,7 +133,13 @@ export function reviewCalendar(
     const existing =
       [event.uid, ...(event.aliasUids ?? [])].map((uid) => assignmentsByUid.get(uid)).find(Boolean) ??
       assignmentsByContent.get(getContentKey(subjectId, text.title, event.dueDate));
-    return { event, ...text, existing, status: getStatus(event, existing, now) };
+    const status = getStatus(event, existing, now);
+    return {
+      event,
+      ...text,
+      existing,
+      status: status === 'new' && reviewedUids.has(event.uid) ? 'declined' : status,
+    };
   }
 
   const sortedEvents = datedEvents

@@ -1,4 +1,4 @@
-import { applyCalendarImport } from '@/domain/schoolCalendar/applyImport';
+import { applyCalendarImport, rememberReview } from '@/domain/schoolCalendar/applyImport';
 import { MAX_CALENDAR_MEGABYTES, readCalendar } from '@/domain/schoolCalendar/readCalendar';
 import { type CalendarReview, reviewCalendar, type ReviewCourse } from '@/domain/schoolCalendar/review';
 import { t } from '@/locales/i18n';
@@ -10,7 +10,8 @@ import { type PickResult, readPickedFile } from './readPickedFile';
 export interface CalendarImportActions {
   /** Reads a calendar and compares it with the stored work, without changing anything. */
   pickCalendar(): Promise<PickResult<CalendarReview>>;
-  importCourses(courses: ReviewCourse[]): void;
+  /** `courses` is the selected part of `review`. */
+  importCourses(courses: ReviewCourse[], review: CalendarReview): void;
 }
 
 export function createCalendarImportActions({
@@ -35,8 +36,11 @@ export function createCalendarImportActions({
   return {
     pickCalendar: () => readPickedFile(services.files, MAX_CALENDAR_MEGABYTES, parseReview),
 
-    importCourses(courses) {
-      updateTables((tables, write) => applyCalendarImport(tables, courses, SUBJECT_COLORS, write));
+    importCourses(courses, review) {
+      updateTables((tables, write) => ({
+        ...applyCalendarImport(tables, courses, SUBJECT_COLORS, write),
+        settings: rememberReview(tables.settings, review),
+      }));
       showNotice(t('notice.imported', { count: courses.flatMap((course) => course.items).length }));
     },
   };

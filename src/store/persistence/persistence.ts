@@ -1,4 +1,4 @@
-import { serializeBackup } from '@/domain/backup';
+import { parseBackup, serializeBackup } from '@/domain/backup';
 import type { Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
 
@@ -45,7 +45,10 @@ export function createPersistence(context: StoreContext): Persistence {
     if (store.getState().isForeground && (await files.hasLastGoodCopy())) return;
     const { tables } = store.getState();
     if (tables === copiedTables || !tables.settings.onboardingDone) return;
-    await files.writeLastGoodCopy(serializeBackup(tables));
+    const text = serializeBackup(tables);
+    // Throws rather than replace a good copy with one that could not be restored.
+    parseBackup(text);
+    await files.writeLastGoodCopy(text);
     copiedTables = tables;
   }
 

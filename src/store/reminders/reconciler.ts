@@ -1,7 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { HOUR_MS, toInstant } from '@/domain/dates';
-import { limitToCapacity, type PlannedNotification, planReminders } from '@/domain/reminders/planReminders';
+import {
+  isFocusNotification,
+  limitToCapacity,
+  type PlannedNotification,
+  planReminders,
+} from '@/domain/reminders/planReminders';
 import { updateReminderRows } from '@/domain/reminders/reminderRows';
 import { collectIds, indexById } from '@/domain/tables';
 import { describeNotification } from '@/locales/descriptions';
@@ -63,9 +68,11 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
     const { id, fireAt, assignmentId } = notification;
     const { permission, formatter } = store.getState();
     const isOutdated = pending.has(id) && pending.get(id)?.fireAt !== fireAt;
+    // `denied` can mean that only Android's reminders channel is off, and the timer has its own channel.
+    const isAllowed = permission === 'granted' || (permission === 'denied' && isFocusNotification(id));
     try {
       // Earlier requests take time, so the lead time is checked again.
-      if (permission !== 'granted' || Date.parse(fireAt) - clock.now().getTime() < MIN_LEAD_TIME_MS) return;
+      if (!isAllowed || Date.parse(fireAt) - clock.now().getTime() < MIN_LEAD_TIME_MS) return;
       const { title, body } = describeNotification(notification, formatter);
       const result = await scheduler.schedule(id, fireAt, title, body, assignmentId);
       if (result === 'denied') store.setState({ permission: 'denied' });

@@ -190,7 +190,8 @@ export const CHANGE_COMMANDS = {
         [`UID:${uid}`, `SUMMARY:${uid} [Maths]`, `DTSTART:${getDate(context).replaceAll('-', '')}T140000Z`],
       ]),
     );
-    phone.actions.importCourses((await phone.actions.pickCalendar()).content.courses);
+    const { content: review } = await phone.actions.pickCalendar();
+    phone.actions.importCourses(review.courses, review);
 
     const { date, time } = getLocalParts(instant);
     const item = model.items.find((other) => other.uid === uid);
