@@ -109,26 +109,26 @@ body,
 }
 
 @media (min-width: 900px) {
-  .preview {
-    align-items: center;
-    justify-content: center;
-    gap: 32px;
-    background: #0e0d18;
-  }
-  .phone {
-    flex: none;
-    box-sizing: content-box;
+  /* The root element is the phone frame, because the app takes its screen size from it. */
+  html {
     width: 390px;
     height: min(844px, 100vh - 48px);
-    border: 8px solid #33334a;
-    border-radius: 36px;
+    margin: max(24px, 50vh - 422px) 0 0 calc(50vw - 385px);
+    background: #0e0d18;
+  }
+  body {
+    border-radius: 28px;
+    box-shadow: 0 0 0 8px #33334a;
   }
   .panel {
+    position: fixed;
+    top: max(24px, 50vh - 422px);
+    bottom: 24px;
+    left: calc(50vw + 45px);
     display: flex;
     flex-direction: column;
     gap: 8px;
     width: 340px;
-    height: min(844px, 100vh - 48px);
     color: white;
   }
   .panel h2 {

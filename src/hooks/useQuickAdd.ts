@@ -96,11 +96,12 @@ export function useQuickAdd(): QuickAddModel {
     if (!draft) return setEntry({ ...submitted, error: describeValidationError(error.issues[0]?.message) });
 
     actions.addAssignment(draft);
+    const notice = t('notice.added', {
+      subject: findById(tables.subjects, subjectId)?.name,
+      due: formatter.formatDue(draft),
+    });
     // The toast waits, so that the new row is painted first.
-    services.clock.setTimeout(
-      () => actions.showNotice(t('notice.added', { due: formatter.formatDue(draft) })),
-      0,
-    );
+    services.clock.setTimeout(() => actions.showNotice(notice), 0);
     setEntry(EMPTY_ENTRY);
   }
 

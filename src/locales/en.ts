@@ -473,7 +473,8 @@ export const en = {
     unknownTimeZone: 'The calendar uses a time zone that this phone doesn’t know: {{detail}}',
   },
   notice: {
-    added: 'Added, due {{due}}',
+    added: 'Added to {{subject}}, due {{due}}',
+    markSaved: 'Mark saved',
     deleted: '{{count}} deleted',
     completed: '“{{title}}” is done',
     reminderSet: 'You’ll get a reminder at {{time}}',
