@@ -1,10 +1,11 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { type AssignmentFilter, filterAssignments } from '@/domain/assignments/filtering';
-import { getGroupingTimestamp, groupAssignments } from '@/domain/assignments/grouping';
+import { getGroupingTimestamp, groupAssignments, listGroupBoundaries } from '@/domain/assignments/grouping';
 import { buildListItems, type ListItem } from '@/domain/assignments/listItems';
 import { toggleItem } from '@/domain/collections';
 
+import { useToday } from './useClock';
 import { usePlannerState, useTable } from './usePlanner';
 
 interface AssignmentListModel {
@@ -21,9 +22,9 @@ export function useAssignmentList(filter: AssignmentFilter): AssignmentListModel
   const assignments =
     deferredAssignments.length === latestAssignments.length ? deferredAssignments : latestAssignments;
   const subjects = useTable('subjects');
-  const groupingTimestamp = usePlannerState((state) =>
-    getGroupingTimestamp(state.tables.assignments, state.now),
-  );
+  const today = useToday();
+  const boundaries = useMemo(() => listGroupBoundaries(assignments, today), [assignments, today]);
+  const groupingTimestamp = usePlannerState((state) => getGroupingTimestamp(boundaries, state.now));
   const [expandedSeriesIds, setExpandedSeriesIds] = useState<string[]>([]);
   // A search shows all its matches, so Completed starts expanded there.
   const [completedExpansion, setCompletedExpansion] = useState({ browse: false, search: true });

@@ -97,7 +97,7 @@ export function useQuickAdd(): QuickAddModel {
 
     actions.addAssignment(draft);
     const notice = t('notice.added', {
-      subject: findById(tables.subjects, subjectId)?.name,
+      subject: findById(tables.subjects, subjectId)?.name ?? '',
       due: formatter.formatDue(draft),
     });
     // The toast waits, so that the new row is painted first.

@@ -1,3 +1,4 @@
+import type { AchievementKey, AchievementText } from '@/domain/achievements';
 import { type Due, getTimeLeft } from '@/domain/assignments/due';
 import { InputError } from '@/domain/inputError';
 import type { PlannedNotification } from '@/domain/reminders/planReminders';
@@ -54,6 +55,10 @@ export function describeTables({ subjects, assignments, marks, sessions }: Table
   ];
   if (sessions.length > 0) counts.push(t('count.sessions', { count: sessions.length }));
   return counts.join(', ');
+}
+
+export function describeAchievement(key: AchievementKey): AchievementText {
+  return { title: t(`achievements.${key}.title`), description: t(`achievements.${key}.description`) };
 }
 
 export function describeFileError(error: unknown): string {

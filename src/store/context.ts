@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type AchievementKey, type AchievementText, evaluateAchievements } from '@/domain/achievements';
+import { evaluateAchievements } from '@/domain/achievements';
 import { localizeDueInstants } from '@/domain/assignments/due';
 import type { DeviceState, Tables, WriteContext } from '@/domain/schema';
-import { t } from '@/locales/i18n';
+import { describeAchievement } from '@/locales/descriptions';
 import type { Services } from '@/services';
 
 import { createInitialState, type PlannerState, type PlannerStore } from './state';
@@ -15,17 +15,13 @@ const NOTICE_DURATION_MS = 4000;
 export interface StoreContext {
   store: PlannerStore;
   services: Services;
-  /** Applies a change to any number of tables as one state update, and evaluates achievements. */
+  /** Applies a change to any number of tables as one state update. */
   updateTables(getChanges: (tables: Tables, write: WriteContext) => Partial<Tables>): void;
   /** Replaces every table, as a load, import or erase does, and makes the app ready. */
   replaceTables(tables: Tables, device?: DeviceState): void;
   updateDevice(changes: DeviceState): void;
   createWriteContext(): WriteContext;
   showNotice(message: string): void;
-}
-
-function getAchievementText(key: AchievementKey): AchievementText {
-  return { title: t(`achievements.${key}.title`), description: t(`achievements.${key}.description`) };
 }
 
 export function createStoreContext(services: Services): StoreContext {
@@ -43,20 +39,15 @@ export function createStoreContext(services: Services): StoreContext {
 
     updateTables(getChanges) {
       const write = createWriteContext();
-      const state = store.getState();
-      const tables = { ...state.tables, ...getChanges(state.tables, write) };
-      const { achievements, unlockedKeys } = evaluateAchievements(tables, write.now, getAchievementText);
-      store.setState({
-        tables: { ...tables, achievements },
-        now: write.now.getTime(),
-        pendingUnlocks: [...state.pendingUnlocks, ...unlockedKeys],
-      });
+      const { tables } = store.getState();
+      store.setState({ tables: { ...tables, ...getChanges(tables, write) }, now: write.now.getTime() });
     },
 
     replaceTables(newTables, device = store.getState().device) {
       const now = services.clock.now();
       const tables = { ...newTables, assignments: localizeDueInstants(newTables.assignments) };
-      const { achievements } = evaluateAchievements(tables, now, getAchievementText);
+      // Evaluated here, so that what the data had already earned unlocks without an animation.
+      const { achievements } = evaluateAchievements(tables, now, describeAchievement);
       store.setState({
         status: 'ready',
         tables: { ...tables, achievements },

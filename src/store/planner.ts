@@ -1,6 +1,7 @@
 import { createFormatter } from '@/locales/formatter';
 import type { Services } from '@/services';
 
+import { trackAchievements } from './achievementTracker';
 import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
 import { type BackupActions, createBackupActions } from './actions/backupActions';
 import { type CalendarImportActions, createCalendarImportActions } from './actions/calendarImportActions';
@@ -39,6 +40,8 @@ export interface Planner {
 export function startPlanner(services: Services): Planner {
   const context = createStoreContext(services);
   const { store } = context;
+  // Followers run in this order, so achievement and reminder rows are saved with the change that caused them.
+  trackAchievements(context);
   const reminderSync = createReminderSync(context);
   const persistence = createPersistence(context);
   const deletionActions = createDeletionActions(context);

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 
 import { EMPTY_FILTER, filterAssignments } from '@/domain/assignments/filtering';
-import { getGroupingTimestamp, groupAssignments, sortGroup } from '@/domain/assignments/grouping';
+import {
+  getGroupingTimestamp,
+  groupAssignments,
+  listGroupBoundaries,
+  sortGroup,
+} from '@/domain/assignments/grouping';
 import { buildListItems } from '@/domain/assignments/listItems';
-import { MINUTE_MS } from '@/domain/dates';
+import { MINUTE_MS, toDateString } from '@/domain/dates';
 
 import { buildAssignment, buildAssignments, buildSubjects, getLocalDate } from '../support/builders';
 import { TIME_ZONES } from '../support/timeZones';
@@ -34,9 +39,12 @@ describe.each(TIME_ZONES)('grouping in %s', (timeZone) => {
     fc.assert(
       fc.property(fc.nat(3 * 24 * 4), (quarterHourCount) => {
         const now = getLocalDate('2027-09-04T00:00').getTime() + quarterHourCount * 15 * MINUTE_MS;
-        expect(groupAssignments(assignments, getGroupingTimestamp(assignments, now))).toEqual(
-          groupAssignments(assignments, now),
-        );
+        expect(
+          groupAssignments(
+            assignments,
+            getGroupingTimestamp(listGroupBoundaries(assignments, toDateString(now)), now),
+          ),
+        ).toEqual(groupAssignments(assignments, now));
       }),
     );
   });

@@ -20,8 +20,8 @@ const FAULTS = [
   ['a failure', () => Promise.reject(new Error('Injected storage failure'))],
 ];
 
-function captureUserData({ tables: { subjects, assignments, marks, achievements, settings } }) {
-  return JSON.parse(JSON.stringify({ subjects, assignments, marks, achievements, settings }));
+function captureUserData({ tables: { subjects, assignments, marks, settings } }) {
+  return JSON.parse(JSON.stringify({ subjects, assignments, marks, settings }));
 }
 
 /** Runs `runChange` with a fault at one storage operation, then restarts. Resolves to whether the fault was reached. */

@@ -48,15 +48,14 @@ export function groupAssignments(assignments: Assignment[], now: number): Assign
   return groups;
 }
 
-/**
- * The earliest timestamp that gives the same groups as `now`. It changes only at midnight and when
- * a deadline passes, so a list that depends on it is not rendered again every minute.
- */
-export function getGroupingTimestamp(assignments: Assignment[], now: number): number {
-  const today = toDateString(now);
-  const overdueSince = assignments
-    .filter((assignment) => assignment.dueDate === today)
-    .map((assignment) => getDueTimestamp(assignment) + 1)
-    .filter((timestamp) => timestamp <= now);
-  return Math.max(toTimestamp(today, '00:00'), ...overdueSince);
+/** The timestamps on `date` at which the groups change: midnight, and just after each deadline. */
+export function listGroupBoundaries(assignments: Assignment[], date: string): number[] {
+  const dueOnDate = assignments.filter((assignment) => assignment.dueDate === date);
+  return [toTimestamp(date, '00:00'), ...dueOnDate.map((assignment) => getDueTimestamp(assignment) + 1)];
+}
+
+/** The latest boundary up to `now`. It gives the same groups as `now`, without changing every minute. */
+export function getGroupingTimestamp(boundaries: number[], now: number): number {
+  const passedBoundaries = boundaries.filter((boundary) => boundary <= now);
+  return passedBoundaries.length > 0 ? Math.max(...passedBoundaries) : now;
 }
