@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,9 +25,15 @@ export function CalendarScreen(): ReactNode {
   const selectedDate = pickedDate ?? today;
 
   const yearAndMonth = selectedDate.slice(0, 7);
-  const monthAssignments = useTable('assignments').filter(({ dueDate }) => dueDate.startsWith(yearAndMonth));
-  const assignmentsByDate = groupBy(monthAssignments, (assignment) => assignment.dueDate);
-  const items = (assignmentsByDate.get(selectedDate) ?? []).sort(compareByDue).map(toListItem);
+  const assignments = useTable('assignments');
+  const assignmentsByDate = useMemo(() => {
+    const monthAssignments = assignments.filter(({ dueDate }) => dueDate.startsWith(yearAndMonth));
+    return groupBy(monthAssignments, ({ dueDate }) => dueDate);
+  }, [assignments, yearAndMonth]);
+
+  // The grid is painted first, so a busy day opens as quickly as an empty one.
+  const dayAssignments = useDeferredValue(assignmentsByDate.get(selectedDate) ?? null, null);
+  const items = [...(dayAssignments ?? [])].sort(compareByDue).map(toListItem);
 
   return (
     <Screen isTab isScrollable={false}>
@@ -47,7 +53,7 @@ export function CalendarScreen(): ReactNode {
               </Text>
               <Chip text={t('common.today')} onPress={() => setPickedDate(null)} />
             </View>
-            {items.length === 0 && (
+            {!assignmentsByDate.has(selectedDate) && (
               <Text variant="detail" tone="muted">
                 {t('calendar.emptyDay')}
               </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getMonthStart, listWeekdays } from '@/domain/dates';
@@ -17,7 +17,11 @@ interface MonthGridProps {
   onSelect: (date: string) => void;
 }
 
-export function MonthGrid({ selectedDate, assignmentsByDate, onSelect }: MonthGridProps): ReactNode {
+export const MonthGrid = memo(function MonthGrid({
+  selectedDate,
+  assignmentsByDate,
+  onSelect,
+}: MonthGridProps): ReactNode {
   const { formatDate, formatWeekday, locale } = useFormatter();
   const subjects = useSubjects();
   const today = useToday();
@@ -62,4 +66,4 @@ export function MonthGrid({ selectedDate, assignmentsByDate, onSelect }: MonthGr
       ))}
     </View>
   );
-}
+});

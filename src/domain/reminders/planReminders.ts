@@ -1,12 +1,12 @@
 import type { Due } from '../assignments/due';
 import { toInstant } from '../dates';
 import { findCurrentSession, getSessionEnd } from '../focus/sessions';
-import type { DeviceState, FocusSession, Tables } from '../schema';
-import { indexById } from '../tables';
+import type { Assignment, DeviceState, FocusSession, Tables } from '../schema';
+import { findById } from '../tables';
 import { compareStrings } from '../text';
 import { listReminderTimes } from './reminderTimes';
 
-export interface AssignmentNotification extends Due {
+interface AssignmentNotification extends Due {
   kind: 'assignment';
   id: string;
   assignmentId: string;
@@ -34,26 +34,24 @@ export function isFocusNotification(id: string): boolean {
   return id === 'focusEnd' || id === 'breakEnd';
 }
 
+/** Past ones are included, so the result does not depend on the time. */
 function planAssignmentNotifications(
-  { assignments, subjects, settings }: Tables,
-  now: number,
+  assignment: Assignment,
+  { subjects, settings }: Tables,
 ): AssignmentNotification[] {
-  const subjectsById = indexById(subjects);
-  return assignments
-    .filter((assignment) => assignment.status === 'open')
-    .flatMap((assignment) =>
-      listReminderTimes(assignment, settings.defaultReminderTime, now).map(({ key, timestamp }) => ({
-        kind: 'assignment' as const,
-        id: `${assignment.id}:${key}`,
-        assignmentId: assignment.id,
-        fireAt: toInstant(timestamp),
-        title: assignment.title,
-        subjectName: subjectsById.get(assignment.subjectId)?.name ?? '',
-        dueDate: assignment.dueDate,
-        dueTime: assignment.dueTime,
-        dueInstant: assignment.dueInstant,
-      })),
-    );
+  const { id: assignmentId, title, dueDate, dueTime, dueInstant } = assignment;
+  const subjectName = findById(subjects, assignment.subjectId)?.name ?? '';
+  return listReminderTimes(assignment, settings.defaultReminderTime, 0).map(({ key, timestamp }) => ({
+    kind: 'assignment',
+    id: `${assignmentId}:${key}`,
+    assignmentId,
+    fireAt: toInstant(timestamp),
+    title,
+    subjectName,
+    dueDate,
+    dueTime,
+    dueInstant,
+  }));
 }
 
 function planFocusNotifications(session: FocusSession | undefined): AppNotification[] {
@@ -69,17 +67,30 @@ function planFocusNotifications(session: FocusSession | undefined): AppNotificat
   return notifications;
 }
 
+/** Each assignment's notifications. It is valid while the subjects, the settings and the time zone stay the same. */
+export type PlanCache = WeakMap<Assignment, AssignmentNotification[]>;
+
 /** Every notification that should fire after `now`, soonest first, before any device limit. */
-export function planReminders(tables: Tables, now: Date, device: DeviceState = {}): PlannedNotification[] {
-  const appNotifications = planFocusNotifications(findCurrentSession(tables.sessions));
-  if (device.testReminderAt)
-    appNotifications.push(createAppNotification('test', Date.parse(device.testReminderAt)));
+export function planReminders(
+  tables: Tables,
+  now: Date,
+  device: DeviceState = {},
+  cache: PlanCache = new WeakMap(),
+): PlannedNotification[] {
+  const plan: PlannedNotification[] = planFocusNotifications(findCurrentSession(tables.sessions));
+  if (device.testReminderAt) plan.push(createAppNotification('test', Date.parse(device.testReminderAt)));
+
+  for (const assignment of tables.assignments) {
+    if (assignment.status !== 'open') continue;
+    const notifications = cache.get(assignment) ?? planAssignmentNotifications(assignment, tables);
+    cache.set(assignment, notifications);
+    plan.push(...notifications);
+  }
 
   const nowInstant = now.toISOString();
-  return [
-    ...planAssignmentNotifications(tables, now.getTime()),
-    ...appNotifications.filter(({ fireAt }) => fireAt > nowInstant),
-  ].sort((first, second) => compareStrings(first.fireAt, second.fireAt));
+  return plan
+    .filter(({ fireAt }) => fireAt > nowInstant)
+    .sort((first, second) => compareStrings(first.fireAt, second.fireAt));
 }
 
 /**

@@ -4,6 +4,7 @@ import { HOUR_MS, toInstant } from '@/domain/dates';
 import {
   isFocusNotification,
   limitToCapacity,
+  type PlanCache,
   type PlannedNotification,
   planReminders,
 } from '@/domain/reminders/planReminders';
@@ -37,13 +38,21 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
   /** What the device holds, so that a change costs scheduler calls only for what differs. */
   let pending = new Map<string, PlannedNotification | ScheduledNotification>();
   let plannedCount = 0;
+  let cached: { planCache: PlanCache; inputs: unknown[] } | null = null;
+
+  function getPlanCache(): PlanCache {
+    const { subjects, settings } = store.getState().tables;
+    const inputs = [subjects, settings];
+    if (!cached || !shallow(cached.inputs, inputs)) cached = { planCache: new WeakMap(), inputs };
+    return cached.planCache;
+  }
 
   function planDeviceState(now: number): {
     expected: PlannedNotification[];
     inFlight: PlannedNotification[];
   } {
     const { tables, device } = store.getState();
-    const plan = planReminders(tables, new Date(now - LATE_DELIVERY_MS), device);
+    const plan = planReminders(tables, new Date(now - LATE_DELIVERY_MS), device, getPlanCache());
     const earliestFireAt = toInstant(now + MIN_LEAD_TIME_MS);
     const inFlight = plan.filter(
       ({ id, fireAt }) => fireAt < earliestFireAt && pending.get(id)?.fireAt === fireAt,
@@ -85,6 +94,8 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
 
   return {
     async readDevice() {
+      // The time zone may have changed while the app was away.
+      cached = null;
       // Forgetting the content first makes the next reconcile schedule everything, even if listing fails.
       pending = indexById([...pending.values()].map(({ id, fireAt }) => ({ id, fireAt })));
       pending = indexById(await scheduler.listScheduled());
