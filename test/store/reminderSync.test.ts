@@ -142,6 +142,15 @@ describe('80 reminders on iOS', () => {
     expect(phone.pending[0].id).toBe('focusEnd');
   });
 
+  test('requests that iOS dropped after failed cancels are scheduled again', async () => {
+    const phone = await launchPhone({ assignments });
+    const cancelSpy = jest.spyOn(phone.scheduler, 'cancel').mockRejectedValue(new Error('Injected failure'));
+    await addAssignment(phone, { repeat: createRepeat('weekly', '2027-03-11') });
+    cancelSpy.mockRestore();
+    await phone.clock.advance(MINUTE_MS);
+    expect(phone.pending).toHaveLength(60);
+  });
+
   test('the rest follow on the next open', async () => {
     const phone = await launchPhone({ assignments });
     await phone.setForeground(false);

@@ -41,13 +41,8 @@ export function createReminderSync(context: StoreContext): ReminderSync {
   async function refreshFromDevice(): Promise<void> {
     if (!shouldReadDevice) return;
     shouldReadDevice = false;
-    try {
-      store.setState({ permission: await services.scheduler.permissionStatus() });
-      await reconciler.readDevice();
-    } catch (error) {
-      shouldReadDevice = true;
-      throw error;
-    }
+    store.setState({ permission: await services.scheduler.permissionStatus() });
+    await reconciler.readDevice();
   }
 
   async function requestPermissionOnce(): Promise<void> {
@@ -57,7 +52,13 @@ export function createReminderSync(context: StoreContext): ReminderSync {
 
   async function syncReminders(): Promise<void> {
     if (store.getState().status !== 'ready') return;
-    await runAllSteps([refreshFromDevice, reconciler.reconcile, requestPermissionOnce]);
+    try {
+      await runAllSteps([refreshFromDevice, reconciler.reconcile, requestPermissionOnce]);
+    } catch (error) {
+      // The device's state is now uncertain. A failed cancel can make iOS silently drop a later request.
+      shouldReadDevice = true;
+      throw error;
+    }
   }
 
   const syncTask = createRetryingTask(context, syncReminders);
