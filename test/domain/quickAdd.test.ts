@@ -60,6 +60,11 @@ const TITLES_WITHOUT_DEADLINE = [
   'Sketch Starry Night',
   'Lab 2 at 25 degrees',
   'Worksheet 4/5',
+  'Half of a Yellow Sun',
+  'Notes on Sun',
+  'Register for sat',
+  'Essay on Man Friday',
+  'Diagram: Earth orbits sun',
 ];
 
 function parseLine(text, options = {}) {

@@ -75,7 +75,11 @@ const TIME_PATTERNS: [TimeKind, RegExp][] = [
 
 /** After these words a date is a topic, a name or part of a range: "in the Sun", "Black Friday", "mon to fri". */
 const NON_DEADLINE_CONTEXT =
-  /(?:^| )(?:the|an|of|about|and|or|&|to|from|in|since|after|last|every|each|our|vs\.?|black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|rising|setting|midnight|usa)$/i;
+  /(?:^| )(?:the|an|of|about|and|or|&|to|from|in|since|after|last|every|each|our|vs\.?|black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|man|orbits|around|rising|setting|midnight|usa)$/i;
+/** "Notes on Sun" and "Register for sat" are as likely to name the star and the exam. */
+const NOUN_OR_WEEKDAY = /^(?:on sun|for sat)$/i;
+/** Marks a name, as in "Half of a Yellow Sun". A line's first word is capitalised anyway. */
+const CAPITALIZED_LAST_WORD = / [A-Z][a-z]+$/;
 /** After these words a number belongs to the title: "chapter 5 May". */
 const NUMBER_LABEL =
   /(?:^| )(?:chapters?|ch|pages?|pp?|pg|unit|part|questions?|q|exercises?|ex|lesson|section|module|week|act|scene|task|set|number|no)\.?$/i;
@@ -99,6 +103,7 @@ function matchSuffix<Kind>(line: string, patterns: [Kind, RegExp][]): Phrase<Kin
 
 function isPartOfTitle({ kind, before, text, value }: Phrase<DateKind>): boolean {
   if (value === 'SAT') return before !== before.toUpperCase();
+  if (NOUN_OR_WEEKDAY.test(text) || (text === 'Sun' && CAPITALIZED_LAST_WORD.test(before))) return true;
   if (NON_DEADLINE_CONTEXT.test(before) && text === value) return true;
   if (kind === 'weekday') return /^on /i.test(text) && WEEK_COUNT.test(before);
   if (kind === 'relative') return /^today$/i.test(text) && PRESENT_DAY_CONTEXT.test(before);

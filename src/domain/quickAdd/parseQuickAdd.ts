@@ -43,7 +43,7 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   const contentLength =
     lineWords.findLastIndex((word) => !word.startsWith('#') && !PRIORITY_MARKER.test(word)) + 1;
   const line = lineWords.slice(0, contentLength).join(' ');
-  const matches = parseDue(line.replace(/!+$/, ''), options);
+  const matches = parseDue(line.replace(/!{1,3}$/, ''), options);
   const acceptedMatches = matches.filter(({ field }) => isAccepted(field));
   const rejectedTexts = matches.filter(({ field }) => !isAccepted(field)).map((match) => match.text);
   const content =
