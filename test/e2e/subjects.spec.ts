@@ -17,7 +17,12 @@ test('a duplicate name is refused', async ({ app }) => {
 });
 
 test('a drag reorders the subjects', async ({ app, page }) => {
-  await app.holdTouch(page.getByTestId('drag-handle').first(), async (moveFinger) => {
+  const handle = page.getByTestId('drag-handle').first();
+  // The list ignores touches until it has measured its rows and positioned each one absolutely.
+  await expect(handle.locator('xpath=ancestor::*[contains(@style, "position: absolute")][1]')).toHaveText(
+    /^Maths\W*$/,
+  );
+  await app.holdTouch(handle, async (moveFinger) => {
     await page.waitForTimeout(400);
     await moveFinger(0, 150);
   });
