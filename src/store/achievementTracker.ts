@@ -21,6 +21,8 @@ export function trackAchievements({ store, services: { clock } }: StoreContext):
   }
 
   store.subscribe(({ tables }, previous) => {
+    // Loading has just evaluated them.
+    if (previous.status !== 'ready') return;
     if (MEASURED_TABLES.some((name) => tables[name] !== previous.tables[name]))
       timer.start(updateAchievements, 0);
   });

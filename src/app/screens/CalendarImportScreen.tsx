@@ -5,6 +5,7 @@ import { CalendarReviewForm } from '@/components/calendarImport/CalendarReviewFo
 import { ReviewSummary } from '@/components/calendarImport/ReviewSummary';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { FileErrorDialog } from '@/components/ui/FileErrorDialog';
 import { Markdown } from '@/components/ui/Markdown';
 import { Screen } from '@/components/ui/Screen';
 import { CALENDAR_EXPORT_HELP } from '@/content/calendarExportHelp';
@@ -48,10 +49,9 @@ export function CalendarImportScreen({ navigation }: ScreenProps<'CalendarImport
     >
       <Markdown source={CALENDAR_EXPORT_HELP} />
       {result?.status === 'failed' && (
-        <Dialog
+        <FileErrorDialog
           title={t('calendarImport.unreadable')}
-          message={`${result.reason}\n\n${t('fileError.unchanged')}`}
-          closeLabel={t('common.close')}
+          reason={result.reason}
           onClose={clearResult}
         />
       )}

@@ -8,6 +8,7 @@ import type { PickResult } from '@/store/actions/readPickedFile';
 
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
+import { FileErrorDialog } from '../ui/FileErrorDialog';
 import { Text } from '../ui/Text';
 
 function ConfirmRestoreDialog({ backup, onClose }: { backup: Tables; onClose: () => void }): ReactNode {
@@ -55,12 +56,7 @@ export function RestoreBackupTrigger({
       {children(async () => setResult(await pickBackup()))}
       {result?.status === 'read' && <ConfirmRestoreDialog backup={result.content} onClose={clearResult} />}
       {result?.status === 'failed' && (
-        <Dialog
-          title={t('backup.unreadable')}
-          message={`${result.reason}\n\n${t('fileError.unchanged')}`}
-          closeLabel={t('common.close')}
-          onClose={clearResult}
-        />
+        <FileErrorDialog title={t('backup.unreadable')} reason={result.reason} onClose={clearResult} />
       )}
     </>
   );

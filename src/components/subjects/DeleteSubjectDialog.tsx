@@ -5,9 +5,10 @@ import type { Subject } from '@/domain/schema';
 import { useTable } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
 
-import { Chip, ChipGroup } from '../ui/Chip';
+import { ChipGroup } from '../ui/Chip';
 import { Dialog, type DialogAction } from '../ui/Dialog';
 import { Field } from '../ui/Field';
+import { SubjectRadioChips } from './SubjectRadioChips';
 
 interface DeleteSubjectDialogProps {
   subject: Subject;
@@ -50,16 +51,7 @@ export function DeleteSubjectDialog({ subject, onDelete, onClose }: DeleteSubjec
       {canMove && (
         <Field label={t('subjects.moveTo')}>
           <ChipGroup role="radiogroup" aria-label={t('subjects.moveTo')}>
-            {otherSubjects.map(({ id, name, color }) => (
-              <Chip
-                key={id}
-                role="radio"
-                text={name}
-                dotColor={color}
-                isSelected={id === targetId}
-                onPress={() => setTargetId(id)}
-              />
-            ))}
+            <SubjectRadioChips subjects={otherSubjects} value={targetId} onChange={setTargetId} />
           </ChipGroup>
         </Field>
       )}

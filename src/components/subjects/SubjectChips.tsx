@@ -10,6 +10,7 @@ import { Chip } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { FormTextField } from '../ui/FormTextField';
 import { ColorField } from './ColorField';
+import { SubjectRadioChips } from './SubjectRadioChips';
 import { useSubjectForm } from './useSubjectForm';
 
 function NewSubjectForm({ onCreated }: { onCreated: (subjectId: string) => void }): ReactNode {
@@ -46,16 +47,7 @@ export function SubjectChips({
 
   return (
     <>
-      {subjects.map(({ id, name, color }) => (
-        <Chip
-          key={id}
-          role="radio"
-          text={name}
-          dotColor={color}
-          isSelected={id === value}
-          onPress={() => onChange(id)}
-        />
-      ))}
+      <SubjectRadioChips subjects={subjects} value={value} onChange={onChange} />
       <Chip icon="add" text={t('subjects.new')} onPress={() => setIsCreating(true)} />
       {isCreating && (
         <Dialog title={t('subjects.new')} onClose={() => setIsCreating(false)}>

@@ -47,8 +47,13 @@ export type AssignmentDraft = z.infer<typeof assignmentDraftSchema>;
 export type Repeat = z.infer<typeof repeatSchema>;
 type RepeatError = 'weekdayRequired' | 'repeatEndsEarly' | 'repeatTooLong';
 
-export function getLatestEndDate(dueDate: string): string {
+function getLatestEndDate(dueDate: string): string {
   return addMonths(dueDate, MAX_SERIES_MONTHS);
+}
+
+export function clampEndDate(endDate: string, dueDate: string): string {
+  const latestEndDate = getLatestEndDate(dueDate);
+  return endDate < latestEndDate ? endDate : latestEndDate;
 }
 
 export function findRepeatError(dueDate: string, repeat: Repeat): RepeatError | null {

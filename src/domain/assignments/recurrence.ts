@@ -1,7 +1,7 @@
 import { toggleNumber } from '../collections';
 import { addDays, addMonths, countDaysBetween, getWeekday, getWeekStart } from '../dates';
 import type { Series } from '../schema';
-import { getLatestEndDate, type Repeat } from './draft';
+import { clampEndDate, type Repeat } from './draft';
 
 const DEFAULT_SERIES_DAYS = 12 * 7;
 const MONDAY = 1;
@@ -48,12 +48,11 @@ export function moveRepeat(repeat: Repeat, previousDueDate: string, dueDate: str
   const weekday = getWeekday(dueDate);
   const movesWeekday = repeat.weekdays.includes(previousWeekday) && !repeat.weekdays.includes(weekday);
   const shiftedEndDate = addDays(repeat.endDate, countDaysBetween(previousDueDate, dueDate));
-  const latestEndDate = getLatestEndDate(dueDate);
   return {
     frequency: repeat.frequency,
     weekdays: movesWeekday
       ? [previousWeekday, weekday].reduce(toggleNumber, repeat.weekdays)
       : repeat.weekdays,
-    endDate: shiftedEndDate < latestEndDate ? shiftedEndDate : latestEndDate,
+    endDate: clampEndDate(shiftedEndDate, dueDate),
   };
 }

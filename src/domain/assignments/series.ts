@@ -1,31 +1,34 @@
 import type { Assignment, WriteContext } from '../schema';
 import { compareStrings } from '../text';
-import { type AssignmentDraft, getLatestEndDate, type Repeat } from './draft';
+import { type AssignmentDraft, clampEndDate, type Repeat } from './draft';
 import { copyAssignment, createAssignment } from './editing';
 import { listOccurrenceDates } from './recurrence';
 
 export type SeriesScope = 'single' | 'following';
 
+function isFollowingOccurrence(other: Assignment, { series, dueDate }: Assignment): boolean {
+  return series !== undefined && other.series?.id === series.id && other.dueDate > dueDate;
+}
+
 /** The occurrences of the same series that are due after `assignment`, soonest first. */
 export function listFollowingOccurrences(assignments: Assignment[], assignment: Assignment): Assignment[] {
-  const { series, dueDate } = assignment;
-  if (!series) return [];
   return assignments
-    .filter((other) => other.series?.id === series.id && other.dueDate > dueDate)
+    .filter((other) => isFollowingOccurrence(other, assignment))
     .sort((first, second) => compareStrings(first.dueDate, second.dueDate));
 }
 
 export function isLastOccurrence(assignments: Assignment[], assignment: Assignment): boolean {
-  return assignment.series !== undefined && listFollowingOccurrences(assignments, assignment).length === 0;
+  return (
+    assignment.series !== undefined && !assignments.some((other) => isFollowingOccurrence(other, assignment))
+  );
 }
 
 /** The repeat as the form shows it. An extended series can outlast the form's limit, so `endDate` is clamped. */
 export function getRepeat(assignments: Assignment[], assignment: Assignment): Repeat | null {
   if (!assignment.series) return null;
   const lastDate = (listFollowingOccurrences(assignments, assignment).at(-1) ?? assignment).dueDate;
-  const latestEndDate = getLatestEndDate(assignment.dueDate);
   const { frequency, weekdays } = assignment.series;
-  return { frequency, weekdays, endDate: lastDate < latestEndDate ? lastDate : latestEndDate };
+  return { frequency, weekdays, endDate: clampEndDate(lastDate, assignment.dueDate) };
 }
 
 export function createOccurrence(template: Assignment, dueDate: string, context: WriteContext): Assignment {

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from './Dialog';
+
+interface FileErrorDialogProps {
+  title: string;
+  reason: string;
+  onClose: () => void;
+}
+
+export function FileErrorDialog({ title, reason, onClose }: FileErrorDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const message = `${reason}\n\n${t('fileError.unchanged')}`;
+  return <Dialog title={title} message={message} closeLabel={t('common.close')} onClose={onClose} />;
+}
