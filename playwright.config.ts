@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
 
-const PORT = 4317;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4317);
 
 export default defineConfig({
   fullyParallel: true,
