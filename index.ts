@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import { deviceClock } from '@/services/clock/deviceClock';
 import { deviceDateTimePicker } from '@/services/dateTimePicker/deviceDateTimePicker';
+import { createDeviceErrorLog } from '@/services/errorLog/deviceErrorLog';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { devicePhotos } from '@/services/photos/devicePhotos';
 import { createDeviceScheduler } from '@/services/scheduler/deviceScheduler';
@@ -18,6 +19,7 @@ void preventAutoHideAsync();
 const planner = startPlanner({
   clock: deviceClock,
   dateTimePicker: deviceDateTimePicker,
+  errorLog: createDeviceErrorLog(),
   files: deviceFiles,
   photos: devicePhotos,
   scheduler: createDeviceScheduler(),

@@ -18,6 +18,7 @@ import { createBrowserFiles } from './standIns/browserFiles';
 import { browserPhotos } from './standIns/browserPhotos';
 import { createBrowserScheduler } from './standIns/browserScheduler';
 import { createBrowserSystem } from './standIns/browserSystem';
+import { createMemoryErrorLog } from './standIns/memoryErrorLog';
 
 const clock = createBrowserClock();
 const scheduler = createBrowserScheduler(clock);
@@ -25,6 +26,7 @@ const system = createBrowserSystem(scheduler);
 const planner = startPlanner({
   clock,
   dateTimePicker: browserDateTimePicker,
+  errorLog: createMemoryErrorLog(),
   files: createBrowserFiles(clock),
   photos: browserPhotos,
   scheduler,

@@ -44,8 +44,8 @@ export function createPreviewApi({ planner, clock, scheduler, system }: PreviewP
       clock.advance(durationMs);
       return waitForFollowers();
     },
-    load(backup) {
-      planner.actions.restoreBackup(
+    async load(backup) {
+      await planner.actions.restoreBackup(
         parseBackup(typeof backup === 'string' ? backup : JSON.stringify(backup)),
       );
       return waitForFollowers();

@@ -1,4 +1,4 @@
-import { del, get, keys, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 
 import type { Clock } from '@/services/clock/Clock';
 import type { FileService, LastGoodCopyFile } from '@/services/files/FileService';
@@ -7,25 +7,46 @@ import { chooseFile } from './chooseFile';
 
 const COPY_KEY = 'lastGoodCopy';
 
+interface StoredCopy extends LastGoodCopyFile {
+  revision?: number;
+}
+
+async function downloadBackup(fileName: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
 /** Keeps the last good copy in IndexedDB, apart from the store in localStorage. */
 export function createBrowserFiles(clock: Clock): FileService {
   return {
     async pickFile() {
       const file = await chooseFile();
-      return file && { byteCount: file.size, readText: () => file.text() };
+      return (
+        file && { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
+      );
     },
-    async shareBackup(fileName, text) {
-      const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-      Object.assign(document.createElement('a'), { href, download: fileName }).click();
-      URL.revokeObjectURL(href);
+
+    shareBackup: downloadBackup,
+
+    async saveBackup(fileName, text) {
+      await downloadBackup(fileName, text);
+      return true;
     },
-    hasLastGoodCopy: async () => (await keys()).includes(COPY_KEY),
+
+    async getLastGoodCopyRevision() {
+      const copy = await get<StoredCopy>(COPY_KEY);
+      return copy ? (copy.revision ?? 0) : null;
+    },
+
     async readLastGoodCopy() {
-      const copy = await get<LastGoodCopyFile>(COPY_KEY);
+      const copy = await get<StoredCopy>(COPY_KEY);
       if (!copy) throw new Error(`IndexedDB entry is missing: key=${COPY_KEY}`);
       return copy;
     },
-    writeLastGoodCopy: (text) => set(COPY_KEY, { text, savedAt: clock.now().getTime() }),
+
+    writeLastGoodCopy: (text, revision) => set(COPY_KEY, { text, revision, savedAt: clock.now().getTime() }),
+
     deleteAllFiles: () => del(COPY_KEY),
   };
 }

@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import type { PhotoService } from '@/services/photos/PhotoService';
 
@@ -30,6 +30,8 @@ export const browserPhotos: PhotoService = {
     const blob = await get<Blob>(fileName, photoStore);
     return blob ? URL.createObjectURL(blob) : null;
   },
+  deletePhoto: (fileName) => del(fileName, photoStore),
+
   async deletePhotosExcept(fileNames) {
     const storedNames = await keys<string>(photoStore);
     await delMany(

@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { LoadedCopyDialog } from '@/components/backup/LoadedCopyDialog';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { ToastHost } from '@/components/shell/ToastHost';
@@ -47,9 +48,10 @@ export function App({ planner }: { planner: Planner }): ReactNode {
           <ThemeProvider>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
-                <ErrorBoundary>
+                <ErrorBoundary onError={(error) => planner.actions.logError('render', error)}>
                   <OverlayHost>
                     <CurrentFlow />
+                    <LoadedCopyDialog />
                     <ToastHost />
                   </OverlayHost>
                 </ErrorBoundary>

@@ -3,12 +3,13 @@ Termlark collects nothing about you and shares nothing with anyone. It has no ac
 
 ## What is on your phone
 
-Your subjects, assignments, marks, focus sessions, achievements and settings are saved on this phone. So are the photos you choose for the focus timer, and a spare copy of your work in case the main one is damaged.
+Your subjects, assignments, marks, focus sessions, achievements and settings are saved on this phone. So are the photos you choose for the focus timer, and a spare copy of your work in case the main one is damaged. If something goes wrong, Termlark keeps a short technical note about it here. The note holds nothing that you wrote.
 
 ## When something leaves your phone
 
 - **When you export a backup.** You choose where it goes. Anyone who has the file can read it.
-- **When an iPhone or iPad backs itself up.** Its iCloud or computer backup can include the spare copy and your focus photos. You can leave Termlark out in your iCloud settings. On Android, Termlark is left out of Google’s cloud backup.
+- **When an iPhone or iPad backs itself up.** Its iCloud or computer backup can include the spare copy and your focus photos, and Termlark opens that copy on your new phone. You can leave Termlark out in your iCloud settings.
+- **When you move to a new Android phone.** A direct transfer from the old phone can bring your work and focus photos along. Termlark is left out of Google’s cloud backup.
 
 ## What Termlark asks for
 

@@ -1,59 +1,31 @@
-import type { Assignment, Mark, Tables } from './schema';
-import { collectIds, deleteWhere, indexById, updateWhere, upsertRows } from './tables';
+import { type AnyRow, TABLE_DEFINITIONS, type TableName, type Tables } from './schema';
+import { deleteWhere, updateWhere } from './tables';
 
-/** What is needed to undo one delete. */
-export interface Deletion {
-  assignments: Assignment[];
-  marks: Mark[];
-  /** Marks as they were before their assignment was deleted. */
-  unlinkedMarks: Mark[];
+/** Returns a predicate: whether a row's `field` is set to an id that no row of `targetRows` has. */
+export function matchDanglingReference(field: string, targetRows: AnyRow[]): (row: AnyRow) => boolean {
+  const targetIds = new Set(targetRows.map((row) => row.id));
+  return (row) => typeof row[field] === 'string' && !targetIds.has(row[field]);
 }
 
-export interface DeletionTarget {
-  assignmentIds?: string[];
-  markIds?: string[];
+/** Applies the declared `onDelete` to every row that references a missing row. */
+export function resolveDanglingReferences(tables: Tables): Tables {
+  let result = tables;
+  for (const { name, references = [] } of TABLE_DEFINITIONS) {
+    for (const { field, table, onDelete } of references) {
+      const isDangling = matchDanglingReference(field, result[table]);
+      const rows: AnyRow[] = result[name];
+      result = {
+        ...result,
+        [name]:
+          onDelete === 'cascade' ? deleteWhere(rows, isDangling) : updateWhere(rows, isDangling, onDelete),
+      };
+    }
+  }
+  return result;
 }
 
-export function deleteRows(tables: Tables, target: DeletionTarget): { tables: Tables; deletion: Deletion } {
-  const assignmentIds = new Set<string | null>(target.assignmentIds);
-  const markIds = new Set(target.markIds);
-  const isDeletedAssignment = (assignment: Assignment): boolean => assignmentIds.has(assignment.id);
-  const isDeletedMark = (mark: Mark): boolean => markIds.has(mark.id);
-  const isLinkedMark = (mark: Mark): boolean => assignmentIds.has(mark.assignmentId);
-
-  return {
-    tables: {
-      ...tables,
-      assignments: deleteWhere(tables.assignments, isDeletedAssignment),
-      marks: updateWhere(deleteWhere(tables.marks, isDeletedMark), isLinkedMark, { assignmentId: null }),
-    },
-    deletion: {
-      assignments: tables.assignments.filter(isDeletedAssignment),
-      marks: tables.marks.filter(isDeletedMark),
-      unlinkedMarks: tables.marks.filter(isLinkedMark),
-    },
-  };
-}
-
-export function restoreRows(tables: Tables, deletion: Deletion): Tables {
-  const previousMarks = indexById(deletion.unlinkedMarks);
-  const relinkedMarks = tables.marks.flatMap((mark) => {
-    const previous = previousMarks.get(mark.id);
-    return previous && mark.assignmentId === null ? [{ ...mark, assignmentId: previous.assignmentId }] : [];
-  });
-  const marks = [...relinkedMarks, ...deletion.marks];
-  return {
-    ...tables,
-    assignments: upsertRows(tables.assignments, deletion.assignments),
-    marks: upsertRows(tables.marks, marks),
-  };
-}
-
-/** Reminder rows outlive a deleted assignment until the next reconcile. */
-export function dropOrphanReminders(tables: Tables): Tables {
-  const assignmentIds = collectIds(tables.assignments);
-  return {
-    ...tables,
-    reminders: deleteWhere(tables.reminders, (row) => !assignmentIds.has(row.assignmentId)),
-  };
+export function deleteRows(tables: Tables, name: TableName, ids: string[]): Tables {
+  const deletedIds = new Set<unknown>(ids);
+  const rows = deleteWhere<AnyRow>(tables[name], (row) => deletedIds.has(row.id));
+  return resolveDanglingReferences({ ...tables, [name]: rows });
 }

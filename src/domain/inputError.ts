@@ -1,3 +1,7 @@
+import { truncateText } from './text';
+
+const MAX_QUOTED_LENGTH = 40;
+
 export type InputErrorCode =
   | 'tooLarge'
   | 'emptyFile'
@@ -7,8 +11,7 @@ export type InputErrorCode =
   | 'newerVersion'
   | 'invalidField'
   | 'duplicateValue'
-  | 'missingSubject'
-  | 'missingAssignment'
+  | 'missingReference'
   | 'notCalendar'
   | 'zipArchive'
   | 'webPage'
@@ -21,9 +24,21 @@ export class InputError extends Error {
   constructor(
     readonly code: InputErrorCode,
     readonly detail: string = '',
+    /** Narrows `code`: the validation message key, or the name of the referenced table. */
+    readonly variant?: string,
   ) {
     super(`Invalid input: code=${code} detail=${detail}`);
   }
+}
+
+/** For example `assignments › 3 › dueDate: "2027-02-31"`. Rows count from 1. */
+export function describeLocation(path: PropertyKey[], value: unknown): string {
+  const location = path
+    .map((segment) => (typeof segment === 'number' ? segment + 1 : String(segment)))
+    .join(' › ');
+  return value === undefined
+    ? location
+    : `${location}: ${truncateText(JSON.stringify(value), MAX_QUOTED_LENGTH)}`;
 }
 
 /** Rejects a file that is empty or was not saved as UTF-8. Trimming also removes a byte-order mark. */

@@ -1,17 +1,12 @@
 import type * as z from 'zod';
 
 import { deleteRows } from './deletion';
-import { type Subject, subjectSchema, type Tables, type WriteContext } from './schema';
-import { deleteWhere, findById, updateWhere } from './tables';
+import { getSubjectNameKey, type Subject, subjectSchema, type Tables, type WriteContext } from './schema';
+import { findById, updateWhere } from './tables';
 import { collapseWhitespace } from './text';
 
 export interface SubjectDraft extends Pick<Subject, 'name' | 'color' | 'archived'> {
   note: string;
-}
-
-/** Two names are duplicates when their keys are equal. */
-export function getSubjectNameKey(name: string): string {
-  return collapseWhitespace(name.normalize('NFKC')).toLowerCase();
 }
 
 export function findSubjectByName(subjects: Subject[], name: string): Subject | undefined {
@@ -62,24 +57,20 @@ export function moveSubject(subjects: Subject[], fromIndex: number, toIndex: num
   return ordered.map((subject, sortOrder) => ({ ...subject, sortOrder }));
 }
 
-/** Deletes the subject's assignments and marks, or moves them to `targetId`. Focus sessions stay, untagged. */
-export function deleteSubject(tables: Tables, subjectId: string, targetId: string | null): Tables {
-  const belongsToSubject = (row: { subjectId: string | null }): boolean => row.subjectId === subjectId;
-  const subjects = deleteWhere(tables.subjects, (subject) => subject.id === subjectId);
-  const sessions = updateWhere(tables.sessions, belongsToSubject, { subjectId: null });
-
-  if (targetId === null) {
-    const assignmentIds = tables.assignments.filter(belongsToSubject).map(({ id }) => id);
-    const markIds = tables.marks.filter(belongsToSubject).map(({ id }) => id);
-    return { ...deleteRows(tables, { assignmentIds, markIds }).tables, subjects, sessions };
-  }
-
+function moveSubjectItems(tables: Tables, subjectId: string, targetId: string): Tables {
+  const belongsToSubject = (row: { subjectId: string }): boolean => row.subjectId === subjectId;
   const courses = [targetId, subjectId].flatMap((id) => findById(tables.subjects, id)?.courses ?? []);
   return {
     ...tables,
-    subjects: updateWhere(subjects, (subject) => subject.id === targetId && courses.length > 0, { courses }),
-    sessions,
+    subjects: updateWhere(tables.subjects, ({ id }) => id === targetId && courses.length > 0, { courses }),
     assignments: updateWhere(tables.assignments, belongsToSubject, { subjectId: targetId }),
     marks: updateWhere(tables.marks, belongsToSubject, { subjectId: targetId }),
   };
+}
+
+/** Deletes the subject's assignments and marks, or moves them to `targetId`. Focus sessions stay, untagged. */
+export function deleteSubject(tables: Tables, subjectId: string, targetId: string | null): Tables {
+  return deleteRows(targetId ? moveSubjectItems(tables, subjectId, targetId) : tables, 'subjects', [
+    subjectId,
+  ]);
 }

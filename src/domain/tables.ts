@@ -1,26 +1,28 @@
-import { SCHEMA_VERSION, type Tables } from './schema';
+import {
+  type AnyRow,
+  createDefaultSettings,
+  type Settings,
+  TABLE_DEFINITIONS,
+  type TableDefinition,
+  type Tables,
+} from './schema';
 
 interface Row {
   id: string;
 }
 
+/** Builds every declared table. `getRows` must return rows of the given table. */
+export function createTables(settings: Settings, getRows: (table: TableDefinition) => AnyRow[]): Tables {
+  const entries = TABLE_DEFINITIONS.map((table) => [table.name, getRows(table)]);
+  return { ...Object.fromEntries(entries), settings };
+}
+
 export function createEmptyTables(): Tables {
-  return {
-    subjects: [],
-    assignments: [],
-    reminders: [],
-    marks: [],
-    sessions: [],
-    backgrounds: [],
-    achievements: [],
-    settings: {
-      theme: 'system',
-      defaultReminderTime: '08:00',
-      defaultOffsets: [60, 1440],
-      onboardingDone: false,
-      schemaVersion: SCHEMA_VERSION,
-    },
-  };
+  return createTables(createDefaultSettings(), () => []);
+}
+
+export function indexByPrimaryKey({ primaryKey }: TableDefinition, rows: AnyRow[]): Map<unknown, AnyRow> {
+  return new Map(rows.map((row) => [row[primaryKey], row]));
 }
 
 export function findById<T extends Row>(rows: T[], id: string | null | undefined): T | undefined {
@@ -57,4 +59,9 @@ export function updateWhere<T>(rows: T[], matches: (row: T) => boolean, changes:
 export function deleteWhere<T>(rows: T[], matches: (row: T) => boolean): T[] {
   const remainingRows = rows.filter((row) => !matches(row));
   return remainingRows.length === rows.length ? rows : remainingRows;
+}
+
+/** Assignments and marks need a subject, so only subjects and sessions are counted. */
+export function hasWork({ subjects, sessions }: Tables): boolean {
+  return subjects.length > 0 || sessions.length > 0;
 }

@@ -1,90 +1,74 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
-import { InputError, type InputErrorCode } from './inputError';
-import { SCHEMA_VERSION, type Tables, tablesSchema } from './schema';
-import { getSubjectNameKey } from './subjects';
-import { collectIds } from './tables';
-import { truncateText } from './text';
+import { matchDanglingReference } from './deletion';
+import { describeLocation, InputError } from './inputError';
+import { type AnyRow, settingsSchema, TABLE_DEFINITIONS, type TableDefinition, type Tables } from './schema';
+import { createTables } from './tables';
 
-const MAX_QUOTED_LENGTH = 40;
-const TABLES_WITH_IDS = ['subjects', 'assignments', 'reminders', 'marks', 'sessions', 'backgrounds'] as const;
-
-const versionedSchema = z.object({ schemaVersion: z.unknown().refine((value) => value !== undefined) });
-
-/** For example `assignments › 3 › dueDate: "2027-02-31"`. Rows count from 1. */
-function describeLocation(path: PropertyKey[], value: unknown): string {
-  const location = path
-    .map((segment) => (typeof segment === 'number' ? segment + 1 : String(segment)))
-    .join(' › ');
-  return value === undefined
-    ? location
-    : `${location}: ${truncateText(JSON.stringify(value), MAX_QUOTED_LENGTH)}`;
-}
-
-export function assertSupportedVersion(document: unknown): void {
-  const result = versionedSchema.safeParse(document);
-  if (!result.success) throw new InputError('notBackup');
-  const { schemaVersion } = result.data;
-  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION)
-    throw new InputError('newerVersion');
-  if (schemaVersion !== SCHEMA_VERSION)
-    throw new InputError('invalidField', describeLocation(['schemaVersion'], schemaVersion));
-}
-
-/** Validates every field. */
-export function parseTables(document: unknown): Tables {
-  const result = tablesSchema.safeParse(document, { reportInput: true });
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new InputError('invalidField', issue && describeLocation(issue.path, issue.input));
+  const location = issue && describeLocation([...path, ...issue.path], issue.input);
+  throw new InputError('invalidField', location, issue?.message);
 }
 
-function assertUnique(tableName: string, fieldName: string, values: string[]): void {
-  const seenValues = new Set<string>();
-  values.forEach((value, index) => {
-    if (seenValues.has(value))
-      throw new InputError('duplicateValue', describeLocation([tableName, index, fieldName], value));
-    seenValues.add(value);
+function assertUniqueKeys({ name, primaryKey, uniqueFields = [] }: TableDefinition, rows: AnyRow[]): void {
+  const primaryField = { field: primaryKey, getKey: (row: AnyRow) => row[primaryKey] };
+  for (const { field, getKey } of [primaryField, ...uniqueFields]) {
+    const seenKeys = new Set<unknown>();
+    rows.forEach((row, index) => {
+      const key = getKey(row);
+      if (seenKeys.has(key))
+        throw new InputError('duplicateValue', describeLocation([name, index, field], key));
+      if (key !== null) seenKeys.add(key);
+    });
+  }
+}
+
+/** Validates unique keys and references. Tables that are identical in `validTables` are skipped. */
+function assertIntegrity(tables: Tables, validTables?: Tables): void {
+  for (const definition of TABLE_DEFINITIONS) {
+    const { name, references = [], isDerived } = definition;
+    const rows: AnyRow[] = tables[name];
+    const hasChanged = rows !== validTables?.[name];
+    if (hasChanged) assertUniqueKeys(definition, rows);
+    if (isDerived) continue;
+
+    for (const { field, table } of references) {
+      if (!hasChanged && tables[table] === validTables?.[table]) continue;
+      const index = rows.findIndex(matchDanglingReference(field, tables[table]));
+      if (index >= 0)
+        throw new InputError(
+          'missingReference',
+          describeLocation([name, index], rows[index]?.[field]),
+          table,
+        );
+    }
+  }
+}
+
+/** Validates a document of the current version. Stops at the first problem, with an `InputError`. */
+export function parseTables(document: Record<string, unknown>): Tables {
+  const settings = parseValue(settingsSchema, document.settings, ['settings']);
+  const tables = createTables(settings, ({ name, rowSchema }) => {
+    const rows = document[name];
+    if (!Array.isArray(rows)) throw new InputError('invalidField', describeLocation([name], rows));
+    return rows.map((row, index) => parseValue(rowSchema, row, [name, index]));
   });
+  assertIntegrity(tables);
+  return tables;
 }
 
-function assertReferences(
-  tableName: string,
-  references: (string | null)[],
-  ids: Set<string>,
-  code: InputErrorCode,
-): void {
-  const index = references.findIndex((id) => id !== null && !ids.has(id));
-  if (index >= 0) throw new InputError(code, describeLocation([tableName, index], references[index]));
-}
-
-/** Validates unique values and references between tables. */
-export function assertIntegrity(tables: Tables): void {
-  for (const name of TABLES_WITH_IDS)
-    assertUnique(
-      name,
-      'id',
-      tables[name].map((row) => row.id),
-    );
-  assertUnique(
-    'achievements',
-    'key',
-    tables.achievements.map((row) => row.key),
-  );
-  assertUnique(
-    'subjects',
-    'name',
-    tables.subjects.map((row) => getSubjectNameKey(row.name)),
-  );
-
-  const subjectIds = collectIds(tables.subjects);
-  for (const name of ['assignments', 'marks', 'sessions'] as const) {
-    const references = tables[name].map((row) => row.subjectId);
-    assertReferences(name, references, subjectIds, 'missingSubject');
+/** Throws whatever `parseTables` would throw for `after`, checking only what differs from the valid `before`. */
+export function assertValidChange(before: Tables, after: Tables): void {
+  if (after.settings !== before.settings) parseValue(settingsSchema, after.settings, ['settings']);
+  for (const { name, rowSchema } of TABLE_DEFINITIONS) {
+    if (after[name] === before[name]) continue;
+    const validRows = new Set<AnyRow>(before[name]);
+    after[name].forEach((row, index) => {
+      if (!validRows.has(row)) parseValue(rowSchema, row, [name, index]);
+    });
   }
-  const assignmentIds = collectIds(tables.assignments);
-  for (const name of ['marks', 'reminders'] as const) {
-    const references = tables[name].map((row) => row.assignmentId);
-    assertReferences(name, references, assignmentIds, 'missingAssignment');
-  }
+  assertIntegrity(after, before);
 }

@@ -63,7 +63,7 @@ export function describeAchievement(key: AchievementKey): AchievementText {
 
 export function describeFileError(error: unknown): string {
   return error instanceof InputError
-    ? t(`fileError.${error.code}`, { detail: error.detail })
+    ? t(`fileError.${error.code}`, { detail: error.detail, context: error.variant })
     : t('fileError.unreadable');
 }
 
@@ -75,4 +75,10 @@ function isValidationKey(message: string): message is keyof typeof en.validation
 export function describeValidationError(message: string | undefined): string | undefined {
   if (message === undefined) return undefined;
   return t(`validation.${isValidationKey(message) ? message : 'invalid'}`);
+}
+
+export function describeRefusedChange(error: unknown): string {
+  const messageKey = error instanceof InputError ? error.variant : undefined;
+  const reason = messageKey && isValidationKey(messageKey) ? t(`validation.${messageKey}`) : '';
+  return `${t('notice.refused')} ${reason}`.trim();
 }

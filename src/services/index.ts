@@ -1,5 +1,6 @@
 import type { Clock } from './clock/Clock';
 import type { DateTimePicker } from './dateTimePicker/DateTimePicker';
+import type { ErrorLog } from './errorLog/ErrorLog';
 import type { FileService } from './files/FileService';
 import type { PhotoService } from './photos/PhotoService';
 import type { ReminderScheduler } from './scheduler/ReminderScheduler';
@@ -10,6 +11,7 @@ import type { SystemService } from './system/SystemService';
 export interface Services {
   clock: Clock;
   dateTimePicker: DateTimePicker;
+  errorLog: ErrorLog;
   files: FileService;
   photos: PhotoService;
   scheduler: ReminderScheduler;

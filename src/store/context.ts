@@ -1,13 +1,17 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { evaluateAchievements } from '@/domain/achievements';
 import { localizeDueInstants } from '@/domain/assignments/due';
+import { createErrorReport } from '@/domain/errorReport';
 import type { DeviceState, Tables, WriteContext } from '@/domain/schema';
-import { describeAchievement } from '@/locales/descriptions';
+import { assertValidChange } from '@/domain/validation';
+import { describeAchievement, describeRefusedChange } from '@/locales/descriptions';
 import type { Services } from '@/services';
 
 import { createInitialState, type PlannerState, type PlannerStore } from './state';
 import { createTimer } from './timer';
+import { pruneUndoStack, pushUndoEntry, type UndoLabel } from './undoStack';
 
 const NOTICE_DURATION_MS = 4000;
 
@@ -15,13 +19,20 @@ const NOTICE_DURATION_MS = 4000;
 export interface StoreContext {
   store: PlannerStore;
   services: Services;
-  /** Applies a change to any number of tables as one state update. */
-  updateTables(getChanges: (tables: Tables, write: WriteContext) => Partial<Tables>): void;
-  /** Replaces every table, as a load, import or erase does, and makes the app ready. */
-  replaceTables(tables: Tables, device?: DeviceState): void;
+  /**
+   * Applies a change to any number of tables as one state update, and offers to undo it if `undoLabel`
+   * is given. Returns false, with a notice and no change, if the result would be invalid.
+   */
+  updateTables(
+    getChanges: (tables: Tables, write: WriteContext) => Partial<Tables>,
+    undoLabel?: UndoLabel,
+  ): boolean;
+  /** Replaces every table with validated ones, as a load, restore or erase does, and makes the app ready. */
+  replaceTables(tables: Tables, options?: { device?: DeviceState; undoLabel?: UndoLabel }): void;
   updateDevice(changes: DeviceState): void;
   createWriteContext(): WriteContext;
   showNotice(message: string): void;
+  logError(operation: string, error: unknown): void;
 }
 
 export function createStoreContext(services: Services): StoreContext {
@@ -32,40 +43,65 @@ export function createStoreContext(services: Services): StoreContext {
     return { now: services.clock.now(), createId: services.system.createId };
   }
 
+  function showNotice(message: string): void {
+    store.setState({ notice: message });
+    noticeTimer.start(() => store.setState({ notice: null }), NOTICE_DURATION_MS);
+  }
+
+  function logError(operation: string, error: unknown): void {
+    const report = createErrorReport(error, store.getState().tables);
+    services.errorLog.appendEntry(`${services.clock.now().toISOString()} ${operation}\n${report}`);
+  }
+
   return {
     store,
     services,
     createWriteContext,
+    showNotice,
+    logError,
 
-    updateTables(getChanges) {
+    updateTables(getChanges, undoLabel) {
       const write = createWriteContext();
-      const { tables } = store.getState();
-      store.setState({ tables: { ...tables, ...getChanges(tables, write) }, now: write.now.getTime() });
+      const now = write.now.getTime();
+      const { tables: before, undoStack } = store.getState();
+      const after = { ...before, ...getChanges(before, write) };
+      if (shallow(before, after)) return true;
+      try {
+        assertValidChange(before, after);
+      } catch (error) {
+        logError('updateTables', error);
+        showNotice(describeRefusedChange(error));
+        return false;
+      }
+      store.setState({
+        tables: after,
+        now,
+        undoStack: undoLabel
+          ? pushUndoEntry(undoStack, undoLabel, { before, after }, now)
+          : pruneUndoStack(undoStack, after, now),
+      });
+      return true;
     },
 
-    replaceTables(newTables, device = store.getState().device) {
+    replaceTables(newTables, { device = store.getState().device, undoLabel } = {}) {
       const now = services.clock.now();
       const tables = { ...newTables, assignments: localizeDueInstants(newTables.assignments) };
       // Evaluated here, so that what the data had already earned unlocks without an animation.
       const { achievements } = evaluateAchievements(tables, now, describeAchievement);
+      const change = { before: store.getState().tables, after: { ...tables, achievements } };
       store.setState({
         status: 'ready',
-        tables: { ...tables, achievements },
+        tables: change.after,
         device,
         now: now.getTime(),
-        deletions: [],
+        undoStack: undoLabel ? pushUndoEntry([], undoLabel, change, now.getTime()) : [],
         pendingUnlocks: [],
-        lastGoodCopy: null,
+        recovery: null,
       });
     },
 
     updateDevice(changes) {
       store.setState(({ device }) => ({ device: { ...device, ...changes } }));
-    },
-
-    showNotice(message) {
-      store.setState({ notice: message });
-      noticeTimer.start(() => store.setState({ notice: null }), NOTICE_DURATION_MS);
     },
   };
 }

@@ -5,14 +5,15 @@ import { trackAchievements } from './achievementTracker';
 import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
 import { type BackupActions, createBackupActions } from './actions/backupActions';
 import { type CalendarImportActions, createCalendarImportActions } from './actions/calendarImportActions';
-import { createDeletionActions, type DeletionActions } from './actions/deletionActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
 import { createMarkActions, type MarkActions } from './actions/markActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
 import { createSubjectActions, type SubjectActions } from './actions/subjectActions';
 import { createUiActions, type UiActions } from './actions/uiActions';
+import { createUndoActions, type UndoActions } from './actions/undoActions';
 import { createStoreContext } from './context';
 import { createPersistence } from './persistence/persistence';
+import { cleanUpPhotos } from './photoCleanup';
 import { createReminderSync } from './reminders/reminderSync';
 import { subscribeToResponses } from './reminders/responses';
 import type { PlannerStore } from './state';
@@ -22,12 +23,12 @@ import { reloadOnTimeZoneChange } from './timeZoneReload';
 export type PlannerActions = AssignmentActions &
   BackupActions &
   CalendarImportActions &
-  DeletionActions &
   FocusActions &
   MarkActions &
   SettingsActions &
   SubjectActions &
-  UiActions;
+  UiActions &
+  UndoActions;
 
 /** The whole app without its screens. */
 export interface Planner {
@@ -44,7 +45,7 @@ export function startPlanner(services: Services): Planner {
   trackAchievements(context);
   const reminderSync = createReminderSync(context);
   const persistence = createPersistence(context);
-  const deletionActions = createDeletionActions(context);
+  cleanUpPhotos(context);
   startTicker(context);
   reloadOnTimeZoneChange(context, persistence);
 
@@ -67,15 +68,15 @@ export function startPlanner(services: Services): Planner {
     store,
     services,
     actions: {
-      ...deletionActions,
-      ...createAssignmentActions(context, deletionActions),
+      ...createAssignmentActions(context),
       ...createBackupActions(context, persistence, reminderSync),
-      ...createCalendarImportActions(context),
+      ...createCalendarImportActions(context, persistence),
       ...createFocusActions(context),
       ...createMarkActions(context),
       ...createSettingsActions(context, reminderSync),
       ...createSubjectActions(context),
       ...createUiActions(context),
+      ...createUndoActions(context),
     },
   };
 }

@@ -11,9 +11,10 @@ interface RetryingTask {
   run(): Promise<boolean>;
 }
 
-/** Runs `task` one at a time, merges calls that are waiting, and retries a rejection with backoff. */
+/** Runs `task` one at a time, merges calls that are waiting, and logs and retries a rejection with backoff. */
 export function createRetryingTask(
-  { store, services }: StoreContext,
+  { store, services, logError }: StoreContext,
+  name: string,
   task: () => Promise<void>,
 ): RetryingTask {
   const timer = createTimer(services.clock);
@@ -28,7 +29,8 @@ export function createRetryingTask(
       await task();
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
       return true;
-    } catch {
+    } catch (error) {
+      logError(name, error);
       timer.start(run, retryDelayMs);
       retryDelayMs = Math.min(MAX_RETRY_DELAY_MS, retryDelayMs * 2);
       return false;

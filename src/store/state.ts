@@ -1,16 +1,20 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AchievementKey } from '@/domain/achievements';
-import type { Deletion } from '@/domain/deletion';
 import type { DeviceState, Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
 import { createFormatter, type Formatter } from '@/locales/formatter';
 import type { Services } from '@/services';
 import type { PermissionStatus } from '@/services/scheduler/ReminderScheduler';
 
-export interface LastGoodCopy {
+import type { UndoEntry } from './undoStack';
+
+/** What a damaged store can still give. */
+export interface Recovery {
+  /** The readable rows, filled in from the last good copy. */
   tables: Tables;
-  savedAt: number;
+  /** Null if there is no readable copy. */
+  copySavedAt: number | null;
 }
 
 /** A screen that something outside the navigator asked for. */
@@ -19,19 +23,21 @@ export type NavigationRequest =
 
 export interface PlannerState {
   /** Nothing is saved or scheduled unless this is `ready`. */
-  status: 'loading' | 'ready' | 'damaged' | 'missing' | 'newerVersion';
+  status: 'loading' | 'ready' | 'damaged' | 'newerVersion';
   tables: Tables;
   device: DeviceState;
-  /** Loaded only when the store is damaged or missing. */
-  lastGoodCopy: LastGoodCopy | null;
+  /** Null unless `status` is `damaged` and some work can be recovered. */
+  recovery: Recovery | null;
+  /** When the last good copy that this start loaded was written. Null once the student has been told. */
+  loadedCopySavedAt: number | null;
   /** A timestamp that advances every minute while the app is in the foreground. */
   now: number;
   isForeground: boolean;
   formatter: Formatter;
   /** Null until the device has answered. */
   permission: PermissionStatus | null;
-  /** Deletes that can still be undone, oldest first. */
-  deletions: Deletion[];
+  /** Oldest first. The last entry can always be reverted. */
+  undoStack: UndoEntry[];
   notice: string | null;
   hasSaveFailed: boolean;
   /** Achievements whose unlock animation has not played yet. */
@@ -47,12 +53,13 @@ export function createInitialState({ clock, system }: Services): PlannerState {
     status: 'loading',
     tables: createEmptyTables(),
     device: {},
-    lastGoodCopy: null,
+    recovery: null,
+    loadedCopySavedAt: null,
     now: clock.now().getTime(),
     isForeground: true,
     formatter: createFormatter(system.getLocaleSettings(), clock.now().getFullYear()),
     permission: null,
-    deletions: [],
+    undoStack: [],
     notice: null,
     hasSaveFailed: false,
     pendingUnlocks: [],

@@ -4,7 +4,7 @@ import type { PlannerState } from './state';
 
 function canReload(state: PlannerState): boolean {
   const hasTransientState =
-    state.openFormCount > 0 || state.deletions.length > 0 || state.navigationRequest !== null;
+    state.openFormCount > 0 || state.undoStack.length > 0 || state.navigationRequest !== null;
   return state.status === 'ready' && state.isForeground && !state.hasSaveFailed && !hasTransientState;
 }
 

@@ -39,7 +39,15 @@ test('Settings shows the date of the last export', async ({ app }) => {
   await app.launchWithTables(ONE_ITEM);
   await app.openFromMore('Settings');
   await app.exportBackup();
-  await expect(app.getText(/^Last export: Wed 10 Mar/)).toBeVisible();
+  await expect(app.getText(/^Last saved Wed 10 Mar/)).toBeVisible();
+});
+
+test('a shared backup is not called saved', async ({ app }) => {
+  await app.launchWithTables(ONE_ITEM);
+  await app.openFromMore('Settings');
+  await app.exportBackup(/^Share/);
+  await expect(app.getText(/^Last opened for sharing Wed 10 Mar/)).toBeVisible();
+  await expect(app.getText(/saved/i)).toHaveCount(0);
 });
 
 test('a malformed backup changes nothing', async ({ app }) => {
@@ -59,18 +67,46 @@ test('erasing needs the typed word', async ({ app }) => {
   await expect(app.getByRole('button', 'Erase everything')).toBeDisabled();
 });
 
-for (const [keyFragment, expectedTitle] of [
-  [':assignments:', 'Your saved work couldn’t be opened'],
-  ['termlark:', 'Your saved work is missing'],
-]) {
-  test(`"${expectedTitle}" recovers from the last good copy`, async ({ app }) => {
-    await app.launchWithTables(ONE_ITEM);
-    await app.damageStore(keyFragment);
-    await expect(app.getText(expectedTitle)).toBeVisible();
-    await app.tapButton('Use this copy');
-    await expect(app.getRow('Algebra sheet')).toBeVisible();
+test('a damaged store recovers from the last good copy', async ({ app }) => {
+  await app.launchWithTables(ONE_ITEM);
+  await app.damageStore(':assignments:');
+  await expect(app.getText('Your saved work couldn’t be opened')).toBeVisible();
+  await app.tapButton('Recover this work');
+  await app.tapButton('Recover');
+  await expect(app.getRow('Algebra sheet')).toBeVisible();
+});
+
+test('starting again names the work that could still be recovered', async ({ app }) => {
+  await app.launchWithTables(ONE_ITEM);
+  await app.damageStore(':marks:');
+  await app.tapButton('Start again');
+  await expect(app.getText(/can still be recovered: 1 subject, 1 assignment/)).toBeVisible();
+});
+
+test('a phone with only the last good copy opens it and says from when it is', async ({ app }) => {
+  await app.launchWithTables(ONE_ITEM);
+  await app.damageStore('termlark:');
+  await expect(app.getText(/^Termlark opened its spare copy of Wed 10 Mar, 10:00/)).toBeVisible();
+  await app.tapButton('Close');
+  await expect(app.getRow('Algebra sheet')).toBeVisible();
+});
+
+test('"Try again" opens the work after one failed read', async ({ app, page }) => {
+  await app.launchWithTables(ONE_ITEM);
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function failOnce(key) {
+      if (key !== 'termlark:head') return getItem.call(this, key);
+      Storage.prototype.getItem = getItem;
+      throw new Error('Injected failure: database is locked');
+    };
   });
-}
+  await app.restart();
+  await app.tapButton('Show details');
+  await expect(app.getText(/database is locked/)).toBeVisible();
+  await app.tapButton('Try again');
+  await expect(app.getRow('Algebra sheet')).toBeVisible();
+});
 
 test('a failed write shows the toast and keeps the work on screen', async ({ app, page }) => {
   await app.launchWithTables();

@@ -2,6 +2,7 @@ import { createDraft } from '@/domain/assignments/draft';
 
 import { buildAssignments, buildMark, buildSubjects, buildTables } from '../support/builders';
 import { FakePhone, launchPhone } from '../support/FakePhone';
+import { createVersion1Phone } from '../support/version1Store';
 
 // The notes make the assignments table span several parts.
 const TABLES = {
@@ -51,17 +52,31 @@ describe.each(FAULTS)('%s at any storage operation', (_faultName, injectFault) =
     ['a subject move', (actions) => actions.deleteSubject('maths', 'art')],
     ['an import', (actions) => actions.restoreBackup(BACKUP)],
   ])('of %s leaves the old state or the new, whole', async (_changeName, runAction) => {
+    const referencePhone = await launchPhone(TABLES);
+    const allowedStates = [captureUserData(referencePhone)];
+    await runAction(referencePhone.actions);
+    allowedStates.push(captureUserData(referencePhone));
+
     let faultIndex = 0;
     for (let wasReached = true; wasReached; faultIndex += 1) {
       const phone = await launchPhone(TABLES);
-      const allowedStates = [captureUserData(phone)];
-      wasReached = await interruptChange(phone, faultIndex, injectFault, () => {
-        runAction(phone.actions);
-        allowedStates.push(captureUserData(phone));
-      });
+      wasReached = await interruptChange(phone, faultIndex, injectFault, () => runAction(phone.actions));
       expect(allowedStates).toContainEqual(captureUserData(phone));
     }
     expect(faultIndex).toBeGreaterThan(5);
+  });
+
+  test('of a migration loses nothing', async () => {
+    const referencePhone = createVersion1Phone();
+    await referencePhone.launchApp();
+
+    let faultIndex = 0;
+    for (let wasReached = true; wasReached; faultIndex += 1) {
+      const phone = createVersion1Phone();
+      wasReached = await interruptChange(phone, faultIndex, injectFault, () => phone.launchApp());
+      expect(captureUserData(phone)).toEqual(captureUserData(referencePhone));
+    }
+    expect(faultIndex).toBeGreaterThan(40);
   });
 
   test('of the very first save does not look like damage', async () => {

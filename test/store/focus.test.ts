@@ -85,7 +85,8 @@ test('removing a photo deletes only its file', async () => {
   await phone.actions.addPhoto();
   await phone.actions.addPhoto();
   const [removed, kept] = phone.tables.backgrounds;
-  await phone.actions.removePhoto(removed.id);
+  phone.actions.removePhoto(removed.id, 'Photo 1');
+  await phone.clock.advance(5000);
   expect(phone.photoFileNames).toEqual([kept.ref]);
 });
 

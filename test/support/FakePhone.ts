@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { startPlanner } from '@/store/planner';
 
+import { createMemoryErrorLog } from '../../dev/standIns/memoryErrorLog';
 import { createMemoryScheduler } from '../../dev/standIns/memoryScheduler';
 import { buildTables, getLocalDate } from './builders';
 import { FakeClock } from './FakeClock';
@@ -10,12 +11,14 @@ import { FakeStorage } from './FakeStorage';
 /** A device whose storage, files and notifications outlive the app process. */
 export class FakePhone {
   storage = new FakeStorage();
+  errorLog = createMemoryErrorLog();
   lastGoodCopy = null;
   exportedText = null;
   pickedFile = null;
   photoFileNames = [];
   hasTimeZoneChanged = false;
   reloadCount = 0;
+  idCount = 0;
 
   constructor({ now, platform = 'ios' } = {}) {
     this.clock = new FakeClock(getLocalDate(now));
@@ -49,6 +52,7 @@ export class FakePhone {
     return {
       scheduler: this.scheduler,
       storage: this.storage,
+      errorLog: this.errorLog,
       clock: {
         now: this.clock.now,
         setTimeout: (callback, delayMs) => {
@@ -63,10 +67,14 @@ export class FakePhone {
         shareBackup: async (_fileName, text) => {
           this.exportedText = text;
         },
-        hasLastGoodCopy: async () => this.lastGoodCopy !== null,
+        saveBackup: async (_fileName, text) => {
+          this.exportedText = text;
+          return true;
+        },
+        getLastGoodCopyRevision: async () => this.lastGoodCopy?.revision ?? null,
         readLastGoodCopy: async () => this.lastGoodCopy ?? Promise.reject(new Error('File not found')),
-        writeLastGoodCopy: async (text) => {
-          this.lastGoodCopy = { text, savedAt: this.clock.timestamp };
+        writeLastGoodCopy: async (text, revision) => {
+          this.lastGoodCopy = { text, revision, savedAt: this.clock.timestamp };
         },
         deleteAllFiles: async () => {
           this.lastGoodCopy = null;
@@ -81,13 +89,16 @@ export class FakePhone {
         },
         getPhotoUri: async (fileName) =>
           this.photoFileNames.includes(fileName) ? `file:///${fileName}` : null,
+        deletePhoto: async (fileName) => {
+          this.photoFileNames = this.photoFileNames.filter((name) => name !== fileName);
+        },
         deletePhotosExcept: async (fileNames) => {
           this.photoFileNames = this.photoFileNames.filter((name) => fileNames.includes(name));
         },
       },
       system: {
         appVersion: '1.2.3',
-        createId: () => randomUUID(),
+        createId: () => `id-${(this.idCount += 1)}`,
         getLocaleSettings: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
         subscribeToForeground: (listener) => {
           appProcess.notifyForeground = listener;
@@ -138,15 +149,15 @@ export class FakePhone {
     await this.setForeground(true);
   }
 
-  setPickedFile(text) {
-    this.pickedFile = { byteCount: Buffer.byteLength(text), readText: async () => text };
+  setPickedFile(content) {
+    this.pickedFile = { byteCount: Buffer.byteLength(content), readBytes: async () => Buffer.from(content) };
   }
 
   /** Picks the file and, if it is valid, confirms the restore. Resolves to the result of picking. */
   async importBackup(text) {
     this.setPickedFile(text);
     const result = await this.actions.pickBackup();
-    if (result.status === 'read') this.actions.restoreBackup(result.content);
+    if (result.status === 'read') await this.actions.restoreBackup(result.content);
     await this.waitUntilIdle();
     return result;
   }
@@ -156,7 +167,7 @@ export class FakePhone {
 export async function launchPhone(tables = {}, options = {}) {
   const phone = new FakePhone(options);
   await phone.launchApp();
-  phone.actions.restoreBackup(buildTables(tables));
+  await phone.actions.restoreBackup(buildTables(tables));
   await phone.waitUntilIdle();
   return phone;
 }

@@ -8,14 +8,14 @@ export class FakeStorage {
   beforeOperation = () => undefined;
 
   async getItem(key) {
-    await this.beforeOperation('read');
+    await this.beforeOperation('read', key);
     const value = this.values.get(key) ?? null;
     if (value && Buffer.byteLength(value) > MAX_READABLE_BYTES) throw new Error(`Row too big: key=${key}`);
     return value;
   }
 
   async setItem(key, value) {
-    await this.beforeOperation('write');
+    await this.beforeOperation('write', key);
     // The native side stores UTF-8, which replaces half of a surrogate pair.
     this.values.set(key, Buffer.from(value).toString());
     this.writtenKeys.push(key);
@@ -31,7 +31,7 @@ export class FakeStorage {
 
   async multiRemove(keys) {
     for (const key of keys) {
-      await this.beforeOperation('write');
+      await this.beforeOperation('write', key);
       this.values.delete(key);
     }
   }
@@ -41,10 +41,11 @@ export class FakeStorage {
     return [...this.values.keys()];
   }
 
-  /** Makes every operation of `failingKind` reject. Null makes all succeed again. */
-  failOperations(failingKind) {
-    this.beforeOperation = (kind) => {
-      if (kind === failingKind) throw new Error(`Injected storage failure: kind=${kind}`);
+  /** Makes operations of `failingKind` on keys with `keyFragment` reject. Null makes all succeed again. */
+  failOperations(failingKind, keyFragment = '') {
+    this.beforeOperation = (kind, key = '') => {
+      if (kind === failingKind && key.includes(keyFragment))
+        throw new Error(`Injected storage failure: kind=${kind}`);
     };
   }
 

@@ -23,6 +23,15 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static pickDirectoryAsync = jest.fn();
+
+  createFile(name) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error(`File exists: uri=${file.uri}`);
+    file.write('');
+    return file;
+  }
+
   create({ idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error(`Directory exists: uri=${this.uri}`);
     entries.set(this.uri, null);
@@ -42,6 +51,14 @@ export class File extends Entry {
 
   async text() {
     return entries.get(this.uri);
+  }
+
+  textSync() {
+    return entries.get(this.uri);
+  }
+
+  async bytes() {
+    return Buffer.from(entries.get(this.uri));
   }
 
   write(text) {

@@ -55,7 +55,7 @@ export function BackgroundsScreen({ navigation }: ScreenProps<'Backgrounds'>): R
             name={t('backgrounds.photo', { number: index + 1 })}
             source={photo}
             isSelected={photo.selected}
-            onRemove={() => removePhoto(photo.id)}
+            onRemove={(name) => removePhoto(photo.id, name)}
           />
         ))}
       </View>

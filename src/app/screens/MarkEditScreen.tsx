@@ -45,7 +45,7 @@ function getInitialValues(params: StackParams['MarkEdit'], tables: Tables, today
 
 export function MarkEditScreen({ route: { params } }: ScreenProps<'MarkEdit'>): ReactNode {
   const { t } = useTranslation();
-  const { saveMark, deleteWithUndo } = useActions();
+  const { saveMark, deleteMark } = useActions();
   const tables = usePlannerState((state) => state.tables);
   const today = useToday();
   const form = useForm({
@@ -91,7 +91,7 @@ export function MarkEditScreen({ route: { params } }: ScreenProps<'MarkEdit'>): 
           variant="plainDanger"
           icon="trash-outline"
           label={t('markForm.delete')}
-          onPress={() => exit.commitAndClose(() => deleteWithUndo({ markIds: [markId] }))}
+          onPress={() => exit.commitAndClose(() => deleteMark(markId))}
         />
       )}
     </FormScreen>

@@ -1,21 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EraseDialog } from '@/components/backup/EraseDialog';
+import { RecoveryOffer } from '@/components/backup/RecoveryOffer';
 import { RestoreBackupTrigger } from '@/components/backup/RestoreBackupTrigger';
+import { ErrorDetails } from '@/components/shell/ErrorDetails';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
-import { describeTables } from '@/locales/descriptions';
+import { useActions, usePlannerState } from '@/hooks/usePlanner';
 
-export function RecoveryScreen({ problem }: { problem: 'damaged' | 'missing' | 'newerVersion' }): ReactNode {
+export function RecoveryScreen({ problem }: { problem: 'damaged' | 'newerVersion' }): ReactNode {
   const { t } = useTranslation();
-  const { restoreLastGoodCopy } = useActions();
-  const { formatMoment } = useFormatter();
-  const lastGoodCopy = usePlannerState((state) => state.lastGoodCopy);
+  const { retryLoad } = useActions();
+  const recovery = usePlannerState((state) => state.recovery);
   const [isErasing, setIsErasing] = useState(false);
 
   return (
@@ -24,25 +23,18 @@ export function RecoveryScreen({ problem }: { problem: 'damaged' | 'missing' | '
         icon="help-buoy-outline"
         title={t(`recovery.${problem}.title`)}
         message={t(`recovery.${problem}.message`)}
-      />
-      {lastGoodCopy && (
-        <Card isHighlighted className="gap-2">
-          <Text role="heading" variant="heading">
-            {t('recovery.copyTitle', { date: formatMoment(lastGoodCopy.savedAt) })}
-          </Text>
-          <Text variant="detail" tone="muted" className="mb-2">
-            {describeTables(lastGoodCopy.tables)}
-          </Text>
-          <Button label={t('recovery.restoreCopy')} onPress={restoreLastGoodCopy} />
-        </Card>
-      )}
-      {problem !== 'newerVersion' && (
-        <>
+      >
+        {problem === 'damaged' && <Button icon="refresh" label={t('crash.retry')} onPress={retryLoad} />}
+      </EmptyState>
+      {recovery && <RecoveryOffer recovery={recovery} />}
+      {problem === 'damaged' && (
+        <View className="gap-1">
           <RestoreBackupTrigger>
-            {(pickFile) => <Button variant="secondary" label={t('backup.restore')} onPress={pickFile} />}
+            {(pickFile) => <Button variant="plain" label={t('backup.restore')} onPress={pickFile} />}
           </RestoreBackupTrigger>
           <Button variant="plainDanger" label={t('recovery.startAgain')} onPress={() => setIsErasing(true)} />
-        </>
+          <ErrorDetails />
+        </View>
       )}
       {isErasing && <EraseDialog onClose={() => setIsErasing(false)} />}
     </Screen>

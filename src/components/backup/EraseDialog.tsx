@@ -1,20 +1,27 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useActions } from '@/hooks/usePlanner';
+import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { describeTables } from '@/locales/descriptions';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
+import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 
 const CONFIRMATION_WORD = 'ERASE';
 
-function EraseForm(): ReactNode {
+function EraseForm({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { eraseAllData } = useActions();
   const [text, setText] = useState('');
   const label = t('erase.prompt', { word: CONFIRMATION_WORD });
+
+  function closeAndErase(): void {
+    onClose();
+    void eraseAllData();
+  }
 
   return (
     <>
@@ -31,7 +38,7 @@ function EraseForm(): ReactNode {
         variant="danger"
         label={t('erase.confirm')}
         disabled={text.trim().toUpperCase() !== CONFIRMATION_WORD}
-        onPress={eraseAllData}
+        onPress={closeAndErase}
       />
     </>
   );
@@ -39,9 +46,15 @@ function EraseForm(): ReactNode {
 
 export function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const recovery = usePlannerState((state) => state.recovery);
   return (
     <Dialog title={t('erase.title')} message={t('erase.message')} onClose={onClose}>
-      <EraseForm />
+      {recovery && (
+        <Text variant="detail" tone="danger">
+          {t('erase.recoverableData', { work: describeTables(recovery.tables) })}
+        </Text>
+      )}
+      <EraseForm onClose={onClose} />
     </Dialog>
   );
 }

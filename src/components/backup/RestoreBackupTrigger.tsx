@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tables } from '@/domain/schema';
+import { hasWork } from '@/domain/tables';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
 import { describeTables } from '@/locales/descriptions';
 import type { PickResult } from '@/store/actions/readPickedFile';
@@ -15,8 +16,15 @@ function ConfirmRestoreDialog({ backup, onClose }: { backup: Tables; onClose: ()
   const { t } = useTranslation();
   const { restoreBackup } = useActions();
   const currentTables = usePlannerState((state) => (state.status === 'ready' ? state.tables : null));
-  const isEmpty = currentTables?.subjects.length === 0 && currentTables.sessions.length === 0;
-  const currentDescription = currentTables ? describeTables(currentTables) : t('backup.unreadableData');
+  const recovery = usePlannerState((state) => state.recovery);
+  const isEmpty = currentTables !== null && !hasWork(currentTables);
+
+  function describeReplacedData(): string {
+    if (currentTables) return isEmpty ? t('backup.nothingToReplace') : describeTables(currentTables);
+    return recovery
+      ? t('backup.recoverableData', { work: describeTables(recovery.tables) })
+      : t('backup.unreadableData');
+  }
 
   return (
     <Dialog
@@ -34,7 +42,7 @@ function ConfirmRestoreDialog({ backup, onClose }: { backup: Tables; onClose: ()
         <Text>{describeTables(backup)}</Text>
       </Field>
       <Field label={t('backup.replaces')}>
-        <Text>{isEmpty ? t('backup.nothingToReplace') : currentDescription}</Text>
+        <Text>{describeReplacedData()}</Text>
       </Field>
     </Dialog>
   );

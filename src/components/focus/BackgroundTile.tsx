@@ -15,7 +15,7 @@ interface BackgroundTileProps {
   name: string;
   source: BackgroundSource;
   isSelected: boolean;
-  onRemove?: () => void;
+  onRemove?: (name: string) => void;
 }
 
 export function BackgroundTile({ name, source, isSelected, onRemove }: BackgroundTileProps): ReactNode {
@@ -41,7 +41,7 @@ export function BackgroundTile({ name, source, isSelected, onRemove }: Backgroun
           variant="glass"
           icon="trash-outline"
           label={t('common.remove', { name })}
-          onPress={onRemove}
+          onPress={() => onRemove(name)}
           className="absolute right-3 top-3"
         />
       )}

@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 export function MarkRow({ mark }: { mark: Mark }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deleteWithUndo } = useActions();
+  const actions = useActions();
   const { formatDate, formatPercent } = useFormatter();
   const percent = formatPercent(getMarkPercent(mark));
   const details = joinDetails([
@@ -23,7 +23,7 @@ export function MarkRow({ mark }: { mark: Mark }): ReactNode {
     t('marks.weightValue', { weight: mark.weight }),
     formatDate(mark.date),
   ]);
-  const deleteMark = (): void => deleteWithUndo({ markIds: [mark.id] });
+  const deleteMark = (): void => actions.deleteMark(mark.id);
 
   return (
     <SwipeableRow leftSwipe={{ label: t('common.delete'), icon: 'trash-outline', onCommit: deleteMark }}>

@@ -6,6 +6,7 @@ import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
 
 import { EraseDialog } from '../backup/EraseDialog';
 import { RestoreBackupTrigger } from '../backup/RestoreBackupTrigger';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { Section } from '../ui/Section';
 import { SettingRow } from '../ui/SettingRow';
 import { Text } from '../ui/Text';
@@ -14,8 +15,28 @@ export function DataSettings(): ReactNode {
   const { t } = useTranslation();
   const { exportBackup } = useActions();
   const { formatMoment } = useFormatter();
-  const lastExportAt = usePlannerState((state) => state.device.lastExportAt);
+  const { lastBackupSavedAt, lastExportAt } = usePlannerState((state) => state.device);
+  const [isExporting, setIsExporting] = useState(false);
   const [isErasing, setIsErasing] = useState(false);
+
+  const exportHistory = [
+    lastBackupSavedAt && t('backup.lastSaved', { date: formatMoment(lastBackupSavedAt) }),
+    lastExportAt && t('backup.lastShared', { date: formatMoment(lastExportAt) }),
+  ];
+  const exportChoices: SheetAction[] = [
+    {
+      label: t('backup.saveToDirectory'),
+      detail: t('backup.saveToDirectoryHint'),
+      icon: 'folder-outline',
+      onPress: () => exportBackup('directory'),
+    },
+    {
+      label: t('backup.share'),
+      detail: t('backup.shareHint'),
+      icon: 'share-outline',
+      onPress: () => exportBackup('shareSheet'),
+    },
+  ];
 
   return (
     <Section title={t('settings.data')}>
@@ -26,12 +47,8 @@ export function DataSettings(): ReactNode {
         <SettingRow
           icon="share-outline"
           label={t('backup.export')}
-          detail={
-            lastExportAt
-              ? t('backup.lastExport', { date: formatMoment(lastExportAt) })
-              : t('backup.neverExported')
-          }
-          onPress={exportBackup}
+          detail={exportHistory.filter(Boolean).join('\n') || t('backup.neverExported')}
+          onPress={() => setIsExporting(true)}
         />
         <RestoreBackupTrigger>
           {(pickFile) => <SettingRow icon="download-outline" label={t('backup.import')} onPress={pickFile} />}
@@ -43,6 +60,13 @@ export function DataSettings(): ReactNode {
           onPress={() => setIsErasing(true)}
         />
       </View>
+      {isExporting && (
+        <ActionSheet
+          title={t('backup.export')}
+          actions={exportChoices}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
       {isErasing && <EraseDialog onClose={() => setIsErasing(false)} />}
     </Section>
   );

@@ -12,7 +12,7 @@ const THEME_VARIABLES = { light: vars(THEME_COLORS.light), dark: vars(THEME_COLO
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { system } = useServices();
-  const theme = usePlannerState((state) => (state.lastGoodCopy ?? state).tables.settings.theme);
+  const theme = usePlannerState((state) => (state.recovery ?? state).tables.settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemScheme : theme;
 

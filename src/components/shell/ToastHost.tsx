@@ -8,6 +8,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import type { UndoEntry } from '@/store/undoStack';
 import { FLOATING_SHADOW } from '@/theme/colors';
 import { TRANSITION } from '@/theme/motion';
 
@@ -41,29 +42,36 @@ function ToastMessage({
   );
 }
 
+function UndoMessage({ entry: { label, changes } }: { entry: UndoEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { undoLastAction } = useActions();
+  const count = changes.length - 1;
+  const message =
+    'message' in label
+      ? label.message
+      : t(count > 0 ? 'undo.deletedSeveral' : 'undo.deleted', { name: label.deletedName, count });
+
+  return (
+    <ToastMessage message={message}>
+      <Button variant="plain" label={t('common.undo')} onPress={undoLastAction} />
+    </ToastMessage>
+  );
+}
+
 /** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
 function ToastStack(): ReactNode {
   const { t } = useTranslation();
-  const { undoDeletions } = useActions();
   const notice = usePlannerState((state) => state.notice);
   const hasSaveFailed = usePlannerState((state) => state.hasSaveFailed);
   const unlockedKey = usePlannerState((state) => state.pendingUnlocks[0]);
-  const deletions = usePlannerState((state) => state.deletions);
-  const deletedCount = deletions.reduce(
-    (count, { assignments, marks }) => count + assignments.length + marks.length,
-    0,
-  );
+  const undoEntry = usePlannerState((state) => state.undoStack.at(-1));
 
   return (
     <View pointerEvents="box-none" className="w-full max-w-md gap-2 px-4">
       {unlockedKey && <UnlockBanner key={unlockedKey} achievementKey={unlockedKey} />}
       {hasSaveFailed && <ToastMessage tone="danger" message={t('notice.saveFailed')} />}
       {notice !== null && <ToastMessage message={notice} />}
-      {deletedCount > 0 && (
-        <ToastMessage message={t('notice.deleted', { count: deletedCount })}>
-          <Button variant="plain" label={t('common.undo')} onPress={undoDeletions} />
-        </ToastMessage>
-      )}
+      {undoEntry && <UndoMessage entry={undoEntry} />}
     </View>
   );
 }
@@ -79,7 +87,7 @@ export function ToastHost(): ReactNode {
     (state) =>
       state.hasSaveFailed ||
       state.notice !== null ||
-      state.deletions.length > 0 ||
+      state.undoStack.length > 0 ||
       state.pendingUnlocks.length > 0,
   );
 

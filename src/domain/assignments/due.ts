@@ -1,5 +1,5 @@
 import { countDaysBetween, MINUTE_MS, toDateString, toTimestamp, toWallClock } from '../dates';
-import type { Assignment } from '../schema';
+import { type Assignment, dateSchema } from '../schema';
 
 export const END_OF_DAY = '23:59';
 
@@ -39,7 +39,8 @@ export function localizeDueInstants(assignments: Assignment[]): Assignment[] {
     if (!assignment.dueInstant) return assignment;
     const { date, time } = toWallClock(assignment.dueInstant);
     const isCurrent = date === assignment.dueDate && time === assignment.dueTime;
-    return isCurrent ? assignment : { ...assignment, dueDate: date, dueTime: time };
+    if (isCurrent || !dateSchema.safeParse(date).success) return assignment;
+    return { ...assignment, dueDate: date, dueTime: time };
   });
   return localized.every((assignment, index) => assignment === assignments[index]) ? assignments : localized;
 }

@@ -1,7 +1,18 @@
 export const dataStrings = {
   backup: {
     export: 'Export a backup',
-    lastExport: 'Last export: {{date}}',
+    saveToDirectory: 'Save to a folder',
+    saveToDirectoryHint: 'On this phone or in a cloud drive',
+    share: 'Share',
+    shareHint: 'Send it with mail, a chat or another app',
+    lastSaved: 'Last saved {{date}}',
+    lastShared: 'Last opened for sharing {{date}}',
+    saved: 'Backup saved',
+    exportFailed: 'The backup couldn’t be made. Check that there is free space, or try another place.',
+    tooLarge: 'A backup holds up to {{megabytes}} MB, and your work is larger. Delete some old work first.',
+    restored: 'Your work is restored',
+    restoreFailed:
+      'The backup couldn’t be restored, so nothing has changed. Check that the phone has free space.',
     neverExported: 'No export yet',
     import: 'Import a backup',
     restore: 'Restore a backup',
@@ -11,6 +22,7 @@ export const dataStrings = {
     replaces: 'It replaces',
     nothingToReplace: 'Only your settings. There is no work here yet.',
     unreadableData: 'The data that couldn’t be opened',
+    recoverableData: 'Work that can still be recovered: {{work}}',
     confirm: 'Restore',
   },
   erase: {
@@ -19,28 +31,41 @@ export const dataStrings = {
       'This removes every subject, assignment, mark, session, photo and reminder from this phone. It can’t be undone.',
     prompt: 'Type {{word}} to confirm',
     confirm: 'Erase everything',
+    recoverableData: 'That includes work that can still be recovered: {{work}}.',
+    failed: 'Termlark couldn’t erase your data. It is all still here. Try again.',
+    incomplete: 'Some files couldn’t be removed. Try Erase all data again.',
   },
   recovery: {
     damaged: {
       title: 'Your saved work couldn’t be opened',
-      message:
-        'Part of it is damaged or couldn’t be read. Nothing has been changed. Closing Termlark and opening it again may help. If not, choose below.',
-    },
-    missing: {
-      title: 'Your saved work is missing',
-      message: 'This phone no longer has the place where Termlark keeps it. Choose how to get it back.',
+      message: 'Nothing has been changed, and this may pass. Try again, or close Termlark and open it again.',
     },
     newerVersion: {
       title: 'Update Termlark',
       message: 'Your work was saved by a newer version. It is safe and unchanged. Update the app to open it.',
     },
-    copyTitle: 'Last good copy: {{date}}',
-    restoreCopy: 'Use this copy',
+    stillDamaged: 'It still couldn’t be opened',
+    offerTitle: 'If that doesn’t help',
+    offerWithCopy:
+      'Termlark can keep all that it can still read, and fill in the rest from its spare copy of {{date}}.',
+    offerWithoutCopy: 'Termlark can keep all that it can still read.',
+    accept: 'Recover this work',
+    confirmTitle: 'Carry on with this work?',
+    confirmWithCopy:
+      'The part that couldn’t be read is replaced for good. Changes to it since {{date}} will be lost.',
+    confirmWithoutCopy: 'The part that couldn’t be read will be lost for good.',
+    confirm: 'Recover',
+    subjectName: 'Recovered subject {{suffix}}',
+    loadedCopyTitle: 'Your work is back',
+    loadedCopyMessage: 'Termlark opened its spare copy of {{date}}: {{work}}.',
     startAgain: 'Start again',
   },
   crash: {
     title: 'Something went wrong',
     message: 'This screen couldn’t be shown. Your saved work is safe.',
     retry: 'Try again',
+    showDetails: 'Show details',
+    hideDetails: 'Hide details',
+    detailsNote: 'These stay on this phone, and hold nothing that you wrote.',
   },
 } as const;

@@ -19,7 +19,7 @@ export const settingsStrings = {
     sendTest: 'Send a test reminder',
     data: 'Your data',
     dataNote:
-      'Your work is only on this phone. Export a backup now and then, and keep it somewhere safe. Photos are not included.',
+      'Termlark keeps your work on this phone and sends it nowhere. An iPhone’s own backup, or a direct transfer between Android phones, can carry it to a new phone. To be safe, export a backup now and then. It leaves out photos.',
     version: 'Termlark {{version}}',
   },
 } as const;

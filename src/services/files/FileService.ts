@@ -1,6 +1,6 @@
 export interface PickedFile {
   byteCount: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface LastGoodCopyFile {
@@ -13,10 +13,13 @@ export interface FileService {
   pickFile(): Promise<PickedFile | null>;
   /** Resolves the same way whether or not the student saved the file. */
   shareBackup(fileName: string, text: string): Promise<void>;
-  hasLastGoodCopy(): Promise<boolean>;
+  /** Writes to a directory that the student picks. Resolves to false if the picker is cancelled. */
+  saveBackup(fileName: string, text: string): Promise<boolean>;
+  /** The revision that the copy was written with, without reading the copy. Null if there is none. */
+  getLastGoodCopyRevision(): Promise<number | null>;
   /** Rejects if there is no copy. */
   readLastGoodCopy(): Promise<LastGoodCopyFile>;
-  writeLastGoodCopy(text: string): Promise<void>;
+  writeLastGoodCopy(text: string, revision: number): Promise<void>;
   /** Deletes the last good copy, cached exports and cached imports. */
   deleteAllFiles(): Promise<void>;
 }

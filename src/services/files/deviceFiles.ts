@@ -6,13 +6,34 @@ import { Platform } from 'react-native';
 import { deleteCacheDirectory, deleteIfExists } from './deviceFileSystem';
 import type { FileService } from './FileService';
 
-const COPY_FILE_NAME = 'last-good-copy.json';
+const COPY_FILE_NAME = /^last-good-copy-?(\d*)\.json$/;
 const TEMPORARY_FILE_NAME = 'last-good-copy.tmp';
 const EXPORT_DIRECTORY_NAME = 'exports';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+/** Android's code, then iOS's. */
+const PICKER_CANCELLED_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
-function getCopyFile(): File {
-  return new File(Paths.document, COPY_FILE_NAME);
+/** A name without a number is revision 0. */
+function getCopyRevision(file: File): number {
+  return Number(COPY_FILE_NAME.exec(file.name)?.[1]);
+}
+
+/** Newest first. There are two only after an interrupted write. */
+function listCopyFiles(): File[] {
+  return Paths.document
+    .list()
+    .filter((entry) => entry instanceof File)
+    .filter((file) => COPY_FILE_NAME.test(file.name))
+    .sort((first, second) => getCopyRevision(second) - getCopyRevision(first));
+}
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && PICKER_CANCELLED_CODES.includes(error.code)) return null;
+    throw error;
+  }
 }
 
 export const deviceFiles: FileService = {
@@ -27,7 +48,7 @@ export const deviceFiles: FileService = {
     const asset = result.assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { byteCount: asset.size ?? file.size, readText: () => file.text() };
+    return { byteCount: asset.size ?? file.size, readBytes: () => file.bytes() };
   },
 
   async shareBackup(fileName, text) {
@@ -39,22 +60,35 @@ export const deviceFiles: FileService = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
-  hasLastGoodCopy: async () => getCopyFile().exists,
+  async saveBackup(fileName, text) {
+    const directory = await pickDirectory();
+    directory?.createFile(fileName, 'application/json').write(text);
+    return directory !== null;
+  },
+
+  async getLastGoodCopyRevision() {
+    const [file] = listCopyFiles();
+    return file ? getCopyRevision(file) : null;
+  },
 
   async readLastGoodCopy() {
-    const file = getCopyFile();
+    const [file] = listCopyFiles();
+    if (!file) throw new Error(`No file matches: pattern=${COPY_FILE_NAME}`);
     return { text: await file.text(), savedAt: file.lastModified ?? 0 };
   },
 
-  async writeLastGoodCopy(text) {
+  async writeLastGoodCopy(text, revision) {
     // Text writes are not atomic on iOS.
     const temporaryFile = new File(Paths.document, TEMPORARY_FILE_NAME);
     temporaryFile.write(text);
-    temporaryFile.moveSync(getCopyFile(), { overwrite: true });
+    temporaryFile.moveSync(new File(Paths.document, `last-good-copy-${revision}.json`), { overwrite: true });
+    listCopyFiles()
+      .filter((file) => getCopyRevision(file) !== revision)
+      .forEach(deleteIfExists);
   },
 
   async deleteAllFiles() {
-    deleteIfExists(getCopyFile());
+    listCopyFiles().forEach(deleteIfExists);
     deleteIfExists(new File(Paths.document, TEMPORARY_FILE_NAME));
     deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
     deleteCacheDirectory(PICKER_DIRECTORY_NAME);

@@ -11,5 +11,7 @@ export interface PhotoService {
   saveCroppedPhoto(photo: PickedPhoto, crop: CropRect): Promise<string>;
   /** Resolves to null if the file is missing. */
   getPhotoUri(fileName: string): Promise<string | null>;
+  deletePhoto(fileName: string): Promise<void>;
+  /** Also deletes a picked photo that has not been saved. */
   deletePhotosExcept(fileNames: string[]): Promise<void>;
 }

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { deleteCacheDirectory } from '../files/deviceFileSystem';
+import { deleteCacheDirectory, deleteIfExists } from '../files/deviceFileSystem';
 import type { PhotoService } from './PhotoService';
 
 const MAX_PHOTO_WIDTH = 1440;
@@ -40,6 +40,8 @@ export const devicePhotos: PhotoService = {
     const file = new File(getPhotoDirectory(), fileName);
     return file.exists ? file.uri : null;
   },
+
+  deletePhoto: async (fileName) => deleteIfExists(new File(getPhotoDirectory(), fileName)),
 
   async deletePhotosExcept(fileNames) {
     CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory);

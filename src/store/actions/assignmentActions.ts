@@ -14,11 +14,12 @@ import {
 } from '@/domain/assignments/series';
 import { editWithFollowing } from '@/domain/assignments/seriesEditing';
 import type { WallClock } from '@/domain/dates';
+import { deleteRows } from '@/domain/deletion';
 import type { Assignment, WriteContext } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
+import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
-import type { DeletionActions } from './deletionActions';
 
 export interface AssignmentActions {
   addAssignment(draft: AssignmentDraft): void;
@@ -31,63 +32,89 @@ export interface AssignmentActions {
   extendSeries(lastOccurrenceId: string): void;
 }
 
-export function createAssignmentActions(
-  context: StoreContext,
-  { deleteWithUndo }: DeletionActions,
-): AssignmentActions {
-  const getAssignments = (): Assignment[] => context.store.getState().tables.assignments;
+type UndoKey = 'changed' | 'completed' | 'reopened' | 'duplicated' | 'postponed' | 'extended';
 
-  function saveAssignments(rows: Assignment[]): void {
-    context.updateTables(({ assignments }) => ({ assignments: upsertRows(assignments, rows) }));
-  }
+export function createAssignmentActions({ store, updateTables }: StoreContext): AssignmentActions {
+  const findAssignment = (id: string): Assignment | undefined =>
+    findById(store.getState().tables.assignments, id);
 
   function saveDerivedRows(
     id: string,
+    undoKey: UndoKey | null,
     deriveRows: (assignment: Assignment, write: WriteContext) => Assignment[],
   ): void {
-    const assignment = findById(getAssignments(), id);
-    if (assignment) saveAssignments(deriveRows(assignment, context.createWriteContext()));
+    const assignment = findAssignment(id);
+    if (!assignment) return;
+    updateTables(
+      ({ assignments }, write) => ({ assignments: upsertRows(assignments, deriveRows(assignment, write)) }),
+      undoKey ? { message: t(`undo.${undoKey}`, { name: assignment.title }) } : undefined,
+    );
   }
 
   return {
-    addAssignment: (draft) => saveAssignments(createFromDraft(draft, context.createWriteContext())),
+    addAssignment: (draft) =>
+      updateTables(({ assignments }, write) => ({
+        assignments: [...assignments, ...createFromDraft(draft, write)],
+      })),
 
     updateAssignment(id, draft, scope) {
-      const original = findById(getAssignments(), id);
+      const original = findAssignment(id);
       if (!original) return;
-      const write = context.createWriteContext();
-      if (scope === 'single') {
-        saveAssignments([editAssignment(original, draft, write.now)]);
-      } else {
-        const { saved, removed } = editWithFollowing(getAssignments(), original, draft, write);
-        saveAssignments(saved);
-        deleteWithUndo({ assignmentIds: removed.map((assignment) => assignment.id) });
-      }
+      updateTables(
+        (tables, write) => {
+          if (scope === 'single')
+            return {
+              assignments: upsertRows(tables.assignments, [editAssignment(original, draft, write.now)]),
+            };
+          const { saved, removed } = editWithFollowing(tables.assignments, original, draft, write);
+          const assignments = upsertRows(tables.assignments, saved);
+          return deleteRows(
+            { ...tables, assignments },
+            'assignments',
+            removed.map((assignment) => assignment.id),
+          );
+        },
+        { message: t('undo.changed', { name: draft.title }) },
+      );
     },
 
     deleteAssignment(id, scope) {
-      const assignment = findById(getAssignments(), id);
-      const following =
-        assignment && scope === 'following' ? listFollowingOccurrences(getAssignments(), assignment) : [];
-      const openFollowing = following.filter(({ status }) => status === 'open');
-      deleteWithUndo({ assignmentIds: [id, ...openFollowing.map((occurrence) => occurrence.id)] });
+      const assignment = findAssignment(id);
+      if (!assignment) return;
+      updateTables(
+        (tables) => {
+          const following =
+            scope === 'following' ? listFollowingOccurrences(tables.assignments, assignment) : [];
+          const openFollowing = following.filter(({ status }) => status === 'open');
+          return deleteRows(tables, 'assignments', [id, ...openFollowing.map((occurrence) => occurrence.id)]);
+        },
+        { deletedName: assignment.title },
+      );
     },
 
-    toggleCompleted: (id) =>
-      saveDerivedRows(id, (assignment, { now }) => [
-        setAssignmentStatus(assignment, assignment.status === 'open' ? 'completed' : 'open', now),
-      ]),
+    toggleCompleted(id) {
+      const isOpen = findAssignment(id)?.status === 'open';
+      saveDerivedRows(id, isOpen ? 'completed' : 'reopened', (assignment, { now }) => [
+        setAssignmentStatus(assignment, isOpen ? 'completed' : 'open', now),
+      ]);
+    },
 
     duplicateAssignment: (id) =>
-      saveDerivedRows(id, (assignment, write) => [copyAssignment(assignment, assignment.dueDate, write)]),
+      saveDerivedRows(id, 'duplicated', (assignment, write) => [
+        copyAssignment(assignment, assignment.dueDate, write),
+      ]),
 
     postponeAssignment: (id) =>
-      saveDerivedRows(id, (assignment, { now }) => [postponeAssignment(assignment, now)]),
+      saveDerivedRows(id, 'postponed', (assignment, { now }) => [postponeAssignment(assignment, now)]),
 
     setOneOffReminder: (id, oneOffReminder) =>
-      saveDerivedRows(id, (assignment, { now }) => [editAssignment(assignment, { oneOffReminder }, now)]),
+      saveDerivedRows(id, null, (assignment, { now }) => [
+        editAssignment(assignment, { oneOffReminder }, now),
+      ]),
 
     extendSeries: (id) =>
-      saveDerivedRows(id, (last, write) => extendSeries(last, getDefaultEndDate(last.dueDate), write)),
+      saveDerivedRows(id, 'extended', (last, write) =>
+        extendSeries(last, getDefaultEndDate(last.dueDate), write),
+      ),
   };
 }

@@ -1,5 +1,6 @@
+import dayjs from 'dayjs';
+
 import { MAX_BACKUP_MEGABYTES, parseBackup, serializeBackup } from '@/domain/backup';
-import { toDateString } from '@/domain/dates';
 import { mergeLocalPhotos, omitPhotos } from '@/domain/focus/backgrounds';
 import type { Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
@@ -8,14 +9,17 @@ import { t } from '@/locales/i18n';
 import type { StoreContext } from '../context';
 import type { Persistence } from '../persistence/persistence';
 import type { ReminderSync } from '../reminders/reminderSync';
-import { type PickResult, readPickedFile } from './readPickedFile';
+import { runAllSteps } from '../reminders/runAllSteps';
+import { BYTES_PER_MEGABYTE, type PickResult, readPickedFile } from './readPickedFile';
 
 export interface BackupActions {
-  exportBackup(): Promise<void>;
+  exportBackup(destination: 'directory' | 'shareSheet'): Promise<void>;
   /** Reads and validates a backup without changing anything. */
   pickBackup(): Promise<PickResult<Tables>>;
-  restoreBackup(backup: Tables): void;
-  restoreLastGoodCopy(): void;
+  restoreBackup(backup: Tables): Promise<void>;
+  retryLoad(): Promise<void>;
+  /** Continues with what a damaged store and the last good copy can still give. */
+  acceptRecovery(): void;
   eraseAllData(): Promise<void>;
 }
 
@@ -24,51 +28,77 @@ export function createBackupActions(
   persistence: Persistence,
   reminderSync: ReminderSync,
 ): BackupActions {
-  const { store, replaceTables, showNotice } = context;
-  const { clock, files, photos } = context.services;
+  const { store, showNotice, logError, updateDevice } = context;
+  const { clock, errorLog, files, photos } = context.services;
 
   return {
-    async exportBackup() {
+    async exportBackup(destination) {
       const { tables } = store.getState();
       const now = clock.now();
+      // iOS refuses a name that the directory already has, so the name includes the time.
+      const fileName = `termlark-backup-${dayjs(now).format('YYYY-MM-DD-HHmmss')}.json`;
       const text = serializeBackup({ ...tables, backgrounds: omitPhotos(tables.backgrounds) });
+      if (new TextEncoder().encode(text).length > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE)
+        return showNotice(t('backup.tooLarge', { megabytes: MAX_BACKUP_MEGABYTES }));
       try {
-        await files.shareBackup(`termlark-backup-${toDateString(now)}.json`, text);
-        context.updateDevice({ lastExportAt: now.toISOString() });
-      } catch {
-        showNotice(t('notice.exportFailed'));
+        if (destination === 'shareSheet') {
+          await files.shareBackup(fileName, text);
+          updateDevice({ lastExportAt: now.toISOString() });
+        } else if (await files.saveBackup(fileName, text)) {
+          updateDevice({ lastBackupSavedAt: now.toISOString() });
+          showNotice(t('backup.saved'));
+        }
+      } catch (error) {
+        logError('exportBackup', error);
+        showNotice(t('backup.exportFailed'));
       }
     },
 
-    pickBackup: () => readPickedFile(files, MAX_BACKUP_MEGABYTES, parseBackup),
+    pickBackup: () =>
+      readPickedFile(context, MAX_BACKUP_MEGABYTES, (bytes) => parseBackup(new TextDecoder().decode(bytes))),
 
-    restoreBackup(backup) {
-      const { tables, lastGoodCopy } = store.getState();
-      replaceTables({
+    async restoreBackup(backup) {
+      const { tables: current, device, recovery } = store.getState();
+      const tables = {
         ...backup,
-        backgrounds: mergeLocalPhotos(backup.backgrounds, (lastGoodCopy?.tables ?? tables).backgrounds),
+        backgrounds: mergeLocalPhotos(backup.backgrounds, (recovery?.tables ?? current).backgrounds),
         settings: { ...backup.settings, onboardingDone: true },
-      });
-      showNotice(t('notice.restored'));
+      };
+      const message = t('backup.restored');
+      // Before onboarding, and in recovery, there is no state to return to.
+      const undoLabel = current.settings.onboardingDone ? { message } : undefined;
+      const isRestored = await persistence.saveThenReplace({ tables, device }, undoLabel);
+      if (!isRestored) showNotice(t('backup.restoreFailed'));
+      else if (!undoLabel) showNotice(message);
     },
 
-    restoreLastGoodCopy() {
-      const { lastGoodCopy } = store.getState();
-      if (!lastGoodCopy) return;
-      replaceTables(lastGoodCopy.tables);
-      showNotice(t('notice.restored'));
+    async retryLoad() {
+      await persistence.load();
+      if (store.getState().status === 'damaged') showNotice(t('recovery.stillDamaged'));
+    },
+
+    acceptRecovery() {
+      const { recovery } = store.getState();
+      if (!recovery) return;
+      context.replaceTables(recovery.tables);
+      persistence.requestCopy();
     },
 
     async eraseAllData() {
       const { hasRequestedPermission } = store.getState().device;
-      replaceTables(createEmptyTables(), { hasRequestedPermission });
-      await persistence.flush();
-      const results = await Promise.allSettled([
-        files.deleteAllFiles(),
-        photos.deletePhotosExcept([]),
-        reminderSync.clearNotifications(),
-      ]);
-      if (results.some(({ status }) => status === 'rejected')) showNotice(t('notice.eraseIncomplete'));
+      const snapshot = { tables: createEmptyTables(), device: { hasRequestedPermission } };
+      if (!(await persistence.saveThenReplace(snapshot))) return showNotice(t('erase.failed'));
+      try {
+        await runAllSteps([
+          files.deleteAllFiles,
+          () => photos.deletePhotosExcept([]),
+          reminderSync.clearNotifications,
+          async () => errorLog.clearEntries(),
+        ]);
+      } catch (error) {
+        logError('eraseAllData', error);
+        showNotice(t('erase.incomplete'));
+      }
     },
   };
 }

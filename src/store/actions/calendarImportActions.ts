@@ -5,6 +5,7 @@ import { t } from '@/locales/i18n';
 import { SUBJECT_COLORS } from '@/theme/colors';
 
 import type { StoreContext } from '../context';
+import type { Persistence } from '../persistence/persistence';
 import { type PickResult, readPickedFile } from './readPickedFile';
 
 export interface CalendarImportActions {
@@ -14,19 +15,19 @@ export interface CalendarImportActions {
   importCourses(courses: ReviewCourse[], review: CalendarReview): void;
 }
 
-export function createCalendarImportActions({
-  store,
-  services,
-  updateTables,
-  showNotice,
-}: StoreContext): CalendarImportActions {
-  function parseReview(text: string): CalendarReview {
+export function createCalendarImportActions(
+  context: StoreContext,
+  persistence: Persistence,
+): CalendarImportActions {
+  const { store, services, updateTables } = context;
+
+  function parseReview(bytes: Uint8Array): CalendarReview {
     const fallbackNames = {
       title: t('calendarImport.untitled'),
       subject: t('calendarImport.defaultSubject'),
     };
     return reviewCalendar(
-      readCalendar(text),
+      readCalendar(new TextDecoder().decode(bytes)),
       store.getState().tables,
       services.clock.now().getTime(),
       fallbackNames,
@@ -34,14 +35,18 @@ export function createCalendarImportActions({
   }
 
   return {
-    pickCalendar: () => readPickedFile(services.files, MAX_CALENDAR_MEGABYTES, parseReview),
+    pickCalendar: () => readPickedFile(context, MAX_CALENDAR_MEGABYTES, parseReview),
 
     importCourses(courses, review) {
-      updateTables((tables, write) => ({
-        ...applyCalendarImport(tables, courses, SUBJECT_COLORS, write),
-        settings: rememberReview(tables.settings, review),
-      }));
-      showNotice(t('notice.imported', { count: courses.flatMap((course) => course.items).length }));
+      const count = courses.flatMap((course) => course.items).length;
+      updateTables(
+        (tables, write) => ({
+          ...applyCalendarImport(tables, courses, SUBJECT_COLORS, write),
+          settings: rememberReview(tables.settings, review),
+        }),
+        { message: t('notice.imported', { count }) },
+      );
+      persistence.requestCopy();
     },
   };
 }

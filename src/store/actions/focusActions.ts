@@ -1,3 +1,4 @@
+import { deleteRows } from '@/domain/deletion';
 import {
   type BackgroundSource,
   listPhotos,
@@ -16,7 +17,7 @@ import {
   stopSession,
 } from '@/domain/focus/sessions';
 import type { FocusSession, TimerLengths } from '@/domain/schema';
-import { deleteWhere, findById, upsertRows } from '@/domain/tables';
+import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
 import type { PickedPhoto } from '@/services/photos/PhotoService';
 
@@ -33,7 +34,7 @@ export interface FocusActions {
   pickPhoto(): Promise<PickedPhoto | null>;
   /** Resolves to whether the photo was added. */
   addPhoto(photo: PickedPhoto, crop: CropRect): Promise<boolean>;
-  removePhoto(id: string): Promise<void>;
+  removePhoto(id: string, name: string): void;
 }
 
 export function createFocusActions({
@@ -41,6 +42,7 @@ export function createFocusActions({
   services: { photos },
   updateTables,
   showNotice,
+  logError,
 }: StoreContext): FocusActions {
   function updateCurrentSession(transition: (session: FocusSession, now: number) => FocusSession): void {
     updateTables(({ sessions }, { now }) => {
@@ -55,8 +57,9 @@ export function createFocusActions({
     }));
   }
 
-  function listPhotoFileNames(): string[] {
-    return listPhotos(store.getState().tables.backgrounds).map((photo) => photo.ref);
+  function reportPhotoFailure(operation: string, error: unknown): void {
+    logError(operation, error);
+    showNotice(t('notice.photoFailed'));
   }
 
   return {
@@ -77,28 +80,24 @@ export function createFocusActions({
     async pickPhoto() {
       try {
         return await photos.pickPhoto();
-      } catch {
-        showNotice(t('notice.photoFailed'));
+      } catch (error) {
+        reportPhotoFailure('pickPhoto', error);
         return null;
       }
     },
 
     async addPhoto(photo, crop) {
-      if (listPhotoFileNames().length >= MAX_PHOTO_COUNT) return false;
+      if (listPhotos(store.getState().tables.backgrounds).length >= MAX_PHOTO_COUNT) return false;
       try {
         setBackground({ kind: 'photo', ref: await photos.saveCroppedPhoto(photo, crop) });
         return true;
-      } catch {
-        showNotice(t('notice.photoFailed'));
+      } catch (error) {
+        reportPhotoFailure('addPhoto', error);
         return false;
       }
     },
 
-    async removePhoto(id) {
-      updateTables(({ backgrounds }) => ({ backgrounds: deleteWhere(backgrounds, (row) => row.id === id) }));
-      await photos
-        .deletePhotosExcept(listPhotoFileNames())
-        .catch(() => showNotice(t('notice.photoRemovalFailed')));
-    },
+    removePhoto: (id, name) =>
+      updateTables((tables) => deleteRows(tables, 'backgrounds', [id]), { deletedName: name }),
   };
 }

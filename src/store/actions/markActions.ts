@@ -1,3 +1,4 @@
+import { deleteRows } from '@/domain/deletion';
 import type { MarkDraft } from '@/domain/marks';
 import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
@@ -7,17 +8,25 @@ import type { StoreContext } from '../context';
 export interface MarkActions {
   /** Adds a mark when `id` is undefined. */
   saveMark(id: string | undefined, draft: MarkDraft): void;
+  deleteMark(id: string): void;
 }
 
-export function createMarkActions({ updateTables, showNotice }: StoreContext): MarkActions {
+export function createMarkActions({ store, updateTables }: StoreContext): MarkActions {
   return {
     saveMark(id, draft) {
-      updateTables(({ marks, assignments }, { createId }) => {
-        // The linked assignment can be deleted while the form is open.
-        const assignmentId = findById(assignments, draft.assignmentId)?.id ?? null;
-        return { marks: upsertRows(marks, [{ ...draft, id: id ?? createId(), assignmentId }]) };
-      });
-      showNotice(t('notice.markSaved'));
+      updateTables(
+        ({ marks, assignments }, { createId }) => {
+          // The linked assignment can be deleted while the form is open.
+          const assignmentId = findById(assignments, draft.assignmentId)?.id ?? null;
+          return { marks: upsertRows(marks, [{ ...draft, id: id ?? createId(), assignmentId }]) };
+        },
+        { message: t(id ? 'undo.changed' : 'undo.added', { name: draft.title }) },
+      );
+    },
+
+    deleteMark(id) {
+      const mark = findById(store.getState().tables.marks, id);
+      if (mark) updateTables((tables) => deleteRows(tables, 'marks', [id]), { deletedName: mark.title });
     },
   };
 }

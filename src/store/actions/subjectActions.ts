@@ -6,7 +6,7 @@ import {
   type SubjectDraft,
   toSubjectFields,
 } from '@/domain/subjects';
-import { updateWhere, upsertRows } from '@/domain/tables';
+import { findById, updateWhere, upsertRows } from '@/domain/tables';
 
 import type { StoreContext } from '../context';
 
@@ -43,9 +43,9 @@ export function createSubjectActions({
       updateTables(({ subjects }) => ({ subjects: moveSubject(subjects, fromIndex, toIndex) })),
 
     deleteSubject(id, targetId) {
-      // An undo could otherwise restore rows that refer to the deleted subject.
-      store.setState({ deletions: [] });
-      updateTables((tables) => deleteSubject(tables, id, targetId));
+      const subject = findById(store.getState().tables.subjects, id);
+      if (subject)
+        updateTables((tables) => deleteSubject(tables, id, targetId), { deletedName: subject.name });
     },
   };
 }

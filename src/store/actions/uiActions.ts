@@ -4,14 +4,18 @@ import type { NavigationRequest } from '../state';
 export interface UiActions {
   showNotice(message: string): void;
   setNavigationRequest(request: NavigationRequest | null): void;
+  logError(operation: string, error: unknown): void;
   dismissUnlock(): void;
+  dismissLoadedCopy(): void;
   /** Postpones an app reload until the returned function is called. */
   registerOpenForm(): () => void;
 }
 
-export function createUiActions({ store, showNotice }: StoreContext): UiActions {
+export function createUiActions({ store, showNotice, logError }: StoreContext): UiActions {
   return {
     showNotice,
+    logError,
+    dismissLoadedCopy: () => store.setState({ loadedCopySavedAt: null }),
     setNavigationRequest: (navigationRequest) => store.setState({ navigationRequest }),
     dismissUnlock: () =>
       store.setState(({ pendingUnlocks }) => ({ pendingUnlocks: pendingUnlocks.slice(1) })),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { parseSchemaVersion } from '@/domain/migrations';
 import { SCHEMA_VERSION } from '@/domain/schema';
-import { assertSupportedVersion } from '@/domain/validation';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { joinPages, type Page, paginate, rebindPages, serializePage } from './pages';
@@ -11,17 +11,32 @@ const HEAD_KEY = `${KEY_PREFIX}head`;
 /** The head of a store whose first commit has not finished. */
 const EMPTY_HEAD = 'empty';
 
-/** For each document, the keys of each of its pages. */
-const manifestSchema = z.object({ pageKeys: z.record(z.string(), z.array(z.array(z.string()))) });
+const versionedSchema = z.object({ schemaVersion: z.unknown() });
+const manifestSchema = z.object({
+  revision: z.int().default(0),
+  /** For each document, the keys of each of its pages. */
+  pageKeys: z.record(z.string(), z.array(z.array(z.string()))),
+});
 const pageSchema = z.object({ data: z.unknown() });
 
 export type Documents = Record<string, unknown>;
 
+export interface StoredDocuments {
+  schemaVersion: number;
+  revision: number;
+  /** Joined from the pages that could be read. */
+  documents: Documents;
+  /** Why a document lacks a page, by name. A missing head key is listed as `head`. */
+  errors: Record<string, unknown>;
+  /** Lets later commits reuse the stored pages. `validDocuments` must have the same rows, in the same order. */
+  reusePages(validDocuments: Documents): void;
+}
+
 export interface DocumentStore {
-  /** Resolves to null if nothing was ever committed. Rejects if anything is missing, unreadable or invalid. */
-  read<Valid extends Documents>(validate: (documents: Documents) => Valid): Promise<Valid | null>;
-  /** Replaces the given documents atomically. Others keep their last committed value. */
-  commit(documents: Documents): Promise<void>;
+  /** Resolves to null if nothing was ever committed. Rejects if the manifest cannot be read. */
+  read(): Promise<StoredDocuments | null>;
+  /** Replaces the given documents atomically. Others keep their last committed or reused pages. */
+  commit(documents: Documents, revision: number): Promise<void>;
 }
 
 function mapValues<Value, Result>(
@@ -31,22 +46,50 @@ function mapValues<Value, Result>(
   return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, transform(value, name)]));
 }
 
+function createMissingValueError(key: string): Error {
+  return new Error(`Stored value is missing: key=${key}`);
+}
+
 /** Stores one JSON document per table. A commit writes fresh keys, then switches the head key to them. */
 export function createDocumentStore(storage: KeyValueStorage, createId: () => string): DocumentStore {
   let committedPages: Record<string, Page[]> = {};
   let isUninitialized = false;
 
-  async function readVersionedJson(keys: string[]): Promise<unknown> {
+  async function readJson(keys: string[]): Promise<unknown> {
     const values = new Map(await storage.multiGet(keys));
     const missingKey = keys.find((key) => !values.get(key));
-    if (missingKey) throw new Error(`Stored value is missing: key=${missingKey}`);
-    const json: unknown = JSON.parse(keys.map((key) => values.get(key)).join(''));
-    assertSupportedVersion(json);
-    return json;
+    if (missingKey) throw createMissingValueError(missingKey);
+    return JSON.parse(keys.map((key) => values.get(key)).join(''));
   }
 
-  async function readPage(keys: string[]): Promise<Page> {
-    return { keys, data: pageSchema.parse(await readVersionedJson(keys)).data };
+  async function readCommit(manifestKey: string): Promise<StoredDocuments> {
+    const manifest = await readJson([manifestKey]);
+    const schemaVersion = parseSchemaVersion(versionedSchema.parse(manifest).schemaVersion);
+    const { revision, pageKeys } = manifestSchema.parse(manifest);
+    const errors: StoredDocuments['errors'] = {};
+
+    async function readPage(name: string, keys: string[]): Promise<Page> {
+      try {
+        return { keys, data: pageSchema.parse(await readJson(keys)).data };
+      } catch (error) {
+        errors[name] = error;
+        return { keys, data: [] };
+      }
+    }
+
+    const pageReads = Object.entries(pageKeys).map(
+      async ([name, pages]) => [name, await Promise.all(pages.map((keys) => readPage(name, keys)))] as const,
+    );
+    const storedPages = Object.fromEntries(await Promise.all(pageReads));
+    return {
+      schemaVersion,
+      revision,
+      errors,
+      documents: mapValues(storedPages, joinPages),
+      reusePages(validDocuments) {
+        committedPages = mapValues(storedPages, (pages, name) => rebindPages(pages, validDocuments[name]));
+      },
+    };
   }
 
   async function listOwnKeys(): Promise<string[]> {
@@ -58,44 +101,39 @@ export function createDocumentStore(storage: KeyValueStorage, createId: () => st
     if (unusedKeys.length > 0) await storage.multiRemove(unusedKeys);
   }
 
-  async function writeFreshEntries(entries: [string, string][]): Promise<void> {
+  async function writeCommit(manifestKey: string, entries: [string, string][]): Promise<void> {
     try {
       await storage.multiSet(entries);
+      await storage.setItem(HEAD_KEY, manifestKey);
     } catch (error) {
-      // Otherwise each retry on a nearly full disk would leave less room for the next.
-      await storage.multiRemove(entries.map(([key]) => key));
+      // Each retry would otherwise leave less room for the next. A rejected write can still have taken effect.
+      if ((await storage.getItem(HEAD_KEY)) !== manifestKey)
+        await storage.multiRemove(entries.map(([key]) => key));
       throw error;
     }
   }
 
   return {
-    async read(validate) {
+    async read() {
       const head = await storage.getItem(HEAD_KEY);
-      if (head === EMPTY_HEAD) return null;
-      if (head === null) {
-        if ((await listOwnKeys()).length > 0) throw new Error(`Stored value is missing: key=${HEAD_KEY}`);
-        isUninitialized = true;
-        return null;
-      }
+      if (head !== null) return head === EMPTY_HEAD ? null : readCommit(head);
 
-      const { pageKeys } = manifestSchema.parse(await readVersionedJson([head]));
-      const pageReads = Object.entries(pageKeys).map(
-        async ([name, keys]) => [name, await Promise.all(keys.map(readPage))] as const,
-      );
-      const storedPages = Object.fromEntries(await Promise.all(pageReads));
-      const documents = validate(mapValues(storedPages, joinPages));
-      committedPages = mapValues(storedPages, (pages, name) => rebindPages(pages, documents[name]));
-      return documents;
+      const keys = await listOwnKeys();
+      isUninitialized = keys.length === 0;
+      if (isUninitialized) return null;
+      const manifestKey = keys.find((key) => !key.includes(':', KEY_PREFIX.length));
+      if (!manifestKey) throw createMissingValueError(HEAD_KEY);
+      const stored = await readCommit(manifestKey);
+      return { ...stored, errors: { ...stored.errors, head: createMissingValueError(HEAD_KEY) } };
     },
 
-    async commit(documents) {
+    async commit(documents, revision) {
       // Parts without a head mean damage, so a head must exist before the first part does.
       if (isUninitialized) await storage.setItem(HEAD_KEY, EMPTY_HEAD);
       isUninitialized = false;
 
       const manifestKey = KEY_PREFIX + createId();
       const entries: [string, string][] = [];
-
       function createPage(name: string, data: unknown): Page {
         const pageEntries = serializePage(data).map((part, index): [string, string] => [
           `${manifestKey}:${name}:${entries.length + index}`,
@@ -110,10 +148,9 @@ export function createDocumentStore(storage: KeyValueStorage, createId: () => st
       );
       const nextPages = { ...committedPages, ...changedPages };
       const pageKeys = mapValues(nextPages, (pages) => pages.map((page) => page.keys));
-      entries.push([manifestKey, JSON.stringify({ schemaVersion: SCHEMA_VERSION, pageKeys })]);
+      entries.push([manifestKey, JSON.stringify({ schemaVersion: SCHEMA_VERSION, revision, pageKeys })]);
 
-      await writeFreshEntries(entries);
-      await storage.setItem(HEAD_KEY, manifestKey);
+      await writeCommit(manifestKey, entries);
       committedPages = nextPages;
       await removeKeysExcept(new Set([HEAD_KEY, manifestKey, ...Object.values(pageKeys).flat(2)]));
     },

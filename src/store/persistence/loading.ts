@@ -1,48 +1,141 @@
 import { parseBackup } from '@/domain/backup';
-import { dropOrphanReminders } from '@/domain/deletion';
 import { InputError } from '@/domain/inputError';
-import { type DeviceState, deviceStateSchema, type Tables } from '@/domain/schema';
-import { assertIntegrity, parseTables } from '@/domain/validation';
-import type { FileService } from '@/services/files/FileService';
+import { migrateDocument } from '@/domain/migrations';
+import { repairTables } from '@/domain/repair';
+import {
+  type DeviceState,
+  deviceStateSchema,
+  SCHEMA_VERSION,
+  type Subject,
+  TABLE_DEFINITIONS,
+  type Tables,
+} from '@/domain/schema';
+import { createSubject, pickFreeColor } from '@/domain/subjects';
+import { createEmptyTables } from '@/domain/tables';
+import { parseTables } from '@/domain/validation';
+import { t } from '@/locales/i18n';
+import { SUBJECT_COLORS } from '@/theme/colors';
 
-import type { LastGoodCopy } from '../state';
-import type { Documents, DocumentStore } from './documentStore';
+import type { StoreContext } from '../context';
+import type { Documents, DocumentStore, StoredDocuments } from './documentStore';
 
-type LoadResult =
-  | { status: 'loaded'; tables: Tables; device: DeviceState }
-  | { status: 'empty' }
-  | { status: 'damaged' | 'missing' | 'newerVersion'; lastGoodCopy: LastGoodCopy | null };
+const DERIVED_TABLE_NAMES: string[] = TABLE_DEFINITIONS.filter((table) => table.isDerived).map(
+  ({ name }) => name,
+);
+const PLACEHOLDER_SUFFIX_LENGTH = 4;
 
-function validateDocuments(documents: Documents): Tables & { device: DeviceState } {
-  const tables = parseTables(documents);
-  assertIntegrity(dropOrphanReminders(tables));
-  return { ...tables, device: deviceStateSchema.parse(documents.device) };
+interface Copy {
+  tables: Tables;
+  savedAt: number;
 }
 
-async function loadLastGoodCopy(files: FileService): Promise<LastGoodCopy | null> {
-  try {
+export interface LoadedState {
+  /** Where `tables` comes from. A `repair` needs the student's consent, because it may lack rows. */
+  source: 'store' | 'copy' | 'newInstall' | 'repair';
+  tables: Tables;
+  device: DeviceState;
+  /** Whether the store already holds exactly `tables` and `device`. */
+  isSaved: boolean;
+  storeRevision: number;
+  copyRevision: number | null;
+  /** Null unless the copy was read. */
+  copySavedAt: number | null;
+}
+
+export function isNewerVersionError(error: unknown): boolean {
+  return error instanceof InputError && error.code === 'newerVersion';
+}
+
+function migrateStore(stored: StoredDocuments): Documents {
+  return migrateDocument(stored.documents, stored.schemaVersion);
+}
+
+/** Like `parseWholeStore`, but ignores the derived tables and the device state. */
+function parseWorkTables(stored: StoredDocuments): Tables {
+  for (const [name, error] of Object.entries(stored.errors)) {
+    if (name !== 'device' && !DERIVED_TABLE_NAMES.includes(name)) throw error;
+  }
+  return parseTables({
+    ...migrateStore(stored),
+    ...Object.fromEntries(DERIVED_TABLE_NAMES.map((name) => [name, []])),
+  });
+}
+
+function parseWholeStore(stored: StoredDocuments): Tables {
+  const errors = Object.values(stored.errors);
+  if (errors.length > 0) throw errors[0];
+  return parseTables(migrateStore(stored));
+}
+
+/** Returns a function that picks the best source of data. It never writes, and rejects only for a newer version. */
+export function createLoader(
+  context: StoreContext,
+  documentStore: DocumentStore,
+): () => Promise<LoadedState> {
+  const { files, clock } = context.services;
+  // After a failed read, iOS reports nothing on the retry. That must never count as an empty store.
+  let mayStoreExist = false;
+
+  /** Resolves to undefined, and logs the cause, if `read` fails. */
+  async function tryRead<Value>(read: () => Value | Promise<Value>): Promise<Value | undefined> {
+    try {
+      return await read();
+    } catch (error) {
+      if (isNewerVersionError(error)) throw error;
+      context.logError('loadState', error);
+      return undefined;
+    }
+  }
+
+  async function readCopy(): Promise<Copy> {
     const { text, savedAt } = await files.readLastGoodCopy();
     return { tables: parseBackup(text), savedAt };
-  } catch {
-    return null;
   }
-}
 
-/** Never rejects and never writes. A store that cannot be read is reported as damaged, not as empty. */
-export async function loadStoredState(documentStore: DocumentStore, files: FileService): Promise<LoadResult> {
-  try {
-    const documents = await documentStore.read(validateDocuments);
-    if (documents) {
-      const { device, ...tables } = documents;
-      return { status: 'loaded', tables, device };
-    }
-    // Both platforms silently replace a database that they cannot open. The copy shows that one existed.
-    if (await files.hasLastGoodCopy())
-      return { status: 'missing', lastGoodCopy: await loadLastGoodCopy(files) };
-    return { status: 'empty' };
-  } catch (error) {
-    if (error instanceof InputError && error.code === 'newerVersion')
-      return { status: 'newerVersion', lastGoodCopy: null };
-    return { status: 'damaged', lastGoodCopy: await loadLastGoodCopy(files) };
+  function createPlaceholderSubject(id: string): Subject {
+    const name = t('recovery.subjectName', { suffix: id.slice(-PLACEHOLDER_SUFFIX_LENGTH) });
+    const draft = { name, color: pickFreeColor([], SUBJECT_COLORS), note: '', archived: false };
+    return createSubject([], draft, { now: clock.now(), createId: () => id });
   }
+
+  return async function loadState() {
+    const [stored, copyRevision] = await Promise.all([
+      tryRead(documentStore.read),
+      tryRead(files.getLastGoodCopyRevision),
+    ]);
+    mayStoreExist ||= stored !== null;
+    const device = deviceStateSchema.safeParse(stored?.documents.device).data ?? {};
+    const storeRevision = stored?.revision ?? 0;
+    const base = {
+      device,
+      storeRevision,
+      copyRevision: copyRevision ?? null,
+      isSaved: false,
+      copySavedAt: null,
+    };
+
+    // The copy is ahead when the store was replaced by the system, or failed to take the last changes.
+    const isCopyNewer = stored ? (copyRevision ?? 0) > storeRevision : !mayStoreExist;
+    const tables = stored && !isCopyNewer && (await tryRead(() => parseWholeStore(stored)));
+    if (tables) {
+      const isSaved = stored.schemaVersion === SCHEMA_VERSION;
+      if (isSaved) stored.reusePages({ ...tables, device });
+      return { ...base, source: 'store', tables, isSaved };
+    }
+    if (!mayStoreExist && copyRevision === null)
+      return { ...base, source: 'newInstall', tables: createEmptyTables() };
+
+    const copy = copyRevision === null ? undefined : await tryRead(readCopy);
+    const copySavedAt = copy?.savedAt ?? null;
+    if (copy && isCopyNewer) return { ...base, source: 'copy', tables: copy.tables, copySavedAt };
+
+    const isWorkWhole = stored && !isCopyNewer && (await tryRead(() => parseWorkTables(stored)));
+    const repairedTables = repairTables({
+      document: stored ? migrateStore(stored) : {},
+      incompleteNames: Object.keys(stored?.errors ?? {}),
+      copy: copy?.tables,
+      createPlaceholderSubject,
+    });
+    return { ...base, source: isWorkWhole ? 'store' : 'repair', tables: repairedTables, copySavedAt };
+  };
 }

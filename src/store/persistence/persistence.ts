@@ -1,77 +1,158 @@
-import { parseBackup, serializeBackup } from '@/domain/backup';
-import type { Tables } from '@/domain/schema';
-import { createEmptyTables } from '@/domain/tables';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { serializeBackup } from '@/domain/backup';
+import type { DeviceState, Tables } from '@/domain/schema';
+import { hasWork } from '@/domain/tables';
 
 import type { StoreContext } from '../context';
 import { createRetryingTask } from '../retryingTask';
+import { createTimer } from '../timer';
+import type { UndoLabel } from '../undoStack';
 import { createDocumentStore, type Documents } from './documentStore';
-import { loadStoredState } from './loading';
+import { createLoader, isNewerVersionError, type LoadedState } from './loading';
+
+const WRITE_TIMEOUT_MS = 10_000;
+
+interface Snapshot {
+  tables: Tables;
+  device: DeviceState;
+}
 
 export interface Persistence {
   load(): Promise<void>;
   /** Resolves to whether the current state is stored. */
   flush(): Promise<boolean>;
+  /** Refreshes the last good copy after the next save, without waiting for the background. */
+  requestCopy(): void;
+  /** Stores `snapshot`, and replaces the state only if that succeeded. Resolves to whether it did. */
+  saveThenReplace(snapshot: Snapshot, undoLabel?: UndoLabel): Promise<boolean>;
 }
 
 /** Follows the store: saves the tables that change, and keeps the last good copy. */
 export function createPersistence(context: StoreContext): Persistence {
   const { store } = context;
-  const { storage, files, system } = context.services;
+  const { storage, files, system, clock } = context.services;
   const documentStore = createDocumentStore(storage, system.createId);
-  let savedDocuments: Documents = {};
-  let copiedTables: Tables | null = null;
+  const loadState = createLoader(context, documentStore);
+  const writeTimer = createTimer(clock);
+  let latest: { tables: Tables | null; revision: number } = { tables: null, revision: 0 };
+  let saved: { documents: Documents; revision: number } | null = null;
+  let pendingReplacement: Snapshot | null = null;
+  let copyRevision: number | null = null;
+  let isCopyRequested = false;
+
+  /** Numbers the states in order, so that a start can tell whether the store or the copy is newer. */
+  function assignRevision(tables: Tables): number {
+    if (!shallow(tables, latest.tables)) latest = { tables, revision: latest.revision + 1 };
+    return latest.revision;
+  }
+
+  function setSaveFailed(hasSaveFailed: boolean): void {
+    if (hasSaveFailed !== store.getState().hasSaveFailed) store.setState({ hasSaveFailed });
+  }
+
+  // No second commit starts meanwhile, because the first could still switch the head afterwards.
+  function handleWriteTimeout(): void {
+    context.logError('saveChanges', new Error(`Commit has not settled: timeoutMs=${WRITE_TIMEOUT_MS}`));
+    setSaveFailed(true);
+  }
 
   async function saveChanges(): Promise<void> {
-    const { status, tables, device } = store.getState();
-    if (status !== 'ready') return;
+    if (!pendingReplacement && store.getState().status !== 'ready') return setSaveFailed(false);
+    const { tables, device } = pendingReplacement ?? store.getState();
+    const revision = assignRevision(tables);
     const documents: Documents = { ...tables, device };
-    const changedEntries = Object.entries(documents).filter(([name, data]) => data !== savedDocuments[name]);
+    const changedEntries = Object.entries(documents).filter(
+      ([name, data]) => data !== saved?.documents[name],
+    );
     try {
-      if (changedEntries.length > 0) await documentStore.commit(Object.fromEntries(changedEntries));
-      savedDocuments = documents;
-      if (store.getState().hasSaveFailed) store.setState({ hasSaveFailed: false });
+      if (changedEntries.length > 0 || revision !== saved?.revision) {
+        writeTimer.start(handleWriteTimeout, WRITE_TIMEOUT_MS);
+        await documentStore.commit(Object.fromEntries(changedEntries), revision);
+      }
+      saved = { documents, revision };
+      setSaveFailed(false);
     } catch (error) {
       // A commit can fail after it took effect, so no table is assumed to be saved.
-      savedDocuments = {};
-      store.setState({ hasSaveFailed: true });
+      saved = null;
+      setSaveFailed(true);
       throw error;
     } finally {
+      writeTimer.cancel();
       void copyTask.run();
     }
   }
 
   async function refreshLastGoodCopy(): Promise<void> {
-    // The first copy is written at once, because a copy is what reveals a store that later vanishes.
-    if (store.getState().isForeground && (await files.hasLastGoodCopy())) return;
-    const { tables } = store.getState();
-    if (tables === copiedTables || !tables.settings.onboardingDone) return;
-    const text = serializeBackup(tables);
-    // Throws rather than replace a good copy with one that could not be restored.
-    parseBackup(text);
-    await files.writeLastGoodCopy(text);
-    copiedTables = tables;
+    const { tables, isForeground, hasSaveFailed } = store.getState();
+    const isDue = !isForeground || hasSaveFailed || isCopyRequested || copyRevision === null;
+    if (!isDue || !tables.settings.onboardingDone || pendingReplacement) return;
+    const revision = assignRevision(tables);
+    if (revision !== copyRevision) await files.writeLastGoodCopy(serializeBackup(tables), revision);
+    copyRevision = revision;
+    if (tables === store.getState().tables) isCopyRequested = false;
   }
 
-  const saveTask = createRetryingTask(context, saveChanges);
-  const copyTask = createRetryingTask(context, refreshLastGoodCopy);
+  const saveTask = createRetryingTask(context, 'saveChanges', saveChanges);
+  const copyTask = createRetryingTask(context, 'refreshLastGoodCopy', refreshLastGoodCopy);
+
+  function flush(): Promise<boolean> {
+    return new Promise((resolve) => {
+      const cancelTimeout = clock.setTimeout(() => resolve(false), WRITE_TIMEOUT_MS);
+      void saveTask.run().then(resolve).finally(cancelTimeout);
+    });
+  }
+
+  function applyLoadedState(loaded: LoadedState): void {
+    const { source, tables, device, isSaved, storeRevision, copySavedAt } = loaded;
+    copyRevision = loaded.copyRevision;
+    latest = { tables: isSaved ? tables : null, revision: Math.max(storeRevision, copyRevision ?? 0) };
+    saved = isSaved ? { documents: { ...tables, device }, revision: storeRevision } : null;
+    if (source === 'repair') {
+      const recovery = hasWork(tables) ? { tables, copySavedAt } : null;
+      return store.setState({ status: 'damaged', device, recovery });
+    }
+    context.replaceTables(tables, { device });
+    if (source === 'copy') store.setState({ loadedCopySavedAt: copySavedAt });
+  }
 
   store.subscribe((state, previous) => {
     const hasChanged = state.tables !== previous.tables || state.device !== previous.device;
     if (hasChanged || state.isForeground !== previous.isForeground) saveTask.schedule();
+    // A commit that never settles must not hold up the copy.
+    const hasLeftForeground = !state.isForeground && previous.isForeground;
+    if (hasLeftForeground || (state.hasSaveFailed && (hasChanged || !previous.hasSaveFailed)))
+      copyTask.schedule();
   });
 
   return {
+    flush,
+
     async load() {
-      const result = await loadStoredState(documentStore, files);
-      if (result.status === 'loaded') {
-        savedDocuments = { ...result.tables, device: result.device };
-        context.replaceTables(result.tables, result.device);
-      } else if (result.status === 'empty') {
-        context.replaceTables(createEmptyTables());
-      } else {
-        store.setState(result);
+      try {
+        const loaded = await loadState();
+        // A retry can finish after the student has chosen another way to recover.
+        if (store.getState().status !== 'ready') applyLoadedState(loaded);
+      } catch (error) {
+        context.logError('load', error);
+        store.setState({ status: isNewerVersionError(error) ? 'newerVersion' : 'damaged' });
       }
     },
-    flush: saveTask.run,
+
+    requestCopy() {
+      isCopyRequested = true;
+      saveTask.schedule();
+    },
+
+    async saveThenReplace(snapshot, undoLabel) {
+      pendingReplacement = snapshot;
+      const isSaved = await flush();
+      pendingReplacement = null;
+      if (isSaved) context.replaceTables(snapshot.tables, { device: snapshot.device, undoLabel });
+      // After a failure this puts the current state back, in case the commit took effect.
+      saveTask.schedule();
+      isCopyRequested = true;
+      return isSaved;
+    },
   };
 }

@@ -61,7 +61,7 @@ export function createReminderSync(context: StoreContext): ReminderSync {
     }
   }
 
-  const syncTask = createRetryingTask(context, syncReminders);
+  const syncTask = createRetryingTask(context, 'syncReminders', syncReminders);
 
   store.subscribe((state, previous) => {
     // Permission, the clock and the alarms themselves can all change while the app is away.

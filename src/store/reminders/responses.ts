@@ -13,7 +13,7 @@ const MAX_HANDLED_KEY_COUNT = 20;
 
 function handleButton(context: StoreContext, action: 'done' | 'snooze', assignment: Assignment): void {
   const now = context.services.clock.now();
-  const saveAssignment = (changed: Assignment): void =>
+  const saveAssignment = (changed: Assignment): boolean =>
     context.updateTables(({ assignments }) => ({ assignments: upsertRows(assignments, [changed]) }));
 
   if (action === 'done' || assignment.status === 'completed') {

@@ -129,11 +129,9 @@ export class AppDriver {
     await chooser.setFiles({ name: 'file', mimeType, buffer: Buffer.from(content) });
   }
 
-  async exportBackup() {
-    const [download] = await Promise.all([
-      this.page.waitForEvent('download'),
-      this.tapButton(/^Export a backup/),
-    ]);
+  async exportBackup(destination = /^Save to a folder/) {
+    await this.tapButton(/^Export a backup/);
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(destination)]);
     return readFile(await download.path(), 'utf8');
   }
 

@@ -115,21 +115,25 @@ export const CHANGE_COMMANDS = {
       { title, dueDate: getDate(context), dueTime: time, reminderOffsets: offsets },
       'single',
     );
+    context.model.expireUndo();
     context.model.setDue(Object.assign(item, { title, offsets }), getDate(context), time);
   }),
 
-  editSteps: withItem(({ phone, input }, item) =>
-    editInApp(phone, item.id, { steps: [{ id: 'step', title: input.title, done: true }] }, 'single'),
-  ),
+  editSteps: withItem(({ phone, model, input }, item) => {
+    editInApp(phone, item.id, { steps: [{ id: 'step', title: input.title, done: true }] }, 'single');
+    model.expireUndo();
+  }),
 
   renameWithFollowing: withItem(({ phone, model, input: { title } }, item) => {
     if (title === item.title) return;
     editInApp(phone, item.id, { title }, 'following');
+    model.expireUndo();
     for (const occurrence of model.listWithFollowing(item)) occurrence.title = title;
   }),
 
   postpone: withItem(({ phone, model }, item) => {
     phone.actions.postponeAssignment(item.id);
+    model.expireUndo();
     model.setDue(item, shiftDate(item.date, 1), item.time);
   }),
 
@@ -140,6 +144,7 @@ export const CHANGE_COMMANDS = {
 
   completeOrReopen: withItem(({ phone, model }, item) => {
     phone.actions.toggleCompleted(item.id);
+    model.expireUndo();
     model.setDone(item, !item.isDone);
   }),
 
@@ -156,10 +161,16 @@ export const CHANGE_COMMANDS = {
     );
   }),
 
-  undo({ phone, model }) {
-    phone.actions.undoDeletions();
+  undoDeletions({ phone, model }) {
+    if (phone.clock.timestamp < model.undoDeadline) phone.actions.undoLastAction();
     model.undoDeletions(phone.clock.timestamp);
   },
+
+  changeThenUndo: withItem(async ({ phone, input }, item) => {
+    phone.actions[input.index % 2 ? 'toggleCompleted' : 'postponeAssignment'](item.id);
+    await phone.waitUntilIdle();
+    phone.actions.undoLastAction();
+  }),
 
   tapDone: (context) => respondToNotification(context, 'done'),
 
@@ -171,7 +182,7 @@ export const CHANGE_COMMANDS = {
   },
 
   async exportBackup({ phone, model }) {
-    await phone.actions.exportBackup();
+    await phone.actions.exportBackup('directory');
     model.backup = JSON.stringify({ items: model.items, defaultTime: model.defaultTime, undoDeadline: 0 });
   },
 
@@ -192,6 +203,7 @@ export const CHANGE_COMMANDS = {
     );
     const { content: review } = await phone.actions.pickCalendar();
     phone.actions.importCourses(review.courses, review);
+    model.expireUndo();
 
     const { date, time } = getLocalParts(instant);
     const item = model.items.find((other) => other.uid === uid);

@@ -1,6 +1,7 @@
 import { launchFull, openFromMore, pickFile, scrollToButton, tapButton, waitForText } from './steps';
 
 const settings = [launchFull, openFromMore('Settings')];
+const recovery = [launchFull, (app) => app.damageStore(':assignments:'), waitForText('Try again')];
 
 export const DATA_SCENES = {
   'settings-data': [...settings, scrollToButton('Erase all data')],
@@ -15,5 +16,9 @@ export const DATA_SCENES = {
     waitForText('Close'),
   ],
   'erase-dialog': [...settings, tapButton('Erase all data')],
-  recovery: [launchFull, (app) => app.damageStore(':assignments:'), waitForText('Use this copy')],
+  'export-sheet': [...settings, tapButton(/^Export a backup/)],
+  recovery,
+  'recovery-dialog': [...recovery, tapButton('Recover this work')],
+  'recovery-details': [...recovery, tapButton('Show details')],
+  'loaded-copy-dialog': [launchFull, (app) => app.damageStore('termlark:'), waitForText('Your work is back')],
 };

@@ -1,0 +1,78 @@
+import { resolveDanglingReferences } from './deletion';
+import type { RawObject } from './migrations/rawDocument';
+import {
+  type AnyRow,
+  createDefaultSettings,
+  settingsSchema,
+  type Subject,
+  TABLE_DEFINITIONS,
+  type TableDefinition,
+  type Tables,
+} from './schema';
+import { createTables } from './tables';
+
+interface RepairSources {
+  /** What could be read from the store, migrated to the current version. */
+  document: RawObject;
+  /** The tables that lost a page. */
+  incompleteNames: string[];
+  copy: Tables | undefined;
+  /** Creates the subject for readable rows whose own subject is in neither source. */
+  createPlaceholderSubject: (id: string) => Subject;
+}
+
+/** Keeps the first row for each unique key. */
+function dropDuplicateRows({ primaryKey, uniqueFields = [] }: TableDefinition, rows: AnyRow[]): AnyRow[] {
+  let uniqueRows = rows;
+  for (const getKey of [(row: AnyRow) => row[primaryKey], ...uniqueFields.map((field) => field.getKey)]) {
+    const seenKeys = new Set<unknown>();
+    uniqueRows = uniqueRows.filter((row) => {
+      const key = getKey(row);
+      const isFirst = key === null || !seenKeys.has(key);
+      seenKeys.add(key);
+      return isFirst;
+    });
+  }
+  return uniqueRows;
+}
+
+function listReferencedSubjectIds(tables: Tables): string[] {
+  const ids = TABLE_DEFINITIONS.flatMap(({ name, references = [] }) =>
+    references
+      .filter(({ table }) => table === 'subjects')
+      .flatMap(({ field }) => tables[name].map((row: AnyRow) => row[field])),
+  );
+  return [...new Set(ids)].filter((id) => typeof id === 'string');
+}
+
+/** Valid tables with every readable row of a damaged store. The copy fills in the tables that lost rows. */
+export function repairTables({
+  document,
+  incompleteNames,
+  copy,
+  createPlaceholderSubject,
+}: RepairSources): Tables {
+  const settings = settingsSchema.safeParse(document.settings).data ??
+    copy?.settings ?? { ...createDefaultSettings(), onboardingDone: true };
+  const readable = createTables(settings, ({ name, rowSchema }) => {
+    const rows = document[name];
+    return Array.isArray(rows) ? rows.flatMap<AnyRow>((row) => rowSchema.safeParse(row).data ?? []) : [];
+  });
+
+  const merged = createTables(settings, ({ name }) => {
+    const rows = document[name];
+    const isIntact =
+      Array.isArray(rows) && rows.length === readable[name].length && !incompleteNames.includes(name);
+    return isIntact ? readable[name] : [...readable[name], ...(copy?.[name] ?? [])];
+  });
+  const lostSubjectIds = listReferencedSubjectIds(readable).filter(
+    (id) => !merged.subjects.some((subject) => subject.id === id),
+  );
+  const tables = {
+    ...merged,
+    subjects: [...merged.subjects, ...lostSubjectIds.map(createPlaceholderSubject)],
+  };
+  return resolveDanglingReferences(
+    createTables(settings, (table) => dropDuplicateRows(table, tables[table.name])),
+  );
+}

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  offsetsSchema,
+  subjectIdSchema,
+  timeSchema,
+  titleSchema,
+} from './fields';
+import { seriesSchema } from './series';
+
+export const MAX_NOTES_LENGTH = 2000;
+export const ASSIGNMENT_TYPES = ['homework', 'assignment', 'assessment', 'exam'] as const;
+export const PRIORITIES = ['low', 'normal', 'high'] as const;
+export const REMINDER_OFFSETS = [0, 60, 1440, 4320] as const;
+
+export const stepSchema = z.object({ id: idSchema, title: titleSchema, done: z.boolean() });
+
+export const assignmentSchema = z.object({
+  id: idSchema,
+  subjectId: subjectIdSchema,
+  title: titleSchema,
+  type: z.enum(ASSIGNMENT_TYPES),
+  dueDate: dateSchema,
+  dueTime: timeSchema.nullable(),
+  notes: z.string().max(MAX_NOTES_LENGTH, 'notesTooLong').nullable(),
+  priority: z.enum(PRIORITIES),
+  status: z.enum(['open', 'completed']),
+  completedAt: instantSchema.nullable(),
+  reminderOffsets: offsetsSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  steps: z.array(stepSchema).optional(),
+  series: seriesSchema.optional(),
+  oneOffReminder: z.object({ date: dateSchema, time: timeSchema }).optional(),
+  snoozedUntil: instantSchema.optional(),
+  /** Set on timed calendar imports. `dueDate` and `dueTime` are then derived from it. */
+  dueInstant: instantSchema.optional(),
+  /** The calendar event's identity, and its due value at the last import. */
+  calendarSource: z.object({ uid: z.string(), due: z.string() }).optional(),
+});
+
+export type Assignment = z.infer<typeof assignmentSchema>;
+export type AssignmentType = Assignment['type'];
+export type Priority = Assignment['priority'];

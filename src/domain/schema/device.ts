@@ -1,0 +1,16 @@
+import * as z from 'zod';
+
+import { instantSchema } from './fields';
+
+/** Facts about this installation. They are stored, but never part of a backup. */
+export const deviceStateSchema = z.object({
+  hasRequestedPermission: z.boolean().optional(),
+  /** When a backup last went to the share sheet, which does not report whether it was kept. */
+  lastExportAt: instantSchema.optional(),
+  /** When a backup was last written to a directory. */
+  lastBackupSavedAt: instantSchema.optional(),
+  testReminderAt: instantSchema.optional(),
+  handledResponseKeys: z.array(z.string()).optional(),
+});
+
+export type DeviceState = z.infer<typeof deviceStateSchema>;

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+import { collapseWhitespace } from '../text';
+import { idSchema, instantSchema } from './fields';
+
+export const MAX_SUBJECT_NAME_LENGTH = 40;
+const MAX_SUBJECT_NOTE_LENGTH = 200;
+
+export const subjectSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1, 'nameRequired').max(MAX_SUBJECT_NAME_LENGTH, 'nameTooLong'),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  note: z.string().max(MAX_SUBJECT_NOTE_LENGTH, 'noteTooLong').nullable(),
+  sortOrder: z.int(),
+  archived: z.boolean(),
+  createdAt: instantSchema,
+  /** School calendar course names that import into this subject. */
+  courses: z.array(z.string()).optional(),
+});
+
+export type Subject = z.infer<typeof subjectSchema>;
+
+/** Two names are duplicates when their keys are equal. */
+export function getSubjectNameKey(name: string): string {
+  return collapseWhitespace(name.normalize('NFKC')).toLowerCase();
+}
