@@ -12,6 +12,8 @@ export type InputErrorCode =
   | 'invalidField'
   | 'duplicateValue'
   | 'missingReference'
+  | 'noDates'
+  | 'listTooLong'
   | 'notCalendar'
   | 'zipArchive'
   | 'webPage'

@@ -14,6 +14,8 @@ export const fileErrorStrings = {
     missingReference: 'It names something that isn’t in the file: {{detail}}',
     missingReference_subjects: 'It names a subject that isn’t in the file: {{detail}}',
     missingReference_assignments: 'It names an assignment that isn’t in the file: {{detail}}',
+    noDates: 'There are no dates in this text. Give each piece of work a date, like “Essay, 19 March”.',
+    listTooLong: 'This text is longer than {{detail}} characters. Paste only the part with the deadlines.',
     notCalendar: 'This isn’t a calendar file. Look for one that ends in .ics.',
     webPage:
       'This is a web page, not a calendar. Sign in to your school’s site and download the calendar again.',
