@@ -11,8 +11,7 @@ export const dataStrings = {
     exportFailed: 'The backup couldn’t be made. Check that there is free space, or try another place.',
     tooLarge: 'A backup holds up to {{megabytes}} MB, and your work is larger. Delete some old work first.',
     restored: 'Your work is restored',
-    restoreFailed:
-      'The backup couldn’t be restored, so nothing has changed. Check that the phone has free space.',
+    imported: 'Imported the backup',
     neverExported: 'No export yet',
     import: 'Import a backup',
     restore: 'Restore a backup',
@@ -57,7 +56,7 @@ export const dataStrings = {
     confirm: 'Recover',
     subjectName: 'Recovered subject {{suffix}}',
     loadedCopyTitle: 'Your work is back',
-    loadedCopyMessage: 'Termlark opened its spare copy of {{date}}: {{work}}.',
+    loadedCopyMessage: 'Termlark opened its spare copy of {{date}}. It holds {{work}}.',
     startAgain: 'Start again',
   },
   crash: {

@@ -58,18 +58,18 @@ export function createBackupActions(
       readPickedFile(context, MAX_BACKUP_MEGABYTES, (bytes) => parseBackup(new TextDecoder().decode(bytes))),
 
     async restoreBackup(backup) {
-      const { tables: current, device, recovery } = store.getState();
+      const { tables: current, recovery } = store.getState();
       const tables = {
         ...backup,
         backgrounds: mergeLocalPhotos(backup.backgrounds, (recovery?.tables ?? current).backgrounds),
         settings: { ...backup.settings, onboardingDone: true },
       };
-      const message = t('backup.restored');
       // Before onboarding, and in recovery, there is no state to return to.
-      const undoLabel = current.settings.onboardingDone ? { message } : undefined;
-      const isRestored = await persistence.saveThenReplace({ tables, device }, undoLabel);
-      if (!isRestored) showNotice(t('backup.restoreFailed'));
-      else if (!undoLabel) showNotice(message);
+      const undoLabel = current.settings.onboardingDone ? { message: t('backup.imported') } : undefined;
+      context.replaceTables(tables, { undoLabel });
+      persistence.requestCopy();
+      const isSaved = await persistence.flush();
+      if (isSaved && !undoLabel) showNotice(t('backup.restored'));
     },
 
     async retryLoad() {

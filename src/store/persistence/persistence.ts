@@ -7,7 +7,6 @@ import { hasWork } from '@/domain/tables';
 import type { StoreContext } from '../context';
 import { createRetryingTask } from '../retryingTask';
 import { createTimer } from '../timer';
-import type { UndoLabel } from '../undoStack';
 import { createDocumentStore, type Documents } from './documentStore';
 import { createLoader, isNewerVersionError, type LoadedState } from './loading';
 
@@ -25,7 +24,7 @@ export interface Persistence {
   /** Refreshes the last good copy after the next save, without waiting for the background. */
   requestCopy(): void;
   /** Stores `snapshot`, and replaces the state only if that succeeded. Resolves to whether it did. */
-  saveThenReplace(snapshot: Snapshot, undoLabel?: UndoLabel): Promise<boolean>;
+  saveThenReplace(snapshot: Snapshot): Promise<boolean>;
 }
 
 /** Follows the store: saves the tables that change, and keeps the last good copy. */
@@ -144,11 +143,11 @@ export function createPersistence(context: StoreContext): Persistence {
       saveTask.schedule();
     },
 
-    async saveThenReplace(snapshot, undoLabel) {
+    async saveThenReplace(snapshot) {
       pendingReplacement = snapshot;
       const isSaved = await flush();
       pendingReplacement = null;
-      if (isSaved) context.replaceTables(snapshot.tables, { device: snapshot.device, undoLabel });
+      if (isSaved) context.replaceTables(snapshot.tables, { device: snapshot.device });
       // After a failure this puts the current state back, in case the commit took effect.
       saveTask.schedule();
       isCopyRequested = true;
