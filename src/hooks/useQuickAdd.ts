@@ -91,7 +91,7 @@ export function useQuickAdd(): QuickAddModel {
       dueTime,
       type: type ?? defaults.type,
       priority: priority ?? defaults.priority,
-      oneOffReminder: entry.oneOffReminder,
+      extraReminders: entry.oneOffReminder ? [entry.oneOffReminder] : [],
     });
     if (!draft) return setEntry({ ...submitted, error: describeValidationError(error.issues[0]?.message) });
 

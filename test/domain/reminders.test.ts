@@ -55,7 +55,7 @@ test('a date-only offset over a day rounds down to whole days', () => {
 });
 
 test('reminders that coincide fire once', () => {
-  expect(planFireTimes({ oneOffReminder: { date: '2027-03-11', time: '08:00' } })).toEqual([
+  expect(planFireTimes({ extraReminders: [{ date: '2027-03-11', time: '08:00' }] })).toEqual([
     '2027-03-11 08:00',
   ]);
 });

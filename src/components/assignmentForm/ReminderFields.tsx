@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { editAssignment } from '@/domain/assignments/editing';
-import { addDays, toDateString, toTimestamp } from '@/domain/dates';
+import { addDays, toDateString, toTimestamp, type WallClock } from '@/domain/dates';
 import { getThisEvening, listReminderTimes } from '@/domain/reminders/reminderTimes';
 import type { Assignment } from '@/domain/schema';
 import { useNow } from '@/hooks/useClock';
@@ -22,7 +22,8 @@ function OneOffReminderField(): ReactNode {
   const { t } = useTranslation();
   const { defaultReminderTime } = useTable('settings');
   const now = useNow();
-  const [reminder, setReminder] = useDraftField('oneOffReminder');
+  const [[reminder, ...others], setReminders] = useDraftField('extraReminders');
+  const setReminder = (first: WallClock | null): void => setReminders(first ? [first, ...others] : others);
 
   if (!reminder) {
     const suggestion = getThisEvening(now) ?? {
@@ -67,13 +68,13 @@ export function ReminderFields({ original }: { original?: Assignment }): ReactNo
   const [reminderOffsets, setReminderOffsets] = useDraftField('reminderOffsets');
   const [dueDate] = useDraftField('dueDate');
   const [dueTime] = useDraftField('dueTime');
-  const [oneOffReminder] = useDraftField('oneOffReminder');
+  const [extraReminders] = useDraftField('extraReminders');
 
-  const changes = { dueDate, dueTime, reminderOffsets, oneOffReminder };
+  const changes = { dueDate, dueTime, reminderOffsets, extraReminders };
   const source = original ? editAssignment(original, changes, new Date(now)) : changes;
   const isCompleted = original?.status === 'completed';
   const times = isCompleted ? [] : listReminderTimes(source, defaultReminderTime, now);
-  const emptyReason = reminderOffsets.length > 0 || oneOffReminder ? 'passed' : 'unselected';
+  const emptyReason = reminderOffsets.length > 0 || extraReminders.length > 0 ? 'passed' : 'unselected';
 
   return (
     <>

@@ -19,7 +19,7 @@ export function QuickActionsSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { duplicateAssignment, postponeAssignment, setOneOffReminder, extendSeries, showNotice } =
+  const { duplicateAssignment, postponeAssignment, addExtraReminder, extendSeries, showNotice } =
     useActions();
   const { formatTime } = useFormatter();
   const thisEvening = getThisEvening(useNow());
@@ -43,7 +43,7 @@ export function QuickActionsSheet({
   if (thisEvening && assignment.status === 'open') {
     const time = formatTime(thisEvening.time);
     const remindThisEvening = (): void => {
-      setOneOffReminder(id, thisEvening);
+      addExtraReminder(id, thisEvening);
       showNotice(t('notice.reminderSet', { time }));
     };
     actions.push({

@@ -26,7 +26,7 @@ export function ReminderChips({ due, oneOffReminder, onChange }: ReminderChipsPr
   const now = useNow();
   const thisEvening = getThisEvening(now);
   const [first] = listReminderTimes(
-    { ...due, reminderOffsets: defaultOffsets, oneOffReminder },
+    { ...due, reminderOffsets: defaultOffsets, extraReminders: oneOffReminder ? [oneOffReminder] : [] },
     defaultReminderTime,
     now,
   );

@@ -35,7 +35,7 @@ export const assignmentDraftSchema = assignmentSchema
     title: z.string().transform(collapseWhitespace).pipe(assignmentSchema.shape.title),
     notes: assignmentSchema.shape.notes.unwrap(),
     steps: stepsSchema,
-    oneOffReminder: assignmentSchema.shape.oneOffReminder.unwrap().nullable(),
+    extraReminders: assignmentSchema.shape.extraReminders.unwrap(),
     repeat: repeatSchema.nullable(),
   })
   .superRefine(({ dueDate, repeat }, context) => {
@@ -73,7 +73,7 @@ export function createDraft(
     priority: 'normal',
     notes: '',
     steps: [],
-    oneOffReminder: null,
+    extraReminders: [],
     repeat: null,
     ...fields,
   };
@@ -91,7 +91,7 @@ export function toDraft(assignment: Assignment, repeat: Repeat | null = null): A
     reminderOffsets,
     notes: assignment.notes ?? '',
     steps: assignment.steps ?? [],
-    oneOffReminder: assignment.oneOffReminder ?? null,
+    extraReminders: assignment.extraReminders ?? [],
     repeat,
   };
 }

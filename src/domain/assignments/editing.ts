@@ -8,14 +8,14 @@ function toEditableFields({
   repeat: _repeat,
   notes,
   steps,
-  oneOffReminder,
+  extraReminders,
   ...fields
 }: AssignmentDraft): EditableFields {
   return {
     ...fields,
     notes: notes.trim() === '' ? null : notes,
     steps: steps.length > 0 ? steps : undefined,
-    oneOffReminder: oneOffReminder ?? undefined,
+    extraReminders: extraReminders.length > 0 ? extraReminders : undefined,
   };
 }
 
@@ -46,7 +46,7 @@ export function editAssignment(
 export function copyAssignment(source: Assignment, dueDate: string, context: WriteContext): Assignment {
   const draft = toDraft(source);
   const steps = draft.steps.map(({ title }) => ({ id: context.createId(), title, done: false }));
-  return createAssignment({ ...draft, dueDate, steps, oneOffReminder: null }, context);
+  return createAssignment({ ...draft, dueDate, steps, extraReminders: [] }, context);
 }
 
 export function postponeAssignment(assignment: Assignment, now: Date): Assignment {

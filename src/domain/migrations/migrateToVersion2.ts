@@ -1,6 +1,13 @@
+import { migrateReminders } from './migrateReminders';
 import { isRawObject, type RawObject } from './rawDocument';
 
-export function migrateToVersion2(document: RawObject): RawObject {
+function setSchemaVersion(document: RawObject): RawObject {
   const { settings } = document;
   return { ...document, settings: isRawObject(settings) ? { ...settings, schemaVersion: 2 } : settings };
+}
+
+const STEPS = [setSchemaVersion, migrateReminders];
+
+export function migrateToVersion2(document: RawObject): RawObject {
+  return STEPS.reduce((migrated, migrate) => migrate(migrated), document);
 }

@@ -17,9 +17,7 @@ const MIN_EVENING_LEAD_MS = 10 * MINUTE_MS;
 /** Half of a shorter time could not be scheduled, so it counts as the due moment. */
 const MIN_SNOOZE_TIME_LEFT_MS = 10 * SECOND_MS;
 
-interface ReminderSource extends Due, Pick<Assignment, 'reminderOffsets' | 'snoozedUntil'> {
-  oneOffReminder?: WallClock | null;
-}
+type ReminderSource = Due & Pick<Assignment, 'reminderOffsets' | 'extraReminders' | 'snoozedUntil'>;
 
 interface ReminderTime {
   /** Unique within one assignment, and stable across edits. */
@@ -45,19 +43,25 @@ export function listReminderTimes(
   defaultReminderTime: string,
   now: number,
 ): ReminderTime[] {
-  const { reminderOffsets, oneOffReminder, snoozedUntil } = source;
+  const { reminderOffsets, extraReminders = [], snoozedUntil } = source;
   const times = reminderOffsets.map((offset) => ({
     key: String(offset),
     timestamp: getOffsetTimestamp(source, offset, defaultReminderTime),
   }));
-  if (oneOffReminder)
-    times.push({ key: 'one-off', timestamp: toTimestamp(oneOffReminder.date, oneOffReminder.time) });
+  for (const { date, time } of extraReminders)
+    times.push({ key: `${date}T${time}`, timestamp: toTimestamp(date, time) });
   if (snoozedUntil) times.push({ key: 'snooze', timestamp: Date.parse(snoozedUntil) });
 
   return times
     .filter(({ timestamp }) => timestamp > now)
     .sort((first, second) => first.timestamp - second.timestamp)
     .filter(({ timestamp }, index, sorted) => timestamp !== sorted[index - 1]?.timestamp);
+}
+
+/** Appends `added` unless it is already there, and drops the reminders that have fired. */
+export function appendExtraReminder(reminders: WallClock[], added: WallClock, now: number): WallClock[] {
+  const others = reminders.filter(({ date, time }) => date !== added.date || time !== added.time);
+  return [...others.filter(({ date, time }) => toTimestamp(date, time) > now), added];
 }
 
 /** An hour, or half the time left if that is less, so that a snooze never passes the deadline. */

@@ -16,7 +16,13 @@ export const ASSIGNMENT_TYPES = ['homework', 'assignment', 'assessment', 'exam']
 export const PRIORITIES = ['low', 'normal', 'high'] as const;
 export const REMINDER_OFFSETS = [0, 60, 1440, 4320] as const;
 
-export const stepSchema = z.object({ id: idSchema, title: titleSchema, done: z.boolean() });
+export const stepSchema = z.object({
+  id: idSchema,
+  title: titleSchema,
+  done: z.boolean(),
+  /** The day that the step is planned for. */
+  date: dateSchema.optional(),
+});
 
 export const assignmentSchema = z.object({
   id: idSchema,
@@ -34,7 +40,7 @@ export const assignmentSchema = z.object({
   updatedAt: instantSchema,
   steps: z.array(stepSchema).optional(),
   series: seriesSchema.optional(),
-  oneOffReminder: z.object({ date: dateSchema, time: timeSchema }).optional(),
+  extraReminders: z.array(z.object({ date: dateSchema, time: timeSchema })).optional(),
   snoozedUntil: instantSchema.optional(),
   /** Set on timed calendar imports. `dueDate` and `dueTime` are then derived from it. */
   dueInstant: instantSchema.optional(),
@@ -43,5 +49,6 @@ export const assignmentSchema = z.object({
 });
 
 export type Assignment = z.infer<typeof assignmentSchema>;
+export type Step = z.infer<typeof stepSchema>;
 export type AssignmentType = Assignment['type'];
 export type Priority = Assignment['priority'];

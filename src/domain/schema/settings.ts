@@ -3,12 +3,15 @@ import * as z from 'zod';
 import { offsetsSchema, timerMinutesSchema, timeSchema } from './fields';
 
 export const SCHEMA_VERSION = 2;
+export const DEFAULT_HOMEWORK_TIME = '17:00';
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 export const settingsSchema = z.object({
   theme: z.enum(THEME_SETTINGS),
   defaultReminderTime: timeSchema,
   defaultOffsets: offsetsSchema,
+  /** When the daily summary fires. Null turns it off. */
+  homeworkTime: timeSchema.nullable(),
   onboardingDone: z.boolean(),
   schemaVersion: z.literal(SCHEMA_VERSION),
   /** UIDs of the deadlines that earlier calendar imports offered, whether or not they were kept. */
@@ -24,6 +27,7 @@ export function createDefaultSettings(): Settings {
     theme: 'system',
     defaultReminderTime: '08:00',
     defaultOffsets: [60, 1440],
+    homeworkTime: DEFAULT_HOMEWORK_TIME,
     onboardingDone: false,
     schemaVersion: SCHEMA_VERSION,
   };

@@ -15,6 +15,7 @@ import {
 import { editWithFollowing } from '@/domain/assignments/seriesEditing';
 import type { WallClock } from '@/domain/dates';
 import { deleteRows } from '@/domain/deletion';
+import { appendExtraReminder } from '@/domain/reminders/reminderTimes';
 import type { Assignment, WriteContext } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
@@ -28,7 +29,7 @@ export interface AssignmentActions {
   toggleCompleted(id: string): void;
   duplicateAssignment(id: string): void;
   postponeAssignment(id: string): void;
-  setOneOffReminder(id: string, oneOffReminder: WallClock): void;
+  addExtraReminder(id: string, reminder: WallClock): void;
   extendSeries(lastOccurrenceId: string): void;
 }
 
@@ -107,9 +108,13 @@ export function createAssignmentActions({ store, updateTables }: StoreContext): 
     postponeAssignment: (id) =>
       saveDerivedRows(id, 'postponed', (assignment, { now }) => [postponeAssignment(assignment, now)]),
 
-    setOneOffReminder: (id, oneOffReminder) =>
+    addExtraReminder: (id, reminder) =>
       saveDerivedRows(id, null, (assignment, { now }) => [
-        editAssignment(assignment, { oneOffReminder }, now),
+        editAssignment(
+          assignment,
+          { extraReminders: appendExtraReminder(assignment.extraReminders ?? [], reminder, now.getTime()) },
+          now,
+        ),
       ]),
 
     extendSeries: (id) =>

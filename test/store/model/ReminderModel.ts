@@ -17,7 +17,7 @@ export function getLocalParts(timestamp) {
   return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
 }
 
-function listItemTimestamps({ date, time, instant, offsets, oneOff, snoozedUntil }, defaultTime) {
+function listItemTimestamps({ date, time, instant, offsets, extras = [], snoozedUntil }, defaultTime) {
   const baseTimestamp = instant ?? getLocalTimestamp(date, time ?? defaultTime);
   const timestampsByOffset = {
     0: baseTimestamp,
@@ -26,7 +26,7 @@ function listItemTimestamps({ date, time, instant, offsets, oneOff, snoozedUntil
     4320: getLocalTimestamp(shiftDate(date, -3), time ?? defaultTime),
   };
   const timestamps = offsets.map((offset) => timestampsByOffset[offset]);
-  if (oneOff) timestamps.push(getLocalTimestamp(oneOff.date, oneOff.time));
+  for (const extra of extras) timestamps.push(getLocalTimestamp(extra.date, extra.time));
   if (snoozedUntil) timestamps.push(snoozedUntil);
   return [...new Set(timestamps)];
 }

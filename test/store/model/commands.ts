@@ -137,9 +137,10 @@ export const CHANGE_COMMANDS = {
     model.setDue(item, shiftDate(item.date, 1), item.time);
   }),
 
-  setOneOff: withItem((context, item) => {
-    item.oneOff = { date: getDate(context), time: context.input.time ?? '18:00' };
-    context.phone.actions.setOneOffReminder(item.id, item.oneOff);
+  addExtraReminder: withItem((context, item) => {
+    const extra = { date: getDate(context), time: context.input.time ?? '18:00' };
+    item.extras = [...(item.extras ?? []), extra];
+    context.phone.actions.addExtraReminder(item.id, extra);
   }),
 
   completeOrReopen: withItem(({ phone, model }, item) => {

@@ -1,0 +1,40 @@
+import { addDays, countDaysBetween, toDateString, toTimestamp } from '../dates';
+import type { Assignment, Step } from '../schema';
+import { type Due, END_OF_DAY, getDueTimestamp } from './due';
+
+const LATE_DAY_COUNT = 7;
+
+export type UpNextSource = Due & Pick<Assignment, 'status' | 'type' | 'priority' | 'steps'>;
+
+/** In order of precedence. */
+export type UpNextReason = 'late' | 'today' | 'tomorrow' | 'advanceNotice' | 'step';
+
+/** How many days before its deadline big work is announced, besides the day before. */
+function listAdvanceNoticeDays({ type, priority }: UpNextSource): number[] {
+  if (type === 'exam') return [7, 3];
+  return type !== 'homework' || priority === 'high' ? [3] : [];
+}
+
+/** An exam or assessment is over once its time has passed, so it cannot be caught up on. */
+function isCountedAsLate({ type, dueDate, dueTime }: UpNextSource, now: number): boolean {
+  if (type === 'exam' || type === 'assessment') return false;
+  return now <= toTimestamp(addDays(dueDate, LATE_DAY_COUNT), dueTime ?? END_OF_DAY);
+}
+
+/** The first unticked step that is planned for `today` or earlier. */
+export function findDueStep({ steps }: Pick<Assignment, 'steps'>, today: string): Step | undefined {
+  return steps?.find(({ done, date }) => !done && date !== undefined && date <= today);
+}
+
+/** Why the work is up next at `now`, or null if it is not. The daily summary and the list share this rule. */
+export function getUpNextReason(source: UpNextSource, now: number): UpNextReason | null {
+  if (source.status !== 'open') return null;
+  const today = toDateString(now);
+  const daysLeft = countDaysBetween(today, source.dueDate);
+
+  if (daysLeft < -LATE_DAY_COUNT) return null;
+  if (daysLeft <= 0 && getDueTimestamp(source) < now) return isCountedAsLate(source, now) ? 'late' : null;
+  if (daysLeft <= 1) return daysLeft === 1 ? 'tomorrow' : 'today';
+  if (listAdvanceNoticeDays(source).includes(daysLeft)) return 'advanceNotice';
+  return findDueStep(source, today) ? 'step' : null;
+}
