@@ -1,36 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { addDays } from '@/domain/dates';
-import { useToday } from '@/hooks/useClock';
+import { useDateShortcuts } from '@/hooks/useDateShortcuts';
 
 import { Chip } from '../ui/Chip';
 
-const SHORTCUTS = [
-  { key: 'today', dayCount: 0 },
-  { key: 'tomorrow', dayCount: 1 },
-  { key: 'nextWeek', dayCount: 7 },
-] as const;
-
-export function DateShortcutChips({
-  value,
-  onChange,
-}: {
+interface DateShortcutChipsProps {
+  /** The subject whose next lessons come first. */
+  subjectId?: string | null;
   value?: string;
   onChange: (date: string) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const today = useToday();
-  return SHORTCUTS.map(({ key, dayCount }) => {
-    const date = addDays(today, dayCount);
-    return (
-      <Chip
-        key={key}
-        role="radio"
-        text={t(`common.${key}`)}
-        isSelected={date === value}
-        onPress={() => onChange(date)}
-      />
-    );
-  });
+}
+
+export function DateShortcutChips({ subjectId, value, onChange }: DateShortcutChipsProps): ReactNode {
+  return useDateShortcuts(subjectId).map(({ key, label, date }) => (
+    <Chip key={key} role="radio" text={label} isSelected={date === value} onPress={() => onChange(date)} />
+  ));
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { offsetsSchema, timerMinutesSchema, timeSchema } from './fields';
+import { weekParitySchema } from './subject';
 
 export const SCHEMA_VERSION = 2;
 export const DEFAULT_HOMEWORK_TIME = '17:00';
@@ -16,6 +17,8 @@ export const settingsSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   /** UIDs of the deadlines that earlier calendar imports offered, whether or not they were kept. */
   reviewedEventUids: z.array(z.string()).optional(),
+  /** Which calendar weeks are week A. Absent unless the timetable has two weeks. */
+  weekAParity: weekParitySchema.optional(),
   timerLengths: z.object({ focusMinutes: timerMinutesSchema, breakMinutes: timerMinutesSchema }).optional(),
 });
 

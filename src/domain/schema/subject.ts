@@ -6,6 +6,9 @@ import { idSchema, instantSchema } from './fields';
 export const MAX_SUBJECT_NAME_LENGTH = 40;
 const MAX_SUBJECT_NOTE_LENGTH = 200;
 
+export const weekParitySchema = z.enum(['even', 'odd']);
+const lessonDaysSchema = z.record(weekParitySchema, z.array(z.int().min(0).max(6)));
+
 export const subjectSchema = z.object({
   id: idSchema,
   name: z.string().trim().min(1, 'nameRequired').max(MAX_SUBJECT_NAME_LENGTH, 'nameTooLong'),
@@ -16,9 +19,13 @@ export const subjectSchema = z.object({
   createdAt: instantSchema,
   /** School calendar course names that import into this subject. */
   courses: z.array(z.string()).optional(),
+  /** The weekdays that have a lesson (0 is Sunday), by the parity of the calendar week. */
+  lessonDays: lessonDaysSchema.optional(),
 });
 
 export type Subject = z.infer<typeof subjectSchema>;
+export type LessonDays = z.infer<typeof lessonDaysSchema>;
+export type WeekParity = z.infer<typeof weekParitySchema>;
 
 /** Two names are duplicates when their keys are equal. */
 export function getSubjectNameKey(name: string): string {

@@ -10,4 +10,8 @@ export const quickAddStrings = {
     pickDate: 'Pick a date',
     question: { subjectId: 'Which subject?', dueDate: 'When is it due?' },
   },
+  lessons: {
+    nextLesson: 'Next lesson · {{day}}',
+    lessonAfter: 'Lesson after · {{day}}',
+  },
 } as const;

@@ -1,0 +1,16 @@
+import { countDaysBetween } from '@/domain/dates';
+
+import type { Formatter } from './formatter';
+import { t } from './i18n';
+
+/** "Next lesson · Thu". From a week ahead the weekday alone is ambiguous, so the date is added. */
+export function describeLesson(
+  key: 'nextLesson' | 'lessonAfter',
+  date: string,
+  today: string,
+  { formatDate }: Formatter,
+): string {
+  return t(`lessons.${key}`, {
+    day: formatDate(date, countDaysBetween(today, date) < 7 ? 'weekday' : 'day'),
+  });
+}
