@@ -9,9 +9,14 @@ export interface SubjectDraft extends Pick<Subject, 'name' | 'color' | 'archived
   note: string;
 }
 
+export function listActiveSubjects(subjects: Subject[]): Subject[] {
+  return subjects.filter((subject) => !subject.archived);
+}
+
+/** Ignores archived subjects, whose names are free to use again. */
 export function findSubjectByName(subjects: Subject[], name: string): Subject | undefined {
   const key = getSubjectNameKey(name);
-  return subjects.find((subject) => getSubjectNameKey(subject.name) === key);
+  return listActiveSubjects(subjects).find((subject) => getSubjectNameKey(subject.name) === key);
 }
 
 export function createSubjectDraftSchema(otherSubjects: Subject[]): z.ZodType<SubjectDraft, SubjectDraft> {
@@ -46,7 +51,7 @@ export function sortSubjects(subjects: Subject[]): Subject[] {
 
 /** The subject to preselect when there is nothing to choose between. */
 export function findOnlyActiveSubject(subjects: Subject[]): Subject | undefined {
-  const activeSubjects = subjects.filter((subject) => !subject.archived);
+  const activeSubjects = listActiveSubjects(subjects);
   return activeSubjects.length === 1 ? activeSubjects[0] : undefined;
 }
 

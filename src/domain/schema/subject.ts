@@ -5,6 +5,13 @@ import { idSchema, instantSchema } from './fields';
 
 export const MAX_SUBJECT_NAME_LENGTH = 40;
 const MAX_SUBJECT_NOTE_LENGTH = 200;
+const MAX_TERM_LABEL_LENGTH = 20;
+
+export const termLabelSchema = z
+  .string()
+  .trim()
+  .min(1, 'termLabelRequired')
+  .max(MAX_TERM_LABEL_LENGTH, 'termLabelTooLong');
 
 export const weekParitySchema = z.enum(['even', 'odd']);
 const lessonDaysSchema = z.record(weekParitySchema, z.array(z.int().min(0).max(6)));
@@ -16,6 +23,8 @@ export const subjectSchema = z.object({
   note: z.string().max(MAX_SUBJECT_NOTE_LENGTH, 'noteTooLong').nullable(),
   sortOrder: z.int(),
   archived: z.boolean(),
+  /** The term that an archived subject ended in, such as `2026–27`. */
+  termLabel: termLabelSchema.optional(),
   createdAt: instantSchema,
   /** School calendar course names that import into this subject. */
   courses: z.array(z.string()).optional(),

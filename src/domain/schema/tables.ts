@@ -31,7 +31,9 @@ const DECLARATIONS = {
   subjects: declareTable({
     rowSchema: subjectSchema,
     primaryKey: 'id',
-    uniqueFields: [{ field: 'name', getKey: ({ name }) => getSubjectNameKey(name) }],
+    uniqueFields: [
+      { field: 'name', getKey: ({ name, archived }) => (archived ? null : getSubjectNameKey(name)) },
+    ],
   }),
   assignments: declareTable({
     rowSchema: assignmentSchema,
