@@ -23,7 +23,14 @@ function reverseKeys(_key, value) {
 
 test('a version 1 backup is read whole', () => {
   const { schemaVersion: _schemaVersion, ...tables } = JSON.parse(BACKUP_TEXT);
-  expect(parseBackup(BACKUP_TEXT)).toEqual({ ...tables, settings: { ...tables.settings, schemaVersion: 2 } });
+  expect(parseBackup(BACKUP_TEXT)).toEqual({
+    ...tables,
+    assignments: tables.assignments.map(({ oneOffReminder, ...fields }) => ({
+      ...fields,
+      extraReminders: oneOffReminder && [oneOffReminder],
+    })),
+    settings: { ...tables.settings, homeworkTime: '17:00', schemaVersion: 2 },
+  });
 });
 
 test('export, erase, import and export gives the same backup', async () => {
