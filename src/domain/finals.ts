@@ -18,14 +18,13 @@ type FinalsInput = z.output<typeof finalsFormSchema>;
 export type FinalsOutcome =
   { kind: 'required'; percent: number } | { kind: 'unreachable'; maxPercent: number } | { kind: 'secured' };
 
-/** All inputs are percentages. The limits compare the rounded value, so the outcome matches the figure shown. */
+/** All inputs are percentages. What is needed rounds up and the maximum rounds down, so neither overpromises. */
 export function calculateFinalsOutcome({ average, target, finalWeight }: FinalsInput): FinalsOutcome {
   const weightFraction = finalWeight / 100;
   const earnedPercent = average * (1 - weightFraction);
-  const requiredPercent = (target - earnedPercent) / weightFraction;
+  const percent = roundToTenth((target - earnedPercent) / weightFraction, Math.ceil);
 
-  if (roundToTenth(requiredPercent) > 100)
-    return { kind: 'unreachable', maxPercent: earnedPercent + finalWeight };
-  if (roundToTenth(requiredPercent) <= 0) return { kind: 'secured' };
-  return { kind: 'required', percent: requiredPercent };
+  if (percent > 100)
+    return { kind: 'unreachable', maxPercent: roundToTenth(earnedPercent + finalWeight, Math.floor) };
+  return percent <= 0 ? { kind: 'secured' } : { kind: 'required', percent };
 }
