@@ -1,4 +1,5 @@
-import { getDisplayedSeconds } from '@/domain/focus/sessions';
+import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
+import { countSessionsOn, getDisplayedSeconds } from '@/domain/focus/sessions';
 
 import { launchPhone, listFireTimes } from '../support/FakePhone';
 
@@ -72,6 +73,83 @@ test('a break ends with a notification and is not a session', async () => {
   await phone.advanceTo('2027-03-10T11:00');
   expect(listFireTimes(phone.delivered)).toEqual(['2027-03-10 10:25', '2027-03-10 10:31']);
   expect(phone.tables.sessions).toHaveLength(1);
+});
+
+describe('a session paused for three days', () => {
+  const countByDay = ({ sessions }) =>
+    ['2027-03-10', '2027-03-13'].map((date) => countSessionsOn(sessions, date));
+
+  async function launchAfterPause() {
+    const phone = await launchWithSession();
+    await phone.advanceTo('2027-03-10T10:10');
+    phone.actions.pauseSession();
+    await phone.setForeground(false);
+    await phone.advanceTo('2027-03-13T10:00');
+    await phone.setForeground(true);
+    return phone;
+  }
+
+  test('counts on its own day when stopped', async () => {
+    const phone = await launchAfterPause();
+    phone.actions.stopSession();
+    expect(countByDay(phone.tables)).toEqual([1, 0]);
+  });
+
+  test('counts on its own day when resumed first', async () => {
+    const phone = await launchAfterPause();
+    phone.actions.resumeSession();
+    await phone.advanceTo('2027-03-13T10:20');
+    expect(countByDay(phone.tables)).toEqual([1, 0]);
+  });
+});
+
+describe('setting the clock back an hour', () => {
+  const getMinutesLeft = (phone) =>
+    getDisplayedSeconds(phone.tables.sessions[0], LENGTHS, phone.state.now) / 60;
+
+  async function setClockBackAt(phone, time) {
+    await phone.advanceTo(`2027-03-10T${time}`);
+    await phone.setForeground(false);
+    phone.clock.shift(-HOUR_MS);
+    await phone.setForeground(true);
+  }
+
+  test('keeps the time left in a session', async () => {
+    const phone = await launchWithSession();
+    await setClockBackAt(phone, '10:20');
+    expect(getMinutesLeft(phone)).toBe(5);
+  });
+
+  test('moves the end notification', async () => {
+    const phone = await launchWithSession();
+    await setClockBackAt(phone, '10:20');
+    expect(listFireTimes(phone.pending)).toEqual(['2027-03-10 09:25']);
+  });
+
+  test('keeps the time left in a break', async () => {
+    const phone = await launchWithSession();
+    await phone.advanceTo('2027-03-10T10:26');
+    phone.actions.startBreak();
+    await setClockBackAt(phone, '10:28');
+    expect(getMinutesLeft(phone)).toBe(3);
+  });
+
+  test('while the app is killed counts down from the planned length', async () => {
+    const phone = await launchWithSession();
+    await phone.advanceTo('2027-03-10T10:20');
+    phone.killApp();
+    phone.clock.shift(-HOUR_MS);
+    await phone.launchApp();
+    await phone.clock.advance(MINUTE_MS + 1);
+    expect(getMinutesLeft(phone)).toBe(24);
+  });
+
+  test('does not shorten a session that starts afterwards', async () => {
+    const phone = await launchPhone();
+    phone.clock.shift(-HOUR_MS);
+    phone.actions.startSession(LENGTHS, null);
+    expect(getMinutesLeft(phone)).toBe(25);
+  });
 });
 
 test('a sixth photo is refused', async () => {

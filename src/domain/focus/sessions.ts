@@ -109,22 +109,45 @@ export function getCountdownEnd(session: FocusSession | undefined, now: number):
   return breakEnd !== null && breakEnd > now ? breakEnd : null;
 }
 
+/** When the running interval or the break began. */
+function getCountdownStart(session: FocusSession, countdownEnd: number): number {
+  return session.state === 'running'
+    ? getIntervalStart(session)
+    : countdownEnd - (session.breakMinutes ?? 0) * MINUTE_MS;
+}
+
+/**
+ * Moves a countdown back with a device clock that was set back, so that the time left never grows.
+ * `observedAt` is the clock's last reading during this countdown. Returns `session` if nothing moves.
+ */
+export function compensateClockChange(session: FocusSession, now: number, observedAt = now): FocusSession {
+  const countdownEnd = getCountdownEnd(session, now);
+  if (countdownEnd === null) return session;
+  const countdownStart = getCountdownStart(session, countdownEnd);
+  const shiftMs = now - Math.max(countdownStart, observedAt);
+  if (shiftMs >= 0) return session;
+  return session.state === 'running'
+    ? { ...session, resumedAt: toInstant(countdownStart + shiftMs) }
+    : { ...session, breakEndsAt: toInstant(countdownEnd + shiftMs) };
+}
+
 /** The seconds that the timer shows: the time left, or the length of what starts next. */
 export function getDisplayedSeconds(
   session: FocusSession | undefined,
   lengths: TimerLengths,
   now: number,
 ): number {
-  const countdownEnd = getCountdownEnd(session, now);
+  const countdownEnd = getCountdownEnd(session && compensateClockChange(session, now), now);
   if (countdownEnd !== null) return Math.max(0, Math.ceil((countdownEnd - now) / SECOND_MS));
   if (session?.state === 'paused') return Math.max(0, session.plannedMinutes * 60 - session.actualSeconds);
   if (session?.breakMinutes && getFocusPhase(session, now) === 'finished') return session.breakMinutes * 60;
   return lengths.focusMinutes * 60;
 }
 
+/** A session counts on the day when it would have ended without pauses. */
 export function countSessionsOn(sessions: FocusSession[], date: string): number {
   return sessions.filter(
-    ({ state, endedAt }) =>
-      state === 'completed' && endedAt !== null && toDateString(Date.parse(endedAt)) === date,
+    ({ state, startedAt, actualSeconds }) =>
+      state === 'completed' && toDateString(Date.parse(startedAt) + actualSeconds * SECOND_MS) === date,
   ).length;
 }
