@@ -1,6 +1,8 @@
 import { getDueTimestamp } from './assignments/due';
 import { DAY_MS, getLocalDayNumber } from './dates';
+import { memoizeByRow } from './memoizeByRow';
 import type { Achievement, Assignment, Tables } from './schema';
+import { collectIds } from './tables';
 
 export const ACHIEVEMENT_KEYS = [
   'firstStep',
@@ -14,36 +16,45 @@ export const ACHIEVEMENT_KEYS = [
 
 export type AchievementKey = (typeof ACHIEVEMENT_KEYS)[number];
 export type AchievementText = Pick<Achievement, 'title' | 'description'>;
+type MeasuredTables = Pick<Tables, 'assignments' | 'marks' | 'sessions'>;
 
+/** A credit is what one row contributes: 1 to a count, its seconds to a total, or its day to a streak. */
 interface AchievementRule {
   target: number;
-  measureProgress: (tables: Tables) => number;
+  listCredits: (tables: MeasuredTables) => number[];
+  measureProgress: (credits: number[]) => number;
 }
 
-function wasCompletedEarly(assignment: Assignment): boolean {
-  return (
+// Both parse dates, and run over the whole history after every tick.
+const wasCompletedEarly = memoizeByRow(
+  (assignment: Assignment) =>
     assignment.completedAt !== null &&
-    getDueTimestamp(assignment) - Date.parse(assignment.completedAt) > DAY_MS
-  );
-}
+    getDueTimestamp(assignment) - Date.parse(assignment.completedAt) > DAY_MS,
+);
+const getCompletionDay = memoizeByRow(({ completedAt }: Assignment) =>
+  completedAt === null ? null : getLocalDayNumber(completedAt),
+);
 
-function listCompleted({ assignments }: Tables): Assignment[] {
+function listCompleted({ assignments }: MeasuredTables): Assignment[] {
   return assignments.filter(({ status }) => status === 'completed');
 }
 
-function listFocusSeconds({ sessions }: Tables): number[] {
+function listCompletionDays(tables: MeasuredTables): number[] {
+  return listCompleted(tables)
+    .map(getCompletionDay)
+    .filter((dayNumber) => dayNumber !== null);
+}
+
+function listFocusSeconds({ sessions }: MeasuredTables): number[] {
   return sessions.filter(({ state }) => state === 'completed').map((session) => session.actualSeconds);
 }
 
-function countFocusHours(tables: Tables): number {
-  return Math.floor(listFocusSeconds(tables).reduce((sum, seconds) => sum + seconds, 0) / 3600);
+function sumCredits(credits: number[]): number {
+  return credits.reduce((sum, credit) => sum + credit, 0);
 }
 
-function measureLongestStreak({ assignments }: Tables): number {
-  const dayNumbers = new Set<number>();
-  for (const { status, completedAt } of assignments) {
-    if (status === 'completed' && completedAt) dayNumbers.add(getLocalDayNumber(completedAt));
-  }
+function measureLongestStreak(completionDays: number[]): number {
+  const dayNumbers = new Set(completionDays);
   let longestStreak = 0;
   for (const dayNumber of dayNumbers) {
     if (dayNumbers.has(dayNumber - 1)) continue;
@@ -54,17 +65,22 @@ function measureLongestStreak({ assignments }: Tables): number {
   return longestStreak;
 }
 
+function createCountRule(target: number, listItems: (tables: MeasuredTables) => unknown[]): AchievementRule {
+  return { target, listCredits: (tables) => listItems(tables).map(() => 1), measureProgress: sumCredits };
+}
+
 const RULES: Record<AchievementKey, AchievementRule> = {
-  firstStep: { target: 1, measureProgress: (tables) => tables.assignments.length },
-  onTopOfIt: { target: 10, measureProgress: (tables) => listCompleted(tables).length },
-  earlyBird: {
-    target: 5,
-    measureProgress: (tables) => listCompleted(tables).filter(wasCompletedEarly).length,
+  firstStep: createCountRule(1, (tables) => tables.assignments),
+  onTopOfIt: createCountRule(10, listCompleted),
+  earlyBird: createCountRule(5, (tables) => listCompleted(tables).filter(wasCompletedEarly)),
+  marksman: createCountRule(10, (tables) => tables.marks),
+  deepFocus: createCountRule(5, listFocusSeconds),
+  focusMarathon: {
+    target: 10,
+    listCredits: listFocusSeconds,
+    measureProgress: (seconds) => Math.floor(sumCredits(seconds) / 3600),
   },
-  marksman: { target: 10, measureProgress: (tables) => tables.marks.length },
-  deepFocus: { target: 5, measureProgress: (tables) => listFocusSeconds(tables).length },
-  focusMarathon: { target: 10, measureProgress: countFocusHours },
-  streak: { target: 7, measureProgress: measureLongestStreak },
+  streak: { target: 7, listCredits: listCompletionDays, measureProgress: measureLongestStreak },
 };
 
 /** Updates locked achievements only, so none re-locks. Returns the same array if nothing changes. */
@@ -80,12 +96,16 @@ export function evaluateAchievements(
   for (const key of ACHIEVEMENT_KEYS) {
     const row = rowsByKey.get(key);
     if (row?.unlockedAt) continue;
-    const { target, measureProgress } = RULES[key];
-    const progress = Math.min(target, measureProgress(tables));
+    const { target, listCredits, measureProgress } = RULES[key];
+    const progress = Math.min(
+      target,
+      measureProgress(listCredits(tables).concat(row?.retainedCredits ?? [])),
+    );
     const isUnlocked = progress === target;
     if (row?.progress === progress && !isUnlocked) continue;
 
     rowsByKey.set(key, {
+      ...row,
       key,
       ...getText(key),
       target,
@@ -96,4 +116,30 @@ export function evaluateAchievements(
     hasChanged = true;
   }
   return { achievements: hasChanged ? [...rowsByKey.values()] : tables.achievements, unlockedKeys };
+}
+
+function listDeletedRows<Row extends { id: string }>(before: Row[], after: Row[]): Row[] {
+  if (before === after || before.every(({ id }, index) => id === after[index]?.id)) return [];
+  const remainingIds = collectIds(after);
+  return before.filter(({ id }) => !remainingIds.has(id));
+}
+
+/** Stores the credits of the rows that a change deletes. Being part of the change, they revert with its undo. */
+export function retainDeletedCredits(before: Tables, after: Tables): Tables {
+  const deleted: MeasuredTables = {
+    assignments: listDeletedRows(before.assignments, after.assignments),
+    marks: listDeletedRows(before.marks, after.marks),
+    sessions: listDeletedRows(before.sessions, after.sessions),
+  };
+  const creditsByKey = new Map<string, number[]>(
+    ACHIEVEMENT_KEYS.map((key) => [key, RULES[key].listCredits(deleted)]),
+  );
+  const achievements = after.achievements.map((row) => {
+    const credits = creditsByKey.get(row.key) ?? [];
+    if (row.unlockedAt || credits.length === 0) return row;
+    return { ...row, retainedCredits: credits.concat(row.retainedCredits ?? []) };
+  });
+  return achievements.every((row, index) => row === after.achievements[index])
+    ? after
+    : { ...after, achievements };
 }

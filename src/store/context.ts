@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { evaluateAchievements } from '@/domain/achievements';
+import { evaluateAchievements, retainDeletedCredits } from '@/domain/achievements';
 import { localizeDueInstants } from '@/domain/assignments/due';
 import { createErrorReport } from '@/domain/errorReport';
+import { alignLinkedMarks } from '@/domain/markLinks';
 import type { DeviceState, Tables, WriteContext } from '@/domain/schema';
 import { assertValidChange } from '@/domain/validation';
 import { describeAchievement, describeRefusedChange } from '@/locales/descriptions';
@@ -64,8 +65,9 @@ export function createStoreContext(services: Services): StoreContext {
       const write = createWriteContext();
       const now = write.now.getTime();
       const { tables: before, undoStack } = store.getState();
-      const after = { ...before, ...getChanges(before, write) };
-      if (shallow(before, after)) return true;
+      const requested = { ...before, ...getChanges(before, write) };
+      if (shallow(before, requested)) return true;
+      const after = retainDeletedCredits(before, alignLinkedMarks(before, requested));
       try {
         assertValidChange(before, after);
       } catch (error) {

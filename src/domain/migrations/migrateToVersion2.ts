@@ -1,3 +1,4 @@
+import { migrateMarkLinks } from './migrateMarkLinks';
 import { migrateReminders } from './migrateReminders';
 import { isRawObject, type RawObject } from './rawDocument';
 
@@ -6,7 +7,7 @@ function setSchemaVersion(document: RawObject): RawObject {
   return { ...document, settings: isRawObject(settings) ? { ...settings, schemaVersion: 2 } : settings };
 }
 
-const STEPS = [setSchemaVersion, migrateReminders];
+const STEPS = [setSchemaVersion, migrateMarkLinks, migrateReminders];
 
 export function migrateToVersion2(document: RawObject): RawObject {
   return STEPS.reduce((migrated, migrate) => migrate(migrated), document);

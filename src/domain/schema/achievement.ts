@@ -9,6 +9,8 @@ export const achievementSchema = z.object({
   target: z.int().positive(),
   progress: z.int().min(0),
   unlockedAt: instantSchema.nullable(),
+  /** What deleted rows had contributed to `progress`. */
+  retainedCredits: z.array(z.int()).optional(),
 });
 
 export type Achievement = z.infer<typeof achievementSchema>;
