@@ -13,6 +13,8 @@ export type StackParams = {
   /** Without `assignmentId`, the other params prefill a new assignment. */
   AssignmentEdit: { assignmentId?: string; subjectId?: string | null; dueDate?: string };
   CalendarImport: undefined;
+  /** With `text`, the review opens at once. */
+  PasteList: { text?: string } | undefined;
   Subjects: undefined;
   SubjectEdit: { subjectId?: string };
   SubjectMarks: { subjectId: string };
