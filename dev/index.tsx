@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { App } from '@/app/App';
 import { startPlanner } from '@/store/planner';
 
+import { addClickTimestamps } from './preview/addClickTimestamps';
 import { cancelClickAfterDrag } from './preview/cancelClickAfterDrag';
 import { ControlPanel } from './preview/ControlPanel';
 import { NotificationCard } from './preview/NotificationCard';
@@ -35,6 +36,7 @@ const planner = startPlanner({
 });
 
 window.preview = createPreviewApi({ planner, clock, scheduler, system });
+addClickTimestamps();
 cancelClickAfterDrag();
 
 function Preview(): ReactNode {

@@ -20,6 +20,7 @@ export function MonthSwitcher({
   return (
     <View className="flex-row items-center gap-2 py-2">
       <IconButton
+        isRepeatable
         icon="chevron-back"
         label={t('calendar.previousMonth')}
         onPress={() => onChange(addMonths(date, -1))}
@@ -28,6 +29,7 @@ export function MonthSwitcher({
         {formatDate(date, 'month')}
       </Text>
       <IconButton
+        isRepeatable
         icon="chevron-forward"
         label={t('calendar.nextMonth')}
         onPress={() => onChange(addMonths(date, 1))}

@@ -7,6 +7,8 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePlannerState } from '@/hooks/usePlanner';
 import { useReloadGuard } from '@/hooks/useReloadGuard';
 
+import { ignoreSecondTap } from './doubleTap';
+
 const useOverlayCount = create<number>(() => 0);
 
 /** Renders overlays above `children`, and hides `children` from screen readers meanwhile. */
@@ -48,7 +50,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        // `View` ignores `aria-modal`. Without this prop iOS flattens the view, and loses its escape handler.
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onClose}
         className="absolute inset-0"
@@ -57,7 +60,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={ignoreSecondTap(onClose)}
           className="absolute inset-0 bg-scrim"
         />
         {children}

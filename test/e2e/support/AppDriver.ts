@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { buildBackup } from '../../support/builders';
+import { getTapPoint, installTapClock, isolateNextTap, startTapSequence } from './taps';
 
 /** Wednesday, 10:00 in Helsinki. */
 export const DEFAULT_NOW = '2027-03-10T10:00:00+02:00';
@@ -17,6 +18,7 @@ export class AppDriver {
     await this.page.addInitScript((timestamp) => {
       localStorage['preview:clockOffsetMs'] ??= timestamp - Date.now();
     }, Date.parse(now));
+    await this.page.addInitScript(installTapClock);
     await this.page.goto('/');
     await this.page.getByRole('main').waitFor();
   }
@@ -84,8 +86,25 @@ export class AppDriver {
     return this.getByRole('region', 'Notification');
   }
 
-  tapLocator(locator) {
-    return locator.tap();
+  /** A deliberate tap. It never forms a double tap with the previous or the next one. */
+  async tapLocator(locator) {
+    await this.page.evaluate(isolateNextTap);
+    await locator.tap();
+  }
+
+  /** Taps the centre of `locator`, then the same point `gapMs` later, whatever is there by then. */
+  async doubleTap(locator, gapMs = 120) {
+    const point = await getTapPoint(locator);
+    await this.tapPoints([point, point], gapMs);
+  }
+
+  /** Taps `points` in order, with timestamps exactly `gapMs` apart on a machine of any speed. */
+  async tapPoints(points, gapMs) {
+    const tapPoint = await startTapSequence(this.page, gapMs);
+    for (const point of points) {
+      await tapPoint(point);
+      await this.page.waitForTimeout(gapMs);
+    }
   }
 
   tapButton(name) {
