@@ -60,6 +60,16 @@ test('a photo is cropped to the screen’s ratio', async ({ app, page }) => {
   await expect.poll(getRatio).toBeCloseTo(390 / 844);
 });
 
+test('the crop preview has the shape of the Focus page', async ({ app, page }) => {
+  const getRatio = (locator) => locator.evaluate((element) => element.offsetWidth / element.offsetHeight);
+  const pageRatio = await getRatio(page.locator('[style*="linear-gradient"]'));
+  await app.tapButton('Background');
+  await app.pickFile('Add a photo', readFileSync('assets/icon.png'), 'image/png');
+  await expect
+    .poll(() => getRatio(app.getByRole('img', 'The part of the photo that will show')))
+    .toBeCloseTo(pageRatio);
+});
+
 test('a missing photo falls back to the gradient', async ({ app, page }) => {
   await addPhoto(app);
   await page.evaluate(() => void indexedDB.deleteDatabase('preview-photos'));

@@ -6,7 +6,14 @@ import type { PickedPhoto } from '@/services/photos/PhotoService';
 export const TAB_NAMES = ['Assignments', 'Calendar', 'Marks', 'Focus', 'More'] as const;
 
 export type TabName = (typeof TAB_NAMES)[number];
-export type TabParams = Record<TabName, undefined>;
+export type TabParams = {
+  Assignments: undefined;
+  Calendar: undefined;
+  Marks: undefined;
+  /** `subjectId` tags the next session. */
+  Focus: { subjectId: string } | undefined;
+  More: undefined;
+};
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -18,11 +25,12 @@ export type StackParams = {
   Subjects: undefined;
   SubjectEdit: { subjectId?: string };
   SubjectMarks: { subjectId: string };
-  /** Without `markId`, the other params prefill a new mark. */
+  /** Without `markId`, opens the mark of `assignmentId` if it has one. Otherwise the params prefill a new mark. */
   MarkEdit: { markId?: string; subjectId?: string; assignmentId?: string };
   FinalsCalculator: { subjectId?: string };
-  Backgrounds: undefined;
-  CropPhoto: { photo: PickedPhoto };
+  /** `pageAspectRatio` is that of the Focus page, which the tab bar makes shorter than the screen. */
+  Backgrounds: { pageAspectRatio?: number };
+  CropPhoto: { photo: PickedPhoto; pageAspectRatio?: number };
   Achievements: undefined;
   Tips: undefined;
   Tip: { tipId: string };

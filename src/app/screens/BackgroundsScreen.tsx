@@ -12,7 +12,7 @@ import { FOCUS_GRADIENTS } from '@/theme/colors';
 
 import type { ScreenProps } from '../navigation/routes';
 
-export function BackgroundsScreen({ navigation }: ScreenProps<'Backgrounds'>): ReactNode {
+export function BackgroundsScreen({ navigation, route }: ScreenProps<'Backgrounds'>): ReactNode {
   const { t } = useTranslation();
   const { pickPhoto, removePhoto } = useActions();
   const backgrounds = useTable('backgrounds');
@@ -22,7 +22,7 @@ export function BackgroundsScreen({ navigation }: ScreenProps<'Backgrounds'>): R
 
   async function pickAndCropPhoto(): Promise<void> {
     const photo = await pickPhoto();
-    if (photo) navigation.navigate('CropPhoto', { photo });
+    if (photo) navigation.navigate('CropPhoto', { ...route.params, photo });
   }
 
   return (

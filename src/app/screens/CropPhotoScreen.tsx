@@ -14,7 +14,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function CropPhotoScreen({ navigation, route }: ScreenProps<'CropPhoto'>): ReactNode {
   const { t } = useTranslation();
   const { addPhoto } = useActions();
-  const { photo } = route.params;
+  const { photo, pageAspectRatio } = route.params;
   const frame = useSafeAreaFrame();
   const aspectRatio = frame.width / frame.height;
   const [position, setPosition] = useState({
@@ -40,7 +40,13 @@ export function CropPhotoScreen({ navigation, route }: ScreenProps<'CropPhoto'>)
       <Text variant="detail" tone="muted" className="px-4 pb-3">
         {t('crop.hint')}
       </Text>
-      <CropEditor photo={photo} aspectRatio={aspectRatio} position={position} onChange={setPosition} />
+      <CropEditor
+        photo={photo}
+        aspectRatio={aspectRatio}
+        visibleAspectRatio={pageAspectRatio ?? aspectRatio}
+        position={position}
+        onChange={setPosition}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type RouteProp, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,9 +15,12 @@ import { countSessionsOn, findCurrentSession, getFocusPhase, TIMER_PRESETS } fro
 import { useToday } from '@/hooks/useClock';
 import { useActions, usePlannerState, useTable } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
+import { describeSubject } from '@/locales/describeSubject';
 import { joinDetails } from '@/locales/descriptions';
 
-export function FocusScreen(): ReactNode {
+import type { TabParams } from '../navigation/routes';
+
+export function FocusScreen({ route: { params } }: { route: RouteProp<TabParams, 'Focus'> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startSession, updateSettings } = useActions();
@@ -31,9 +34,23 @@ export function FocusScreen(): ReactNode {
   const [nextSubjectId, setNextSubjectId] = useState<string | null>(null);
   const [isChoosingSubject, setIsChoosingSubject] = useState(false);
   const subject = useSubject(isIdle ? nextSubjectId : session?.subjectId);
+  const subjectName = subject && describeSubject(subject);
+  const pageAspectRatio = useRef<number>(undefined);
+
+  // The tab bar clears a tab's params, so a requested subject is copied into state.
+  const [appliedParams, setAppliedParams] = useState<TabParams['Focus']>();
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setNextSubjectId(params.subjectId);
+  }
 
   return (
-    <>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => {
+        pageAspectRatio.current = layout.width / layout.height;
+      }}
+    >
       <Backdrop source={background} />
       <Screen isTab>
         <View className="min-h-16 justify-end">
@@ -43,7 +60,7 @@ export function FocusScreen(): ReactNode {
         </View>
         <View className="grow items-center justify-center">
           <Text role="heading" variant="heading" tone="onAccent" className="text-center">
-            {joinDetails([t(`focus.phase.${phase}`), !isIdle && subject?.name])}
+            {joinDetails([t(`focus.phase.${phase}`), !isIdle && subjectName])}
           </Text>
           <FocusClock session={session} lengths={lengths} />
           <Text variant="detail" tone="onAccent" className="mb-8 text-center">
@@ -56,7 +73,7 @@ export function FocusScreen(): ReactNode {
             <Button
               variant="glass"
               icon="pricetag-outline"
-              label={subject?.name ?? t('common.noSubject')}
+              label={subjectName ?? t('common.noSubject')}
               onPress={() => setIsChoosingSubject(true)}
             />
           )}
@@ -64,7 +81,7 @@ export function FocusScreen(): ReactNode {
             variant="glass"
             icon="image-outline"
             label={t('backgrounds.title')}
-            onPress={() => navigation.navigate('Backgrounds')}
+            onPress={() => navigation.navigate('Backgrounds', { pageAspectRatio: pageAspectRatio.current })}
           />
         </View>
       </Screen>
@@ -75,6 +92,6 @@ export function FocusScreen(): ReactNode {
           onClose={() => setIsChoosingSubject(false)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -6,26 +6,38 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampCropPosition, type CropPosition, getCropRect, MAX_ZOOM, MIN_ZOOM } from '@/domain/focus/crop';
+import { TIMER_PRESETS } from '@/domain/focus/sessions';
 import type { PickedPhoto } from '@/services/photos/PhotoService';
 
 import { IconButton } from '../ui/Button';
+import { ClockDigits } from './ClockDigits';
 
 const BUTTON_PAN_DISTANCE = 40;
 const BUTTON_ZOOM_FACTOR = 1.25;
 
 interface CropEditorProps {
   photo: PickedPhoto;
+  /** Of the crop that is saved. */
   aspectRatio: number;
+  /** Of the part of the crop that Focus shows, which is its middle. */
+  visibleAspectRatio: number;
   position: CropPosition;
   onChange: Dispatch<SetStateAction<CropPosition>>;
 }
 
-/** A frame at the screen's ratio. The photo is moved under it by dragging and pinching, or with the buttons. */
-export function CropEditor({ photo, aspectRatio, position, onChange }: CropEditorProps): ReactNode {
+/** A small copy of the Focus page. The photo is moved under it by dragging and pinching, or with the buttons. */
+export function CropEditor({
+  photo,
+  aspectRatio,
+  visibleAspectRatio,
+  position,
+  onChange,
+}: CropEditorProps): ReactNode {
   const { t } = useTranslation();
   const [frameHeight, setFrameHeight] = useState(1);
   const crop = getCropRect(photo, aspectRatio, position);
-  const scale = frameHeight / crop.height;
+  const frameWidth = frameHeight * visibleAspectRatio;
+  const scale = frameWidth / crop.width;
 
   function panPhoto(deltaX: number, deltaY: number): void {
     onChange(({ centerX, centerY, zoom }) =>
@@ -54,7 +66,7 @@ export function CropEditor({ photo, aspectRatio, position, onChange }: CropEdito
     width: photo.width * scale,
     height: photo.height * scale,
     left: -crop.originX * scale,
-    top: -crop.originY * scale,
+    top: (frameHeight - crop.height * scale) / 2 - crop.originY * scale,
   };
 
   return (
@@ -69,10 +81,13 @@ export function CropEditor({ photo, aspectRatio, position, onChange }: CropEdito
             role="img"
             aria-label={t('crop.preview')}
             className="absolute overflow-hidden rounded-sheet bg-raised"
-            style={{ height: frameHeight, width: frameHeight * aspectRatio }}
+            style={{ height: frameHeight, width: frameWidth }}
           >
             <View aria-hidden pointerEvents="none" className="absolute" style={imageStyle}>
               <Image source={{ uri: photo.uri }} cachePolicy="memory" style={{ flex: 1 }} />
+            </View>
+            <View aria-hidden pointerEvents="none" className="flex-1 items-center justify-center bg-scrim">
+              <ClockDigits seconds={TIMER_PRESETS[0].focusMinutes * 60} pageWidth={frameWidth} />
             </View>
           </View>
         </GestureDetector>
