@@ -9,6 +9,12 @@ export function groupBy<T, Key>(items: T[], getKey: (item: T) => Key): Map<Key, 
   return groups;
 }
 
+export function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 export function toggleItem<T>(items: T[], item: T): T[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 
 import { groupBy } from './collections';
 import { decimalTextSchema, percentTextSchema } from './decimal';
-import { type Mark, markSchema } from './schema';
+import { type Mark, markSchema, type Subject } from './schema';
 import { compareStrings } from './text';
 
 export const MAX_PERCENT = 150;
@@ -16,6 +16,18 @@ export const markFormSchema = markSchema.omit({ id: true }).extend({
 export type MarkFormValues = z.input<typeof markFormSchema>;
 export type MarkDraft = z.output<typeof markFormSchema>;
 type Score = Pick<Mark, 'score' | 'maxScore'>;
+
+export interface SubjectMarks {
+  subject: Subject;
+  /** Oldest first. */
+  marks: Mark[];
+}
+
+interface MarksSummary {
+  rows: SubjectMarks[];
+  average: number | null;
+  markCount: number;
+}
 
 function getUncappedPercent({ score, maxScore }: Score): number {
   return (score * 100) / maxScore;
@@ -43,9 +55,32 @@ export function getOverallAverage(marks: Mark[]): number | null {
   return averages.length === 0 ? null : averages.reduce((sum, average) => sum + average) / averages.length;
 }
 
+function sortByDate(marks: Mark[]): Mark[] {
+  return [...marks].sort((first, second) => compareStrings(first.date, second.date));
+}
+
 /** Oldest first. */
 export function listSubjectMarks(marks: Mark[], subjectId: string | null): Mark[] {
-  return marks
-    .filter((mark) => mark.subjectId === subjectId)
-    .sort((first, second) => compareStrings(first.date, second.date));
+  return sortByDate(marks.filter((mark) => mark.subjectId === subjectId));
+}
+
+function summarizeRows(rows: SubjectMarks[]): MarksSummary {
+  const marks = rows.flatMap((row) => row.marks);
+  return { rows, average: getOverallAverage(marks), markCount: marks.length };
+}
+
+/** Active and archived subjects each have their own overall average. Archived ones without marks are left out. */
+export function summarizeMarks(
+  subjects: Subject[],
+  marks: Mark[],
+): Record<'active' | 'archived', MarksSummary> {
+  const marksBySubject = groupBy(marks, (mark) => mark.subjectId);
+  const rows = subjects.map((subject) => ({
+    subject,
+    marks: sortByDate(marksBySubject.get(subject.id) ?? []),
+  }));
+  return {
+    active: summarizeRows(rows.filter((row) => !row.subject.archived)),
+    archived: summarizeRows(rows.filter((row) => row.subject.archived && row.marks.length > 0)),
+  };
 }

@@ -1,4 +1,4 @@
-import { buildAssignment, buildMark } from '../support/builders';
+import { buildAssignment, buildMark, buildSubject, buildSubjects } from '../support/builders';
 import { expect, test } from './support/fixtures';
 
 async function openSubjectMarks(app, marks) {
@@ -13,6 +13,73 @@ test('Add mark in the quick actions opens filled in', async ({ app }) => {
   await app.tapButton('Add mark');
   await expect(app.getByRole('textbox', 'Title')).toHaveValue('Algebra sheet');
   await expect(app.getByRole('button', 'Linked assignment: Algebra sheet')).toBeVisible();
+});
+
+test.describe('with a linked mark', () => {
+  test.beforeEach(({ app }) =>
+    app.launchWithTables({
+      subjects: buildSubjects('Maths', 'Art'),
+      assignments: [buildAssignment(), buildAssignment({ id: 'graphs', title: 'Graphs' })],
+      marks: [buildMark({ assignmentId: 'algebra' })],
+    }),
+  );
+
+  async function openLinkedMark(app) {
+    await app.openQuickActions('Algebra sheet');
+    await app.tapButton(/^(Add|Edit|Open) mark$/);
+  }
+
+  test('the quick action opens that mark', async ({ app }) => {
+    await openLinkedMark(app);
+    await app.fillField('Score', '90');
+    await app.tapButton('Save');
+    await app.openTab('Marks');
+    await expect(app.getByRole('button', 'Maths · 1 mark · 90.0%')).toBeVisible();
+  });
+
+  test('choosing another subject says that the link is removed', async ({ app }) => {
+    await openLinkedMark(app);
+    await app.tapRadio('Art');
+    await expect(app.getText('This belongs to another subject, so saving removes the link.')).toBeVisible();
+  });
+
+  test('its assignment is not offered to a second mark', async ({ app }) => {
+    await app.openTab('Marks');
+    await app.tapButton('Add mark');
+    await app.tapRadio('Maths');
+    await app.tapButton(/^Linked assignment/);
+    const sheet = app.getByRole('dialog', 'Linked assignment');
+    await expect(sheet).toContainText('Graphs');
+    await expect(sheet).not.toContainText('Algebra sheet');
+  });
+});
+
+test.describe('the Marks tab', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchWithTables({
+      subjects: [
+        ...buildSubjects('Maths', 'Environmental Systems and Societies HL'),
+        buildSubject({ id: 'old', archived: true, termLabel: '2025–26' }),
+      ],
+      marks: [buildMark(), buildMark({ id: 'old-quiz', subjectId: 'old', score: 40 })],
+    });
+    await app.openTab('Marks');
+  });
+
+  test('leaves archived subjects out of the overall average', async ({ app }) => {
+    await expect(app.getText('Overall average').locator('..')).toHaveText('80.0%Overall average');
+  });
+
+  test('lists archived subjects under their own average', async ({ app }) => {
+    await app.tapButton('Archived, Average 40.0% · 1 mark');
+    await app.tapButton('Maths (2025–26) · 1 mark · 40.0%');
+    await expect(app.getByRole('heading', 'Maths (2025–26)')).toBeVisible();
+  });
+
+  test('gives a long name the same row height as a short one', async ({ app }) => {
+    const getHeight = async (name) => (await app.getByRole('button', name).boundingBox()).height;
+    expect(await getHeight(/^Environmental/)).toBe(await getHeight(/^Maths ·/));
+  });
 });
 
 test('a score with a decimal comma is saved', async ({ app }) => {

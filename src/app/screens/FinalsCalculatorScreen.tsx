@@ -17,6 +17,7 @@ import { listSubjectMarks, weightedAverage } from '@/domain/marks';
 import { useTable } from '@/hooks/usePlanner';
 import { useReloadGuard } from '@/hooks/useReloadGuard';
 import { useSubject } from '@/hooks/useSubjects';
+import { describeSubject } from '@/locales/describeSubject';
 
 import type { ScreenProps } from '../navigation/routes';
 
@@ -67,7 +68,7 @@ export function FinalsCalculatorScreen({ route }: ScreenProps<'FinalsCalculator'
         <SelectButton
           icon="library-outline"
           label={t('common.subject')}
-          valueText={subject?.name ?? t('common.noSubject')}
+          valueText={subject ? describeSubject(subject) : t('common.noSubject')}
           onPress={() => setIsChoosingSubject(true)}
         />
       </Field>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import { DateTimeButton } from '@/components/ui/DateTimeButton';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { findLinkedMark } from '@/domain/markLinks';
 import { markFormSchema, type MarkFormValues } from '@/domain/marks';
 import type { Tables } from '@/domain/schema';
 import { findOnlyActiveSubject } from '@/domain/subjects';
@@ -48,12 +49,13 @@ export function MarkEditScreen({ route: { params } }: ScreenProps<'MarkEdit'>): 
   const { saveMark, deleteMark } = useActions();
   const tables = usePlannerState((state) => state.tables);
   const today = useToday();
+  // Resolved once, because saving or deleting changes the link while the screen is still closing.
+  const [markId] = useState(() => params.markId ?? findLinkedMark(tables.marks, params.assignmentId)?.id);
   const form = useForm({
     resolver: zodResolver(markFormSchema),
-    defaultValues: getInitialValues(params, tables, today),
+    defaultValues: getInitialValues({ ...params, markId }, tables, today),
   });
   const exit = useFormExit(form.formState.isDirty);
-  const { markId } = params;
 
   return (
     <FormScreen
@@ -85,7 +87,7 @@ export function MarkEditScreen({ route: { params } }: ScreenProps<'MarkEdit'>): 
           )}
         />
       </Field>
-      <LinkedAssignmentField />
+      <LinkedAssignmentField markId={markId} />
       {markId !== undefined && (
         <Button
           variant="plainDanger"

@@ -1,45 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AverageCard } from '@/components/marks/AverageCard';
-import { SubjectAverageRow } from '@/components/marks/SubjectAverageRow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { MAX_GROUP_SIZE, SubjectAverageGroup } from '@/components/marks/SubjectAverageGroup';
+import { ArchiveHeader } from '@/components/subjects/ArchiveHeader';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { getOverallAverage, listSubjectMarks } from '@/domain/marks';
-import { useTable } from '@/hooks/usePlanner';
+import { splitIntoChunks } from '@/domain/collections';
+import { summarizeMarks } from '@/domain/marks';
+import { useFormatter, useTable } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
+import { joinDetails } from '@/locales/descriptions';
 
 export function MarksScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const marks = useTable('marks');
-  const rows = useSubjects()
-    .map((subject) => ({ subject, marks: listSubjectMarks(marks, subject.id) }))
-    .filter((row) => !row.subject.archived || row.marks.length > 0);
+  const { formatPercent } = useFormatter();
+  const { active, archived } = summarizeMarks(useSubjects(), useTable('marks'));
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+
+  const header = (
+    <>
+      <AverageCard average={active.average} markCount={active.markCount} />
+      {active.rows.length > 0 && (
+        <Text role="heading" variant="heading" className="px-1 pb-2">
+          {t('subjects.title')}
+        </Text>
+      )}
+      {splitIntoChunks(active.rows, MAX_GROUP_SIZE).map((rows, index) => (
+        <SubjectAverageGroup key={index} rows={rows} />
+      ))}
+      {archived.rows.length > 0 && (
+        <ArchiveHeader
+          summary={joinDetails([
+            t('marks.averageValue', { percent: formatPercent(archived.average) }),
+            t('count.marks', { count: archived.markCount }),
+          ])}
+          isExpanded={isArchiveExpanded}
+          onToggle={() => setIsArchiveExpanded(!isArchiveExpanded)}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen isTab isScrollable={false}>
       <List
-        data={rows}
-        keyExtractor={({ subject }) => subject.id}
-        renderItem={({ item }) => <SubjectAverageRow {...item} />}
-        ListHeaderComponent={
-          <>
-            <AverageCard average={getOverallAverage(marks)} markCount={marks.length} />
-            {rows.length > 0 && (
-              <Text role="heading" variant="heading" className="px-1 pb-2">
-                {t('subjects.title')}
-              </Text>
-            )}
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState icon="ribbon-outline" title={t('marks.emptyTitle')} message={t('marks.emptyMessage')} />
-        }
+        data={isArchiveExpanded ? splitIntoChunks(archived.rows, MAX_GROUP_SIZE) : []}
+        keyExtractor={([first]) => first?.subject.id ?? ''}
+        renderItem={({ item }) => <SubjectAverageGroup rows={item} />}
+        ListHeaderComponent={header}
       />
       <FloatingAddButton label={t('marks.add')} onPress={() => navigation.navigate('MarkEdit', {})} />
     </Screen>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AverageCard } from '@/components/marks/AverageCard';
 import { MarkRow } from '@/components/marks/MarkRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { listSubjectMarks, weightedAverage } from '@/domain/marks';
 import { useTable } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
+import { describeSubject } from '@/locales/describeSubject';
 
 import type { ScreenProps } from '../navigation/routes';
 
@@ -20,16 +20,13 @@ export function SubjectMarksScreen({ navigation, route }: ScreenProps<'SubjectMa
   const marks = listSubjectMarks(useTable('marks'), subjectId).reverse();
 
   return (
-    <Screen title={subject?.name ?? ''} isScrollable={false}>
+    <Screen title={subject ? describeSubject(subject) : ''} isScrollable={false}>
       <List
         data={marks}
         keyExtractor={(mark) => mark.id}
         renderItem={({ item }) => <MarkRow mark={item} />}
         ListHeaderComponent={
           <AverageCard subjectId={subjectId} average={weightedAverage(marks)} markCount={marks.length} />
-        }
-        ListEmptyComponent={
-          <EmptyState icon="ribbon-outline" title={t('marks.emptyTitle')} message={t('marks.emptyMessage')} />
         }
       />
       <FloatingAddButton

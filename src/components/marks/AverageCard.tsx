@@ -8,6 +8,8 @@ import { useFormatter } from '@/hooks/usePlanner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
+import { IconDisc } from '../ui/IconDisc';
+import { Text } from '../ui/Text';
 
 interface AverageCardProps {
   average: number | null;
@@ -22,13 +24,25 @@ export function AverageCard({ average, markCount, subjectId }: AverageCardProps)
   const { formatPercent } = useFormatter();
   return (
     <Card isHighlighted className="mb-4 mt-2 gap-4">
-      <View className="flex-row flex-wrap gap-4">
-        <Figure
-          value={formatPercent(average)}
-          label={t(subjectId ? 'marks.subjectAverage' : 'marks.overallAverage')}
-        />
-        <Figure value={String(markCount)} label={t('marks.countLabel', { count: markCount })} />
-      </View>
+      {markCount === 0 ? (
+        <View className="items-center gap-1">
+          <IconDisc name="ribbon-outline" />
+          <Text role="heading" variant="heading" className="mt-2 text-center">
+            {t('marks.emptyTitle')}
+          </Text>
+          <Text variant="detail" tone="muted" className="text-center">
+            {t('marks.emptyMessage')}
+          </Text>
+        </View>
+      ) : (
+        <View className="flex-row flex-wrap gap-4">
+          <Figure
+            value={formatPercent(average)}
+            label={t(subjectId ? 'marks.subjectAverage' : 'marks.overallAverage')}
+          />
+          <Figure value={String(markCount)} label={t('marks.countLabel', { count: markCount })} />
+        </View>
+      )}
       <Button
         variant="secondary"
         icon="calculator-outline"
