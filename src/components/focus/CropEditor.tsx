@@ -94,32 +94,38 @@ export function CropEditor({
       </View>
       <View className="flex-row justify-center gap-1 py-3">
         <IconButton
+          isRepeatable
           icon="arrow-back"
           label={t('crop.moveLeft')}
           onPress={() => panPhoto(-BUTTON_PAN_DISTANCE, 0)}
         />
         <IconButton
+          isRepeatable
           icon="arrow-forward"
           label={t('crop.moveRight')}
           onPress={() => panPhoto(BUTTON_PAN_DISTANCE, 0)}
         />
         <IconButton
+          isRepeatable
           icon="arrow-up"
           label={t('common.moveUp')}
           onPress={() => panPhoto(0, -BUTTON_PAN_DISTANCE)}
         />
         <IconButton
+          isRepeatable
           icon="arrow-down"
           label={t('common.moveDown')}
           onPress={() => panPhoto(0, BUTTON_PAN_DISTANCE)}
         />
         <IconButton
+          isRepeatable
           icon="remove"
           label={t('crop.zoomOut')}
           disabled={position.zoom <= MIN_ZOOM}
           onPress={() => zoomPhoto(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
+          isRepeatable
           icon="add"
           label={t('crop.zoomIn')}
           disabled={position.zoom >= MAX_ZOOM}
