@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { FormExit } from '@/hooks/useFormExit';
-import { useActions } from '@/hooks/usePlanner';
 
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Screen } from './Screen';
+import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   exit: FormExit;
   onSave: (values: Output) => void;
+  saveLabel?: string;
+  /** Sits before the Save button, which takes the remaining width. */
+  secondaryButton?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,16 +26,21 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   exit,
   onSave,
+  saveLabel,
+  secondaryButton,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
-  const { showNotice } = useActions();
-  // The invalid field may be scrolled out of view.
-  const submitForm = form.handleSubmit(onSave, () => showNotice(t('form.invalid')));
+  const footer = (
+    <View className="flex-row gap-2">
+      {secondaryButton}
+      <SubmitButton label={saveLabel ?? t('common.save')} className="grow" onSubmit={onSave} />
+    </View>
+  );
 
   return (
     <FormProvider {...form}>
-      <Screen title={title} footer={<Button label={t('common.save')} onPress={() => submitForm()} />}>
+      <Screen title={title} footer={footer}>
         {children}
       </Screen>
       {exit.isConfirmingDiscard && (

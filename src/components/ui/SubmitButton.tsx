@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useActions } from '@/hooks/usePlanner';
+
+import { Button, type ButtonProps } from './Button';
+
+/** Validates the surrounding form, and passes its values to `onSubmit`. */
+export function SubmitButton<Output>({
+  onSubmit,
+  ...props
+}: Omit<ButtonProps, 'onPress'> & { onSubmit: (values: Output) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { showNotice } = useActions();
+  const form = useFormContext<FieldValues, unknown, Output>();
+  // The invalid field may be scrolled out of view.
+  const submitForm = form.handleSubmit(onSubmit, () => showNotice(t('form.invalid')));
+  return <Button {...props} onPress={() => submitForm()} />;
+}
