@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AlertOptions } from '@/domain/reminders/alerts';
+import { getKindDeclaration, type NotificationChannel } from '@/domain/reminders/notificationKinds';
 import { compareStrings } from '@/domain/text';
 import type { Clock } from '@/services/clock/Clock';
 import type {
@@ -13,7 +15,9 @@ const PLATFORM_LIMITS = {
   android: { capacity: 200, systemLimit: 500 },
 };
 
-export interface LocalNotification {
+const DEFAULT_ALERT_OPTIONS: AlertOptions = { isSilent: false, isTimeSensitive: false };
+
+export interface LocalNotification extends AlertOptions {
   id: string;
   fireAt: string;
   title: string;
@@ -26,6 +30,8 @@ interface DeviceNotificationState {
   pending: LocalNotification[];
   delivered: LocalNotification[];
   permission: PermissionStatus;
+  /** The channels that are switched off in Android's settings. */
+  disabledChannels: NotificationChannel[];
   /** What the student answers to the system prompt. */
   promptAnswer: PermissionStatus;
 }
@@ -47,6 +53,7 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
     pending: [],
     delivered: [],
     permission: 'undetermined',
+    disabledChannels: [],
     promptAnswer: 'granted',
   }));
   const alarmCancellers = new Map<string, () => void>();
@@ -59,9 +66,15 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
     state.setState(({ pending }) => ({ pending: pending.filter((notification) => notification.id !== id) }));
   }
 
+  function getPermission(channel: NotificationChannel): PermissionStatus {
+    const { permission, disabledChannels } = state.getState();
+    return permission === 'granted' && disabledChannels.includes(channel) ? 'denied' : permission;
+  }
+
   function deliverNotification(notification: LocalNotification): void {
     removePending(notification.id);
-    if (state.getState().permission === 'granted')
+    const { channel } = getKindDeclaration(notification.id, notification.assignmentId);
+    if (getPermission(channel) === 'granted')
       state.setState(({ delivered }) => ({ delivered: [...delivered, notification] }));
   }
 
@@ -87,7 +100,7 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
     capacity,
     forceStop: cancelAlarms,
 
-    async schedule(id, fireAt, title, body, assignmentId) {
+    async schedule(id, fireAt, title, body, assignmentId, alertOptions = DEFAULT_ALERT_OPTIONS) {
       if (state.getState().permission !== 'granted') return 'denied';
       const delayMs = Date.parse(fireAt) - clock.now().getTime();
       if (delayMs <= 0 && platform === 'ios') throw new Error(`fireAt is in the past: fireAt=${fireAt}`);
@@ -95,7 +108,8 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
       const isFull = state.getState().pending.length >= systemLimit;
       if (isFull && platform === 'android') throw new Error(`Alarm limit reached: limit=${systemLimit}`);
       // Android silently drops a past date, and iOS silently drops a request over its limit.
-      if (delayMs > 0 && !isFull) addPending({ id, fireAt, title, body, assignmentId }, delayMs);
+      if (delayMs > 0 && !isFull)
+        addPending({ id, fireAt, title, body, assignmentId, ...alertOptions }, delayMs);
       return 'scheduled';
     },
 
@@ -108,7 +122,7 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
 
     listScheduled: async () => state.getState().pending.map(({ id, fireAt }) => ({ id, fireAt })),
 
-    permissionStatus: async () => state.getState().permission,
+    permissionStatus: async (channel = 'reminders') => getPermission(channel),
 
     async requestPermission() {
       const { permission, promptAnswer } = state.getState();

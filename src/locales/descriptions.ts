@@ -1,11 +1,9 @@
 import type { AchievementKey, AchievementText } from '@/domain/achievements';
 import { type Due, getTimeLeft } from '@/domain/assignments/due';
 import { InputError } from '@/domain/inputError';
-import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import type { Tables } from '@/domain/schema';
 
 import { en } from './en';
-import type { Formatter } from './formatter';
 import { t } from './i18n';
 
 export function describeCountdown(due: Due, now: number): string {
@@ -13,34 +11,6 @@ export function describeCountdown(due: Due, now: number): string {
   if (count === 0) return t(unit === 'day' && !isOverdue ? 'common.today' : 'countdown.now');
   if (isOverdue) return t(`countdown.late.${unit}`, { count });
   return unit === 'day' && count === 1 ? t('common.tomorrow') : t(`countdown.left.${unit}`, { count });
-}
-
-function describeRelativeTime(due: Due, now: number, formatter: Formatter): string {
-  const { isOverdue, unit, count } = getTimeLeft(due, now);
-  if (isOverdue) return t('relativeTime.overdue');
-  if (count === 0) return t(unit === 'day' ? 'relativeTime.today' : 'relativeTime.now');
-  if (unit !== 'day' || count > 1) return t(`relativeTime.${unit}`, { count });
-  return due.dueTime
-    ? t('relativeTime.tomorrowAt', { time: formatter.formatTime(due.dueTime) })
-    : t('relativeTime.tomorrow');
-}
-
-/** The relative time is as of the moment that the notification fires. */
-export function describeNotification(
-  notification: PlannedNotification,
-  formatter: Formatter,
-): { title: string; body: string } {
-  if (notification.kind !== 'assignment') {
-    return {
-      title: t(`notification.${notification.kind}.title`),
-      body: t(`notification.${notification.kind}.body`),
-    };
-  }
-  const relativeTime = describeRelativeTime(notification, Date.parse(notification.fireAt), formatter);
-  return {
-    title: t('notification.dueSoon', { title: notification.title }),
-    body: joinDetails([notification.subjectName, relativeTime]),
-  };
 }
 
 export function joinDetails(details: (string | false | null | undefined)[]): string {

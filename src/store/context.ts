@@ -32,7 +32,7 @@ export interface StoreContext {
   replaceTables(tables: Tables, options?: { device?: DeviceState; undoLabel?: UndoLabel }): void;
   updateDevice(changes: DeviceState): void;
   createWriteContext(): WriteContext;
-  showNotice(message: string): void;
+  showNotice(message: string, noticeLink?: PlannerState['noticeLink']): void;
   logError(operation: string, error: unknown): void;
 }
 
@@ -44,8 +44,8 @@ export function createStoreContext(services: Services): StoreContext {
     return { now: services.clock.now(), createId: services.system.createId };
   }
 
-  function showNotice(message: string): void {
-    store.setState({ notice: message });
+  function showNotice(message: string, noticeLink: PlannerState['noticeLink'] = null): void {
+    store.setState({ notice: message, noticeLink });
     noticeTimer.start(() => store.setState({ notice: null }), NOTICE_DURATION_MS);
   }
 

@@ -7,6 +7,7 @@ import { type BackupActions, createBackupActions } from './actions/backupActions
 import { type CalendarImportActions, createCalendarImportActions } from './actions/calendarImportActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
 import { createMarkActions, type MarkActions } from './actions/markActions';
+import { createReminderActions, type ReminderActions } from './actions/reminderActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
 import { createSubjectActions, type SubjectActions } from './actions/subjectActions';
 import { createUiActions, type UiActions } from './actions/uiActions';
@@ -25,6 +26,7 @@ export type PlannerActions = AssignmentActions &
   CalendarImportActions &
   FocusActions &
   MarkActions &
+  ReminderActions &
   SettingsActions &
   SubjectActions &
   UiActions &
@@ -60,7 +62,8 @@ export function startPlanner(services: Services): Planner {
     store.setState({ isForeground, formatter });
   }
 
-  subscribeToResponses(context);
+  const reminderActions = createReminderActions(context, reminderSync);
+  subscribeToResponses(context, reminderActions);
   services.system.subscribeToForeground(handleForegroundChange);
   void persistence.load();
 
@@ -73,7 +76,8 @@ export function startPlanner(services: Services): Planner {
       ...createCalendarImportActions(context, persistence),
       ...createFocusActions(context),
       ...createMarkActions(context),
-      ...createSettingsActions(context, reminderSync),
+      ...reminderActions,
+      ...createSettingsActions(context),
       ...createSubjectActions(context),
       ...createUiActions(context),
       ...createUndoActions(context),

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AchievementKey } from '@/domain/achievements';
+import type { NotificationChannel } from '@/domain/reminders/notificationKinds';
 import type { DeviceState, Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
 import { createFormatter, type Formatter } from '@/locales/formatter';
@@ -19,7 +20,7 @@ export interface Recovery {
 
 /** A screen that something outside the navigator asked for. */
 export type NavigationRequest =
-  { target: 'assignment'; assignmentId: string } | { target: 'list' | 'focus' | 'newSubject' };
+  { target: 'assignment'; assignmentId: string } | { target: 'list' | 'upNext' | 'focus' | 'newSubject' };
 
 export interface PlannerState {
   /** Nothing is saved or scheduled unless this is `ready`. */
@@ -35,10 +36,16 @@ export interface PlannerState {
   isForeground: boolean;
   formatter: Formatter;
   /** Null until the device has answered. */
-  permission: PermissionStatus | null;
+  permissions: Record<NotificationChannel, PermissionStatus> | null;
+  /** The timestamp of the plan's first notification, as of the last reconcile. */
+  nextNotificationAt: number | null;
+  /** True while the device keeps refusing planned notifications. */
+  isSchedulingFailing: boolean;
   /** Oldest first. The last entry can always be reverted. */
   undoStack: UndoEntry[];
   notice: string | null;
+  /** A button beside `notice`. */
+  noticeLink: 'systemSettings' | null;
   hasSaveFailed: boolean;
   /** Achievements whose unlock animation has not played yet. */
   pendingUnlocks: AchievementKey[];
@@ -58,9 +65,12 @@ export function createInitialState({ clock, system }: Services): PlannerState {
     now: clock.now().getTime(),
     isForeground: true,
     formatter: createFormatter(system.getLocaleSettings(), clock.now().getFullYear()),
-    permission: null,
+    permissions: null,
+    nextNotificationAt: null,
+    isSchedulingFailing: false,
     undoStack: [],
     notice: null,
+    noticeLink: null,
     hasSaveFailed: false,
     pendingUnlocks: [],
     navigationRequest: null,

@@ -1,4 +1,5 @@
-import { limitToCapacity, planReminders } from '@/domain/reminders/planReminders';
+import { limitToCapacity } from '@/domain/reminders/capacity';
+import { planReminders } from '@/domain/reminders/planReminders';
 import { getThisEvening } from '@/domain/reminders/reminderTimes';
 
 import { buildAssignment, buildAssignments, buildTables, getLocalDate } from '../support/builders';
@@ -66,7 +67,7 @@ test('a completed item has no reminders', () => {
 
 test('a plan that fits exactly gets no overflow notice', () => {
   const plan = planReminders(buildTables({ assignments: buildAssignments(3) }), getLocalDate());
-  expect(limitToCapacity(plan, 3)).toEqual(plan);
+  expect(limitToCapacity(plan, 3, getLocalDate().getTime())).toEqual(plan);
 });
 
 test.each([

@@ -9,7 +9,9 @@ const FIRE_AT = '2027-03-11T06:00:00.000Z';
 const REQUEST = { identifier: 'algebra:60', content: { data: { fireAt: FIRE_AT, assignmentId: 'algebra' } } };
 
 let scheduler;
-const scheduleReminder = () => scheduler.schedule('algebra:60', FIRE_AT, 'Title', 'Body', 'algebra');
+const scheduleReminder = (alertOptions) =>
+  scheduler.schedule('algebra:60', FIRE_AT, 'Title', 'Body', 'algebra', alertOptions);
+const getScheduledContent = () => Notifications.scheduleNotificationAsync.mock.lastCall[0].content;
 
 function launchWithResponse(actionIdentifier) {
   const listener = jest.fn();
@@ -23,6 +25,7 @@ function launchWithResponse(actionIdentifier) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  Notifications.channels.clear();
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   scheduler = createDeviceScheduler();
 });
@@ -39,17 +42,35 @@ test('a reminder has a fixed id, its data, buttons and a channel on the trigger'
       title: 'Title',
       body: 'Body',
       sound: true,
+      vibrate: expect.any(Array),
+      interruptionLevel: 'active',
       categoryIdentifier: 'assignment',
       ...REQUEST.content,
     },
-    trigger: { type: 'date', date: new Date(FIRE_AT), channelId: 'reminders' },
+    trigger: { type: 'date', date: new Date(FIRE_AT), channelId: 'reminders-v2' },
   });
 });
 
 test('the focus notification has its own channel and no buttons', async () => {
   await scheduler.schedule('focusEnd', FIRE_AT, 'Title', 'Body', null);
   const [[{ content, trigger }]] = Notifications.scheduleNotificationAsync.mock.calls;
-  expect([trigger.channelId, content.categoryIdentifier]).toEqual(['focus', undefined]);
+  expect([trigger.channelId, content.categoryIdentifier]).toEqual(['focus-v2', undefined]);
+});
+
+test('a silent reminder has neither sound nor vibration, and keeps its buttons', async () => {
+  await scheduleReminder({ isSilent: true, isTimeSensitive: false });
+  const { sound, vibrate, categoryIdentifier } = getScheduledContent();
+  expect([sound, vibrate, categoryIdentifier]).toEqual([false, undefined, 'assignment']);
+});
+
+test('a time-sensitive reminder has that interruption level', async () => {
+  await scheduleReminder({ isSilent: false, isTimeSensitive: true });
+  expect(getScheduledContent().interruptionLevel).toBe('timeSensitive');
+});
+
+test('a summary has no buttons', async () => {
+  await scheduler.schedule('summary:2027-03-11', FIRE_AT, 'Title', 'Body', null);
+  expect(getScheduledContent().categoryIdentifier).toBeUndefined();
 });
 
 test('both buttons open the app', async () => {
@@ -90,8 +111,8 @@ test('Android has high-importance channels before the prompt', async () => {
     {
       ios: [],
       android: [
-        ['reminders', HIGH],
-        ['focus', HIGH],
+        ['reminders-v2', HIGH],
+        ['focus-v2', HIGH],
       ],
     }[Platform.OS],
   );
@@ -144,9 +165,58 @@ test('cancelAll also removes delivered notifications', async () => {
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
-test('a reminders channel that is switched off counts as denied on Android', async () => {
-  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({
-    importance: Notifications.AndroidImportance.NONE,
-  });
-  expect(await scheduler.permissionStatus()).toBe({ ios: 'granted', android: 'denied' }[Platform.OS]);
+test.each([
+  ['reminders-v2', ['denied', 'granted']],
+  ['focus-v2', ['granted', 'denied']],
+])('on Android, only the disabled channel %s counts as denied', async (channelId, androidStatuses) => {
+  Notifications.channels.set(channelId, { importance: Notifications.AndroidImportance.NONE });
+  expect([await scheduler.permissionStatus(), await scheduler.permissionStatus('focus')]).toEqual(
+    { ios: ['granted', 'granted'], android: androidStatuses }[Platform.OS],
+  );
 });
+
+if (Platform.OS === 'android') {
+  test('every channel vibrates', async () => {
+    await scheduleReminder();
+    expect([...Notifications.channels.values()]).toMatchObject([
+      { enableVibrate: true },
+      { enableVibrate: true },
+    ]);
+  });
+
+  describe('after an update from release 1.0', () => {
+    const { NONE, LOW, HIGH } = Notifications.AndroidImportance;
+
+    async function launchWithLegacyChannels(reminderSettings) {
+      const defaults = { importance: HIGH, sound: 'default', enableVibrate: false };
+      Notifications.channels.set('reminders', { ...defaults, ...reminderSettings }).set('focus', defaults);
+      await scheduler.permissionStatus();
+    }
+
+    test('vibrating channels replace the legacy ones', async () => {
+      await launchWithLegacyChannels();
+      const expectedSettings = { importance: HIGH, sound: 'default', enableVibrate: true };
+      expect([...Notifications.channels]).toMatchObject([
+        ['reminders-v2', expectedSettings],
+        ['focus-v2', expectedSettings],
+      ]);
+    });
+
+    test.each([{ importance: NONE }, { importance: LOW }, { sound: null }])(
+      'the channel setting %o carries over',
+      async (settings) => {
+        await launchWithLegacyChannels(settings);
+        expect(Notifications.channels.get('reminders-v2')).toMatchObject(settings);
+      },
+    );
+
+    test('requests on a disabled legacy channel are cancelled', async () => {
+      Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
+        { identifier: 'algebra:60', trigger: { channelId: 'reminders' } },
+        { identifier: 'focusEnd', trigger: { channelId: 'focus' } },
+      ]);
+      await launchWithLegacyChannels({ importance: NONE });
+      expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['algebra:60']]);
+    });
+  });
+}

@@ -77,14 +77,20 @@ export function buildSession(fields = {}) {
   };
 }
 
-/** Tables after onboarding, with the subject Maths. */
+/** Tables after onboarding, with the subject Maths, two default offsets and the daily summary off. */
 export function buildTables({ settings, ...tables } = {}) {
   const emptyTables = createEmptyTables();
   return {
     ...emptyTables,
     subjects: [buildSubject()],
     ...tables,
-    settings: { ...emptyTables.settings, onboardingDone: true, ...settings },
+    settings: {
+      ...emptyTables.settings,
+      onboardingDone: true,
+      defaultOffsets: [60, 1440],
+      homeworkTime: null,
+      ...settings,
+    },
   };
 }
 

@@ -7,6 +7,7 @@ import { Backdrop } from '@/components/focus/Backdrop';
 import { FocusClock } from '@/components/focus/FocusClock';
 import { FocusControls } from '@/components/focus/FocusControls';
 import { LengthPicker } from '@/components/focus/LengthPicker';
+import { ReminderProblemBanner } from '@/components/reminders/ReminderProblemBanner';
 import { SubjectSheet } from '@/components/subjects/SubjectSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -54,6 +55,7 @@ export function FocusScreen({ route: { params } }: { route: RouteProp<TabParams,
       <Backdrop source={background} />
       <Screen isTab>
         <View className="min-h-16 justify-end">
+          {!isIdle && <ReminderProblemBanner channel="focus" />}
           {isIdle && (
             <LengthPicker lengths={lengths} onChange={(timerLengths) => updateSettings({ timerLengths })} />
           )}

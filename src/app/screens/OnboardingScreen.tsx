@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RestoreBackupTrigger } from '@/components/backup/RestoreBackupTrigger';
+import { HomeworkTimeRow } from '@/components/reminders/HomeworkTimeRow';
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
@@ -32,6 +33,7 @@ export function OnboardingScreen(): ReactNode {
           {t('onboarding.privacy')}
         </Text>
       </View>
+      <HomeworkTimeRow />
       <ThemePicker />
       <Button label={t('onboarding.addSubject')} onPress={addFirstSubject} />
       <View className="flex-row flex-wrap justify-between">

@@ -1,64 +1,69 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionBanner } from '@/components/reminders/PermissionBanner';
+import { UpcomingRow } from '@/components/reminders/UpcomingRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { SettingRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
+import { limitToCapacity } from '@/domain/reminders/capacity';
 import { planReminders } from '@/domain/reminders/planReminders';
+import { collectIds } from '@/domain/tables';
 import { useNow } from '@/hooks/useClock';
-import { useFormatter, usePlannerState, useServices } from '@/hooks/usePlanner';
-import { joinDetails } from '@/locales/descriptions';
+import { usePlannerState, useServices } from '@/hooks/usePlanner';
+import { useReminderProblem } from '@/hooks/useReminderProblem';
+import { Button } from '@/components/ui/Button';
 
-import type { ScreenProps } from '../navigation/routes';
-
-export function UpcomingRemindersScreen({ navigation }: ScreenProps<'UpcomingReminders'>): ReactNode {
+function UpcomingList(): ReactNode {
   const { t } = useTranslation();
-  const { formatMoment } = useFormatter();
   const { capacity } = useServices().scheduler;
   const tables = usePlannerState((state) => state.tables);
   const device = usePlannerState((state) => state.device);
-  const plan = planReminders(tables, new Date(useNow()), device);
+  const now = useNow();
+  const plan = planReminders(tables, new Date(now), device);
+  const scheduledIds = collectIds(limitToCapacity(plan, capacity, now));
 
   return (
-    <Screen title={t('upcoming.title')} isScrollable={false}>
-      <PermissionBanner />
-      <List
-        data={plan}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) =>
-          item.kind === 'assignment' ? (
-            <SettingRow
-              icon="notifications-outline"
-              label={item.title}
-              detail={joinDetails([formatMoment(item.fireAt), item.subjectName])}
-              onPress={() => navigation.navigate('AssignmentEdit', { assignmentId: item.assignmentId })}
-            />
-          ) : (
-            <SettingRow
-              icon="timer-outline"
-              label={t(`notification.${item.kind}.title`)}
-              detail={formatMoment(item.fireAt)}
-            />
-          )
-        }
-        ListHeaderComponent={
-          plan.length > capacity ? (
-            <Text variant="detail" tone="muted">
-              {t('upcoming.overCapacity', { capacity })}
-            </Text>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="notifications-outline"
-            title={t('upcoming.emptyTitle')}
-            message={t('upcoming.emptyMessage')}
-          />
-        }
-      />
+    <List
+      data={plan}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <UpcomingRow notification={item} isScheduled={scheduledIds.has(item.id)} />}
+      ListHeaderComponent={
+        plan.length > capacity ? (
+          <Text variant="detail" tone="muted">
+            {t('upcoming.overCapacity', { capacity })}
+          </Text>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="notifications-outline"
+          title={t('upcoming.emptyTitle')}
+          message={t('upcoming.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function UpcomingRemindersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const problem = useReminderProblem();
+
+  return (
+    <Screen title={t('upcoming.title')} isScrollable={problem !== null}>
+      {problem ? (
+        <EmptyState
+          icon="notifications-off-outline"
+          title={t('upcoming.emptyTitle')}
+          message={t(`reminderProblem.${problem}.reminders`)}
+        >
+          {problem === 'off' && <Button label={t('permission.openSettings')} onPress={system.openSettings} />}
+        </EmptyState>
+      ) : (
+        <UpcomingList />
+      )}
     </Screen>
   );
 }

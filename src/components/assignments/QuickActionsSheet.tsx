@@ -7,6 +7,7 @@ import { getThisEvening } from '@/domain/reminders/reminderTimes';
 import type { Assignment } from '@/domain/schema';
 import { useNow } from '@/hooks/useClock';
 import { useActions, useFormatter, useTable } from '@/hooks/usePlanner';
+import { useReminderProblem } from '@/hooks/useReminderProblem';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
@@ -19,10 +20,10 @@ export function QuickActionsSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { duplicateAssignment, postponeAssignment, addExtraReminder, extendSeries, showNotice } =
-    useActions();
+  const { duplicateAssignment, postponeAssignment, addExtraReminder, extendSeries } = useActions();
   const { formatTime } = useFormatter();
   const thisEvening = getThisEvening(useNow());
+  const problem = useReminderProblem();
   const isLast = isLastOccurrence(useTable('assignments'), assignment);
   const { id } = assignment;
 
@@ -41,16 +42,11 @@ export function QuickActionsSheet({
     },
   ];
   if (thisEvening && assignment.status === 'open') {
-    const time = formatTime(thisEvening.time);
-    const remindThisEvening = (): void => {
-      addExtraReminder(id, thisEvening);
-      showNotice(t('notice.reminderSet', { time }));
-    };
     actions.push({
       label: t('quickActions.remindThisEvening'),
-      detail: time,
+      detail: problem ? t(`reminderProblem.${problem}.short`) : formatTime(thisEvening.time),
       icon: 'moon-outline',
-      onPress: remindThisEvening,
+      onPress: () => addExtraReminder(id, thisEvening),
     });
   }
   if (isLast) actions.push({ label: t('series.extend'), icon: 'repeat', onPress: () => extendSeries(id) });

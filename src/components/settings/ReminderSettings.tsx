@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DEFAULT_HOMEWORK_TIME } from '@/domain/schema';
 import { useActions, usePlannerState, useServices, useTable } from '@/hooks/usePlanner';
+import { useReminderProblem } from '@/hooks/useReminderProblem';
 
+import { HomeworkTimeRow } from '../reminders/HomeworkTimeRow';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { DateTimeButton } from '../ui/DateTimeButton';
 import { Field } from '../ui/Field';
 import { Section } from '../ui/Section';
 import { SettingRow } from '../ui/SettingRow';
+import { SwitchRow } from '../ui/SwitchRow';
 
 export function ReminderSettings(): ReactNode {
   const { t } = useTranslation();
@@ -17,15 +21,19 @@ export function ReminderSettings(): ReactNode {
   const { system } = useServices();
   const { updateSettings, requestPermission, sendTestReminder } = useActions();
   const settings = useTable('settings');
-  // Android can still prompt after one refusal, but to the student that is "off".
-  const permission = usePlannerState((state) =>
-    state.permission === 'undetermined' && state.device.hasRequestedPermission
-      ? 'denied'
-      : (state.permission ?? 'undetermined'),
-  );
+  const isOff = useReminderProblem() === 'off';
+  const devicePermission = usePlannerState((state) => state.permissions?.reminders ?? 'undetermined');
+  const permission = isOff ? 'denied' : devicePermission;
 
   return (
     <Section title={t('reminders.title')}>
+      <SwitchRow
+        label={t('homeworkTime.summary')}
+        detail={t('homeworkTime.summaryHint')}
+        value={settings.homeworkTime !== null}
+        onChange={(isOn) => updateSettings({ homeworkTime: isOn ? DEFAULT_HOMEWORK_TIME : null })}
+      />
+      <HomeworkTimeRow />
       <Field label={t('settings.defaultTime')} hint={t('settings.defaultTimeHint')}>
         <DateTimeButton
           mode="time"

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { useActions, usePlannerState, useServices } from '@/hooks/usePlanner';
 import type { UndoEntry } from '@/store/undoStack';
 import { FLOATING_SHADOW } from '@/theme/colors';
 import { TRANSITION } from '@/theme/motion';
@@ -58,6 +58,24 @@ function UndoMessage({ entry: { label, changes } }: { entry: UndoEntry }): React
   );
 }
 
+function NoticeMessage({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const hasSettingsLink = usePlannerState((state) => state.noticeLink === 'systemSettings');
+  return (
+    <ToastMessage message={message}>
+      {hasSettingsLink && (
+        <Button
+          variant="plain"
+          label={t('permission.openSettings')}
+          onPress={system.openSettings}
+          className="max-w-[50%]"
+        />
+      )}
+    </ToastMessage>
+  );
+}
+
 /** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
 function ToastStack(): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +88,7 @@ function ToastStack(): ReactNode {
     <View pointerEvents="box-none" className="w-full max-w-md gap-2 px-4">
       {unlockedKey && <UnlockBanner key={unlockedKey} achievementKey={unlockedKey} />}
       {hasSaveFailed && <ToastMessage tone="danger" message={t('notice.saveFailed')} />}
-      {notice !== null && <ToastMessage message={notice} />}
+      {notice !== null && <NoticeMessage message={notice} />}
       {undoEntry && <UndoMessage entry={undoEntry} />}
     </View>
   );

@@ -16,9 +16,12 @@ function listAdvanceNoticeDays({ type, priority }: UpNextSource): number[] {
 }
 
 /** An exam or assessment is over once its time has passed, so it cannot be caught up on. */
-function isCountedAsLate({ type, dueDate, dueTime }: UpNextSource, now: number): boolean {
-  if (type === 'exam' || type === 'assessment') return false;
-  return now <= toTimestamp(addDays(dueDate, LATE_DAY_COUNT), dueTime ?? END_OF_DAY);
+function canCatchUp({ type }: UpNextSource): boolean {
+  return type !== 'exam' && type !== 'assessment';
+}
+
+function getLatePeriodEnd({ dueDate, dueTime }: Due): number {
+  return toTimestamp(addDays(dueDate, LATE_DAY_COUNT), dueTime ?? END_OF_DAY);
 }
 
 /** The first unticked step that is planned for `today` or earlier. */
@@ -32,9 +35,30 @@ export function getUpNextReason(source: UpNextSource, now: number): UpNextReason
   const today = toDateString(now);
   const daysLeft = countDaysBetween(today, source.dueDate);
 
-  if (daysLeft < -LATE_DAY_COUNT) return null;
-  if (daysLeft <= 0 && getDueTimestamp(source) < now) return isCountedAsLate(source, now) ? 'late' : null;
+  // Planning calls this for each item on many days, so timestamps are built only on the two boundary days.
+  if (daysLeft < -LATE_DAY_COUNT || (daysLeft === -LATE_DAY_COUNT && getLatePeriodEnd(source) < now))
+    return null;
+  if (daysLeft < 0 || (daysLeft === 0 && getDueTimestamp(source) < now))
+    return canCatchUp(source) ? 'late' : null;
   if (daysLeft <= 1) return daysLeft === 1 ? 'tomorrow' : 'today';
   if (listAdvanceNoticeDays(source).includes(daysLeft)) return 'advanceNotice';
   return findDueStep(source, today) ? 'step' : null;
+}
+
+/**
+ * The days outside which the work is never up next, counted from `today` and clamped to `0..maxDay`.
+ * The range is empty if `firstDay` is greater than `lastDay`.
+ */
+export function getUpNextDayRange(
+  source: UpNextSource,
+  today: string,
+  maxDay: number,
+): { firstDay: number; lastDay: number } {
+  const dueDay = countDaysBetween(today, source.dueDate);
+  let firstDay = dueDay - Math.max(1, ...listAdvanceNoticeDays(source));
+  for (const { done, date } of source.steps ?? []) {
+    if (!done && date !== undefined) firstDay = Math.min(firstDay, countDaysBetween(today, date));
+  }
+  const lastDay = canCatchUp(source) ? dueDay + LATE_DAY_COUNT : dueDay;
+  return { firstDay: Math.max(0, firstDay), lastDay: Math.min(maxDay, lastDay) };
 }

@@ -4,7 +4,9 @@ import { findCurrentSession, getSessionEnd } from '../focus/sessions';
 import type { Assignment, DeviceState, FocusSession, Tables } from '../schema';
 import { findById } from '../tables';
 import { compareStrings } from '../text';
+import type { NotificationKind } from './notificationKinds';
 import { listReminderTimes } from './reminderTimes';
+import { planSummaries, type SummaryCache, type SummaryNotification } from './summaries';
 
 interface AssignmentNotification extends Due {
   kind: 'assignment';
@@ -16,22 +18,18 @@ interface AssignmentNotification extends Due {
 }
 
 interface AppNotification {
-  kind: 'focusEnd' | 'breakEnd' | 'test' | 'overflow';
+  kind: Exclude<NotificationKind, 'assignment' | 'summary'>;
   id: string;
   assignmentId: null;
   fireAt: string;
 }
 
-/** Flat, and holding every input of the notification's text, so a shallow comparison detects any change. */
-export type PlannedNotification = AssignmentNotification | AppNotification;
+/** Holds every input of the notification's text, so that comparing two of them detects any change. */
+export type PlannedNotification = AssignmentNotification | SummaryNotification | AppNotification;
 
 /** At most one notification of each of these kinds is pending, so the kind is also the id. */
-function createAppNotification(kind: AppNotification['kind'], timestamp: number): AppNotification {
+export function createAppNotification(kind: AppNotification['kind'], timestamp: number): AppNotification {
   return { kind, id: kind, assignmentId: null, fireAt: toInstant(timestamp) };
-}
-
-export function isFocusNotification(id: string): boolean {
-  return id === 'focusEnd' || id === 'breakEnd';
 }
 
 /** Past ones are included, so the result does not depend on the time. */
@@ -67,23 +65,31 @@ function planFocusNotifications(session: FocusSession | undefined): AppNotificat
   return notifications;
 }
 
-/** Each assignment's notifications. It is valid while the subjects, the settings and the time zone stay the same. */
-export type PlanCache = WeakMap<Assignment, AssignmentNotification[]>;
+/** Valid while the subjects, `defaultReminderTime`, `homeworkTime` and the time zone stay the same. */
+export interface PlanCache {
+  reminders: WeakMap<Assignment, AssignmentNotification[]>;
+  summaries: SummaryCache;
+}
+
+export function createPlanCache(): PlanCache {
+  return { reminders: new WeakMap(), summaries: new Map() };
+}
 
 /** Every notification that should fire after `now`, soonest first, before any device limit. */
 export function planReminders(
   tables: Tables,
   now: Date,
   device: DeviceState = {},
-  cache: PlanCache = new WeakMap(),
+  cache: PlanCache = createPlanCache(),
 ): PlannedNotification[] {
+  const openAssignments = tables.assignments.filter(({ status }) => status === 'open');
   const plan: PlannedNotification[] = planFocusNotifications(findCurrentSession(tables.sessions));
   if (device.testReminderAt) plan.push(createAppNotification('test', Date.parse(device.testReminderAt)));
+  plan.push(...planSummaries(openAssignments, tables.settings.homeworkTime, now, cache.summaries));
 
-  for (const assignment of tables.assignments) {
-    if (assignment.status !== 'open') continue;
-    const notifications = cache.get(assignment) ?? planAssignmentNotifications(assignment, tables);
-    cache.set(assignment, notifications);
+  for (const assignment of openAssignments) {
+    const notifications = cache.reminders.get(assignment) ?? planAssignmentNotifications(assignment, tables);
+    cache.reminders.set(assignment, notifications);
     plan.push(...notifications);
   }
 
@@ -91,18 +97,4 @@ export function planReminders(
   return plan
     .filter(({ fireAt }) => fireAt > nowInstant)
     .sort((first, second) => compareStrings(first.fireAt, second.fireAt));
-}
-
-/**
- * Keeps the soonest notifications that fit. Timer and test notifications always fit. When some are
- * left out, the last slot is a notice, timed at the first of them, that asks for the app to be opened.
- */
-export function limitToCapacity(plan: PlannedNotification[], capacity: number): PlannedNotification[] {
-  if (plan.length <= capacity) return plan;
-  const appNotifications = plan.filter(({ kind }) => kind !== 'assignment');
-  const reminders = plan.filter(({ kind }) => kind === 'assignment');
-  const reminderCount = Math.max(0, capacity - appNotifications.length - 1);
-  const firstOmitted = reminders[reminderCount];
-  const notice = firstOmitted ? [createAppNotification('overflow', Date.parse(firstOmitted.fireAt))] : [];
-  return [...appNotifications, ...reminders.slice(0, reminderCount), ...notice];
 }

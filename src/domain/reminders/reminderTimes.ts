@@ -17,7 +17,7 @@ const MIN_EVENING_LEAD_MS = 10 * MINUTE_MS;
 /** Half of a shorter time could not be scheduled, so it counts as the due moment. */
 const MIN_SNOOZE_TIME_LEFT_MS = 10 * SECOND_MS;
 
-type ReminderSource = Due & Pick<Assignment, 'reminderOffsets' | 'extraReminders' | 'snoozedUntil'>;
+export type ReminderSource = Due & Pick<Assignment, 'reminderOffsets' | 'extraReminders' | 'snoozedUntil'>;
 
 interface ReminderTime {
   /** Unique within one assignment, and stable across edits. */
@@ -58,9 +58,17 @@ export function listReminderTimes(
     .filter(({ timestamp }, index, sorted) => timestamp !== sorted[index - 1]?.timestamp);
 }
 
+export function isAfterDeadline(due: Due, timestamp: number): boolean {
+  return timestamp > getDueTimestamp(due);
+}
+
+function isSameWallClock(first: WallClock, second: WallClock): boolean {
+  return first.date === second.date && first.time === second.time;
+}
+
 /** Appends `added` unless it is already there, and drops the reminders that have fired. */
 export function appendExtraReminder(reminders: WallClock[], added: WallClock, now: number): WallClock[] {
-  const others = reminders.filter(({ date, time }) => date !== added.date || time !== added.time);
+  const others = reminders.filter((reminder) => !isSameWallClock(reminder, added));
   return [...others.filter(({ date, time }) => toTimestamp(date, time) > now), added];
 }
 
@@ -79,4 +87,19 @@ export function getThisEvening(now: number): WallClock | null {
     if (toTimestamp(date, time) - now >= MIN_EVENING_LEAD_MS) return { date, time };
   }
   return null;
+}
+
+/** This evening or tomorrow morning, moved on by whole days until it differs from each of `reminders`. */
+export function suggestExtraReminder(
+  reminders: WallClock[],
+  defaultReminderTime: string,
+  now: number,
+): WallClock {
+  const suggestion = getThisEvening(now) ?? {
+    date: addDays(toDateString(now), 1),
+    time: defaultReminderTime,
+  };
+  while (reminders.some((reminder) => isSameWallClock(reminder, suggestion)))
+    suggestion.date = addDays(suggestion.date, 1);
+  return suggestion;
 }

@@ -29,7 +29,7 @@ export function createDefaultSettings(): Settings {
   return {
     theme: 'system',
     defaultReminderTime: '08:00',
-    defaultOffsets: [60, 1440],
+    defaultOffsets: [60],
     homeworkTime: DEFAULT_HOMEWORK_TIME,
     onboardingDone: false,
     schemaVersion: SCHEMA_VERSION,

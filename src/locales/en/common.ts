@@ -82,14 +82,11 @@ export const commonStrings = {
     refused: 'That can’t be done, so nothing has changed.',
     added: 'Added to {{subject}}, due {{due}}',
     completed: '“{{title}}” is done',
-    reminderSet: 'You’ll get a reminder at {{time}}',
     assignmentDeleted: 'That assignment has been deleted',
     imported_one: '{{count}} item imported',
     imported_other: '{{count}} items imported',
     saveFailed:
       'Your latest changes aren’t saved yet. Termlark keeps trying. Check that the phone has free space.',
     photoFailed: 'That photo couldn’t be used. Try another one.',
-    testReminderSent: 'A test reminder will arrive in 5 seconds',
-    testReminderBlocked: 'Turn notifications on first, then try again',
   },
 } as const;

@@ -1,3 +1,6 @@
+import type { AlertOptions } from '@/domain/reminders/alerts';
+import type { NotificationChannel } from '@/domain/reminders/notificationKinds';
+
 /** `undetermined` means that the system can still show its prompt. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
 
@@ -25,12 +28,14 @@ export interface ReminderScheduler {
     title: string,
     body: string,
     assignmentId: string | null,
+    alertOptions?: AlertOptions,
   ): Promise<'scheduled' | 'denied'>;
   cancel(id: string): Promise<void>;
   /** Also removes delivered notifications. */
   cancelAll(): Promise<void>;
   listScheduled(): Promise<ScheduledNotification[]>;
-  permissionStatus(): Promise<PermissionStatus>;
+  /** `denied` also if only `channel` is switched off. It defaults to `reminders`. */
+  permissionStatus(channel?: NotificationChannel): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Also reports the tap that launched the app. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): void;

@@ -1,27 +1,22 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { isFocusNotification } from '@/domain/reminders/planReminders';
+import { getKindDeclaration } from '@/domain/reminders/notificationKinds';
 import { t } from '@/locales/i18n';
 
+import { getChannelId, isChannelDisabled, registerChannels } from './androidChannels';
 import type { NotificationResponse, PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 
 // iOS keeps 64 pending notifications, and Android throws past 500 alarms.
 const IOS_CAPACITY = 60;
 const ANDROID_CAPACITY = 200;
 const ASSIGNMENT_CATEGORY_ID = 'assignment';
-const CHANNEL_IDS = ['reminders', 'focus'] as const;
+/** For Android 7, which has no channels. Later versions take the vibration from the channel. */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 const BUTTON_ACTIONS = ['done', 'snooze'] as const;
 
 async function registerChannelsAndButtons(): Promise<void> {
-  if (Platform.OS === 'android') {
-    for (const channelId of CHANNEL_IDS) {
-      await Notifications.setNotificationChannelAsync(channelId, {
-        name: t(`notification.channel.${channelId}`),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
-  }
+  if (Platform.OS === 'android') await registerChannels();
   await Notifications.setNotificationCategoryAsync(
     ASSIGNMENT_CATEGORY_ID,
     BUTTON_ACTIONS.map((action) => ({
@@ -40,14 +35,6 @@ function toPermissionStatus({
   if (granted) return 'granted';
   // Android 13 reports `denied` before the first prompt, so `status` is not used.
   return canAskAgain ? 'undetermined' : 'denied';
-}
-
-async function getPermissionStatus(): Promise<PermissionStatus> {
-  const status = toPermissionStatus(await Notifications.getPermissionsAsync());
-  if (status !== 'granted' || Platform.OS !== 'android') return status;
-  // Android still reports the permission as granted when only this channel is switched off.
-  const channel = await Notifications.getNotificationChannelAsync('reminders');
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 function readDataField(
@@ -93,20 +80,25 @@ export function createDeviceScheduler(): ReminderScheduler {
   return {
     capacity: Platform.OS === 'ios' ? IOS_CAPACITY : ANDROID_CAPACITY,
 
-    async schedule(id, fireAt, title, body, assignmentId) {
+    async schedule(id, fireAt, title, body, assignmentId, alertOptions) {
       if (!(await Notifications.getPermissionsAsync()).granted) return 'denied';
       await ensureRegistered();
       // iOS lists a pending notification without its date, so `fireAt` is also stored in `data`.
       const payload = assignmentId
         ? { data: { fireAt, assignmentId }, categoryIdentifier: ASSIGNMENT_CATEGORY_ID }
         : { data: { fireAt } };
+      // On Android, the library marks content with neither sound nor vibration as silent, whatever its channel.
+      const alert = alertOptions?.isSilent
+        ? { sound: false }
+        : { sound: true, vibrate: VIBRATION_PATTERN_MS };
+      const interruptionLevel = alertOptions?.isTimeSensitive ? 'timeSensitive' : 'active';
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, ...payload },
+        content: { title, body, interruptionLevel, ...alert, ...payload },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: new Date(fireAt),
-          channelId: isFocusNotification(id) ? 'focus' : 'reminders',
+          channelId: getChannelId(getKindDeclaration(id, assignmentId).channel),
         },
       });
       return 'scheduled';
@@ -127,7 +119,13 @@ export function createDeviceScheduler(): ReminderScheduler {
       }));
     },
 
-    permissionStatus: getPermissionStatus,
+    async permissionStatus(channel = 'reminders') {
+      const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+      if (status !== 'granted' || Platform.OS !== 'android') return status;
+      await ensureRegistered();
+      // Android still reports the permission as granted when only a channel is switched off.
+      return (await isChannelDisabled(channel)) ? 'denied' : 'granted';
+    },
 
     async requestPermission() {
       // Android 13 shows its prompt only once a channel exists.

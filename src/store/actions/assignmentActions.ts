@@ -13,9 +13,7 @@ import {
   type SeriesScope,
 } from '@/domain/assignments/series';
 import { editWithFollowing } from '@/domain/assignments/seriesEditing';
-import type { WallClock } from '@/domain/dates';
 import { deleteRows } from '@/domain/deletion';
-import { appendExtraReminder } from '@/domain/reminders/reminderTimes';
 import type { Assignment, WriteContext } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
@@ -29,7 +27,6 @@ export interface AssignmentActions {
   toggleCompleted(id: string): void;
   duplicateAssignment(id: string): void;
   postponeAssignment(id: string): void;
-  addExtraReminder(id: string, reminder: WallClock): void;
   extendSeries(lastOccurrenceId: string): void;
 }
 
@@ -107,15 +104,6 @@ export function createAssignmentActions({ store, updateTables }: StoreContext): 
 
     postponeAssignment: (id) =>
       saveDerivedRows(id, 'postponed', (assignment, { now }) => [postponeAssignment(assignment, now)]),
-
-    addExtraReminder: (id, reminder) =>
-      saveDerivedRows(id, null, (assignment, { now }) => [
-        editAssignment(
-          assignment,
-          { extraReminders: appendExtraReminder(assignment.extraReminders ?? [], reminder, now.getTime()) },
-          now,
-        ),
-      ]),
 
     extendSeries: (id) =>
       saveDerivedRows(id, 'extended', (last, write) =>

@@ -6,10 +6,14 @@ import { runAllSteps } from './runAllSteps';
 
 /** `reminders` is absent: the reconciler writes that table, and must not trigger itself. */
 const PLAN_INPUT_TABLES = ['assignments', 'subjects', 'sessions', 'settings'] as const;
+/** A single failure is retried after two seconds, and is not worth a banner. */
+const MIN_REPORTED_FAILURE_COUNT = 2;
 
 export interface ReminderSync {
   /** Shows the system prompt if it can still be shown. */
   requestPermission(): Promise<void>;
+  /** Reconciles now, and resolves to whether the device holds a notification for `assignmentId` at `fireAt`. */
+  confirmScheduled(assignmentId: string | null, fireAt: string): Promise<boolean>;
   /** Removes delivered notifications as well as pending ones. */
   clearNotifications(): Promise<void>;
 }
@@ -17,11 +21,9 @@ export interface ReminderSync {
 function needsReconcile(state: PlannerState, previous: PlannerState): boolean {
   if (PLAN_INPUT_TABLES.some((name) => state.tables[name] !== previous.tables[name])) return true;
   if (state.device.testReminderAt !== previous.device.testReminderAt) return true;
-  if (previous.permission !== null && state.permission !== previous.permission) return true;
-  // A reminder that fired while the app was open frees a slot for the next one.
+  // A notification that fired while the app was open frees a slot for the next one.
   return (
-    state.now !== previous.now &&
-    state.tables.reminders.some((row) => row.state === 'scheduled' && Date.parse(row.fireAt) <= state.now)
+    state.now !== previous.now && state.nextNotificationAt !== null && state.nextNotificationAt <= state.now
   );
 }
 
@@ -30,10 +32,18 @@ export function createReminderSync(context: StoreContext): ReminderSync {
   const { store, services } = context;
   const reconciler = createReconciler(context);
   let shouldReadDevice = true;
+  let failureCount = 0;
+
+  async function readPermissions(): Promise<void> {
+    const reminders = await services.scheduler.permissionStatus('reminders');
+    const focus = await services.scheduler.permissionStatus('focus');
+    store.setState({ permissions: { reminders, focus } });
+  }
 
   async function requestPermission(): Promise<void> {
-    if (store.getState().permission === 'undetermined') {
-      store.setState({ permission: await services.scheduler.requestPermission() });
+    if (store.getState().permissions?.reminders === 'undetermined') {
+      await services.scheduler.requestPermission();
+      await readPermissions();
     }
     context.updateDevice({ hasRequestedPermission: true });
   }
@@ -41,22 +51,33 @@ export function createReminderSync(context: StoreContext): ReminderSync {
   async function refreshFromDevice(): Promise<void> {
     if (!shouldReadDevice) return;
     shouldReadDevice = false;
-    store.setState({ permission: await services.scheduler.permissionStatus() });
+    await readPermissions();
     await reconciler.readDevice();
   }
 
   async function requestPermissionOnce(): Promise<void> {
-    const { hasRequestedPermission } = store.getState().device;
-    if (!hasRequestedPermission && reconciler.hasPlannedNotifications()) await requestPermission();
+    const { device, permissions, nextNotificationAt } = store.getState();
+    if (device.hasRequestedPermission || permissions === null || nextNotificationAt === null) return;
+    await requestPermission();
+    // `confirmScheduled` reads the result of this run, so it must include the answer to the prompt.
+    await reconciler.reconcile();
+  }
+
+  function setFailureCount(count: number): void {
+    failureCount = count;
+    const isSchedulingFailing = count >= MIN_REPORTED_FAILURE_COUNT;
+    if (isSchedulingFailing !== store.getState().isSchedulingFailing) store.setState({ isSchedulingFailing });
   }
 
   async function syncReminders(): Promise<void> {
     if (store.getState().status !== 'ready') return;
     try {
       await runAllSteps([refreshFromDevice, reconciler.reconcile, requestPermissionOnce]);
+      setFailureCount(0);
     } catch (error) {
       // The device's state is now uncertain. A failed cancel can make iOS silently drop a later request.
       shouldReadDevice = true;
+      setFailureCount(reconciler.isComplete() ? 0 : failureCount + 1);
       throw error;
     }
   }
@@ -71,7 +92,14 @@ export function createReminderSync(context: StoreContext): ReminderSync {
   });
 
   return {
-    requestPermission,
+    async requestPermission() {
+      await requestPermission();
+      syncTask.schedule();
+    },
+    async confirmScheduled(assignmentId, fireAt) {
+      await syncTask.run();
+      return reconciler.isScheduled(assignmentId, fireAt);
+    },
     async clearNotifications() {
       await reconciler.clearDevice();
       syncTask.schedule();

@@ -1,33 +1,36 @@
 import { setAssignmentStatus } from '@/domain/assignments/editing';
-import { toInstant, toWallClock } from '@/domain/dates';
-import { isFocusNotification } from '@/domain/reminders/planReminders';
-import { getSnoozeTimestamp } from '@/domain/reminders/reminderTimes';
+import { getKindDeclaration } from '@/domain/reminders/notificationKinds';
 import type { Assignment } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
 import type { NotificationResponse } from '@/services/scheduler/ReminderScheduler';
 
+import type { ReminderActions } from '../actions/reminderActions';
 import type { StoreContext } from '../context';
+import type { NavigationRequest } from '../state';
 
 const MAX_HANDLED_KEY_COUNT = 20;
 
-function handleButton(context: StoreContext, action: 'done' | 'snooze', assignment: Assignment): void {
-  const now = context.services.clock.now();
-  const saveAssignment = (changed: Assignment): boolean =>
-    context.updateTables(({ assignments }) => ({ assignments: upsertRows(assignments, [changed]) }));
-
-  if (action === 'done' || assignment.status === 'completed') {
-    saveAssignment(setAssignmentStatus(assignment, 'completed', now));
-    context.showNotice(t('notice.completed', { title: assignment.title }));
-    return;
-  }
-  const snoozedUntil = toInstant(getSnoozeTimestamp(assignment, now.getTime()));
-  saveAssignment({ ...assignment, snoozedUntil });
-  const time = context.store.getState().formatter.formatTime(toWallClock(snoozedUntil).time);
-  context.showNotice(t('notice.reminderSet', { time }));
+function completeAssignment(context: StoreContext, assignment: Assignment): void {
+  context.updateTables(
+    ({ assignments }, { now }) => ({
+      assignments: upsertRows(assignments, [setAssignmentStatus(assignment, 'completed', now)]),
+    }),
+    { message: t('undo.completed', { name: assignment.title }) },
+  );
 }
 
-function handleResponse(context: StoreContext, response: NotificationResponse): void {
+function getNavigationRequest(response: NotificationResponse, assignment?: Assignment): NavigationRequest {
+  const { tapTarget: target } = getKindDeclaration(response.notificationId, response.assignmentId);
+  if (target !== 'assignment') return { target };
+  return assignment ? { target, assignmentId: assignment.id } : { target: 'list' };
+}
+
+function handleResponse(
+  context: StoreContext,
+  actions: ReminderActions,
+  response: NotificationResponse,
+): void {
   const { store } = context;
   const { tables, device } = store.getState();
   const handledKeys = device.handledResponseKeys ?? [];
@@ -36,25 +39,26 @@ function handleResponse(context: StoreContext, response: NotificationResponse): 
   context.updateDevice({ handledResponseKeys: [...handledKeys, response.key].slice(-MAX_HANDLED_KEY_COUNT) });
 
   const assignment = findById(tables.assignments, response.assignmentId);
-  if (!assignment) {
-    store.setState({
-      navigationRequest: { target: isFocusNotification(response.notificationId) ? 'focus' : 'list' },
-    });
-    if (response.assignmentId) context.showNotice(t('notice.assignmentDeleted'));
-  } else if (response.action === 'open') {
-    store.setState({ navigationRequest: { target: 'assignment', assignmentId: assignment.id } });
+  if (!assignment && response.assignmentId) context.showNotice(t('notice.assignmentDeleted'));
+
+  if (!assignment || response.action === 'open') {
+    store.setState({ navigationRequest: getNavigationRequest(response, assignment) });
+  } else if (assignment.status === 'completed') {
+    context.showNotice(t('notice.completed', { title: assignment.title }));
+  } else if (response.action === 'done') {
+    completeAssignment(context, assignment);
   } else {
-    handleButton(context, response.action, assignment);
+    actions.snoozeAssignment(assignment.id);
   }
 }
 
 /** Handles taps on notifications. A tap that arrives before the data is ready waits for it. */
-export function subscribeToResponses(context: StoreContext): void {
+export function subscribeToResponses(context: StoreContext, actions: ReminderActions): void {
   const queue: NotificationResponse[] = [];
 
   function drainQueue(): void {
     if (context.store.getState().status !== 'ready') return;
-    for (const response of queue.splice(0)) handleResponse(context, response);
+    for (const response of queue.splice(0)) handleResponse(context, actions, response);
   }
 
   context.store.subscribe(drainQueue);

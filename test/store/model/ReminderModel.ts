@@ -17,6 +17,10 @@ export function getLocalParts(timestamp) {
   return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
 }
 
+function getDeadline({ instant, date, time }) {
+  return instant ?? getLocalTimestamp(date, time ?? '23:59');
+}
+
 function listItemTimestamps({ date, time, instant, offsets, extras = [], snoozedUntil }, defaultTime) {
   const baseTimestamp = instant ?? getLocalTimestamp(date, time ?? defaultTime);
   const timestampsByOffset = {
@@ -48,7 +52,7 @@ export class ReminderModel {
           .filter((timestamp) => timestamp > now)
           .map((timestamp) => ({
             assignmentId: item.id,
-            title: `Due soon: ${item.title}`,
+            title: `${timestamp > getDeadline(item) ? 'Still to do' : 'Due soon'}: ${item.title}`,
             fireAt: new Date(timestamp).toISOString(),
           })),
       )
@@ -73,7 +77,7 @@ export class ReminderModel {
 
   snoozeItem(item, now) {
     if (item.isDone) return;
-    const timeLeftMs = (item.instant ?? getLocalTimestamp(item.date, item.time ?? '23:59')) - now;
+    const timeLeftMs = getDeadline(item) - now;
     item.snoozedUntil = now + (timeLeftMs > 0 && timeLeftMs < 2 * HOUR_MS ? timeLeftMs / 2 : HOUR_MS);
   }
 
