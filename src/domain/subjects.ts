@@ -1,12 +1,27 @@
 import type * as z from 'zod';
 
 import { deleteRows } from './deletion';
-import { getSubjectNameKey, type Subject, subjectSchema, type Tables, type WriteContext } from './schema';
+import {
+  getSubjectNameKey,
+  type Subject,
+  subjectNameTextSchema,
+  subjectSchema,
+  type Tables,
+  termLabelTextSchema,
+  type WriteContext,
+} from './schema';
 import { findById, updateWhere } from './tables';
-import { collapseWhitespace } from './text';
+import { collapseWhitespace, compareStrings } from './text';
 
-export interface SubjectDraft extends Pick<Subject, 'name' | 'color' | 'archived'> {
+export interface SubjectDraft extends Pick<Subject, 'name' | 'color' | 'archived' | 'termLabel'> {
   note: string;
+}
+
+export interface SubjectDraftOptions {
+  /** The subject being edited. */
+  subject?: Subject;
+  /** Accepts a blank draft, for a form that saves other subjects too. */
+  isNameOptional?: boolean;
 }
 
 export function listActiveSubjects(subjects: Subject[]): Subject[] {
@@ -19,15 +34,41 @@ export function findSubjectByName(subjects: Subject[], name: string): Subject | 
   return listActiveSubjects(subjects).find((subject) => getSubjectNameKey(subject.name) === key);
 }
 
-export function createSubjectDraftSchema(otherSubjects: Subject[]): z.ZodType<SubjectDraft, SubjectDraft> {
-  return subjectSchema.pick({ color: true, archived: true }).extend({
-    name: subjectSchema.shape.name.refine((name) => !findSubjectByName(otherSubjects, name), 'nameTaken'),
-    note: subjectSchema.shape.note.unwrap(),
-  });
+function findNameProblem(
+  draft: SubjectDraft,
+  subjects: Subject[],
+  { subject, isNameOptional }: SubjectDraftOptions,
+): string | null {
+  if (draft.name === '') return isNameOptional && draft.note.trim() === '' ? null : 'nameRequired';
+  const duplicate = findSubjectByName(subjects, draft.name);
+  if (draft.archived || !duplicate || duplicate.id === subject?.id) return null;
+  return subject?.archived ? 'nameTakenSinceArchived' : 'nameTaken';
+}
+
+export function createSubjectDraftSchema(
+  subjects: Subject[],
+  options: SubjectDraftOptions = {},
+): z.ZodType<SubjectDraft, SubjectDraft> {
+  return subjectSchema
+    .pick({ color: true, archived: true })
+    .extend({
+      name: subjectNameTextSchema,
+      note: subjectSchema.shape.note.unwrap(),
+      termLabel: termLabelTextSchema.optional(),
+    })
+    .superRefine((draft, context) => {
+      const message = findNameProblem(draft, subjects, options);
+      if (message) context.addIssue({ code: 'custom', path: ['name'], message });
+    });
 }
 
 export function toSubjectFields(draft: SubjectDraft): Pick<Subject, keyof SubjectDraft> {
-  return { ...draft, name: collapseWhitespace(draft.name), note: draft.note.trim() || null };
+  return {
+    ...draft,
+    name: collapseWhitespace(draft.name),
+    note: draft.note.trim() || null,
+    termLabel: draft.archived && draft.termLabel ? draft.termLabel : undefined,
+  };
 }
 
 export function createSubject(
@@ -39,14 +80,36 @@ export function createSubject(
   return { id: createId(), ...toSubjectFields(draft), sortOrder, createdAt: now.toISOString() };
 }
 
-/** The first colour of `palette` among those that the fewest subjects use. */
+/** The first colour of `palette` among those that the fewest active subjects use. */
 export function pickFreeColor(subjects: Subject[], palette: string[]): string {
-  const countUses = (color: string): number => subjects.filter((subject) => subject.color === color).length;
+  const countUses = (color: string): number =>
+    listActiveSubjects(subjects).filter((subject) => subject.color === color).length;
   return palette.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
 }
 
+/** Appends `draft` unless it is blank, then a subject in a free colour for each unused name. */
+export function appendSubjects(
+  subjects: Subject[],
+  { names, draft, palette }: { names: string[]; draft: SubjectDraft; palette: string[] },
+  write: WriteContext,
+): Subject[] {
+  const result = draft.name === '' ? [...subjects] : [...subjects, createSubject(subjects, draft, write)];
+  for (const name of names) {
+    if (findSubjectByName(result, name)) continue;
+    const color = pickFreeColor(result, palette);
+    result.push(createSubject(result, { name, color, note: '', archived: false }, write));
+  }
+  return result;
+}
+
+/** In the student's order. Archived subjects come last, latest term first. */
 export function sortSubjects(subjects: Subject[]): Subject[] {
-  return [...subjects].sort((first, second) => first.sortOrder - second.sortOrder);
+  return [...subjects].sort(
+    (first, second) =>
+      Number(first.archived) - Number(second.archived) ||
+      compareStrings(second.termLabel ?? '', first.termLabel ?? '') ||
+      first.sortOrder - second.sortOrder,
+  );
 }
 
 /** The subject to preselect when there is nothing to choose between. */

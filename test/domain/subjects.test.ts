@@ -1,4 +1,11 @@
-import { createSubjectDraftSchema, deleteSubject, moveSubject, pickFreeColor } from '@/domain/subjects';
+import {
+  createSubjectDraftSchema,
+  deleteSubject,
+  moveSubject,
+  pickFreeColor,
+  sortSubjects,
+  toSubjectFields,
+} from '@/domain/subjects';
 
 import {
   buildAssignment,
@@ -21,6 +28,49 @@ test.each([
     archived: false,
   });
   expect(error.issues).toMatchObject([{ message }]);
+});
+
+describe('with an archived Maths', () => {
+  const subject = buildSubject({ id: 'old', archived: true, termLabel: '2025–26' });
+  const draft = { name: 'Maths', color: '#4F9DDE', note: '', archived: false, termLabel: '2025–26' };
+  const editSchema = createSubjectDraftSchema([subject, buildSubject()], { subject });
+
+  test('a new Maths is accepted', () => {
+    expect(createSubjectDraftSchema([subject]).safeParse(draft).success).toBe(true);
+  });
+
+  test('it can be saved beside an active Maths', () => {
+    expect(editSchema.safeParse({ ...draft, archived: true }).success).toBe(true);
+  });
+
+  test('it cannot be unarchived beside an active Maths', () => {
+    expect(editSchema.safeParse(draft).error.issues).toMatchObject([{ message: 'nameTakenSinceArchived' }]);
+  });
+
+  test('unarchiving removes its label', () => {
+    expect(toSubjectFields(draft).termLabel).toBeUndefined();
+  });
+
+  test('its colour is free', () => {
+    expect(pickFreeColor([subject], [subject.color, 'green'])).toBe(subject.color);
+  });
+
+  test('it sorts after active subjects and later terms', () => {
+    const later = { ...subject, id: 'later', termLabel: '2026–27' };
+    expect(sortSubjects([subject, later, buildSubject({ sortOrder: 5 })])).toMatchObject([
+      { id: 'maths' },
+      { id: 'later' },
+      { id: 'old' },
+    ]);
+  });
+});
+
+test.each([
+  ['', true],
+  ['Room 4', false],
+])('with an optional name left blank and the note "%s", validity is %s', (note, isValid) => {
+  const draft = { name: ' ', color: '#4F9DDE', note, archived: false };
+  expect(createSubjectDraftSchema([], { isNameOptional: true }).safeParse(draft).success).toBe(isValid);
 });
 
 test('the first unused colour is preselected', () => {

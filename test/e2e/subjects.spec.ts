@@ -16,6 +16,14 @@ test('a duplicate name is refused', async ({ app }) => {
   await expect(app.getText('You already have a subject with this name.')).toBeVisible();
 });
 
+test('Undo reverts an edit', async ({ app }) => {
+  await app.tapButton('Maths');
+  await app.fillField('Name', 'Algebra');
+  await app.tapButton('Save');
+  await app.tapButton('Undo');
+  await expect(app.getByRole('button', 'Maths')).toBeVisible();
+});
+
 test('a drag reorders the subjects', async ({ app, page }) => {
   const handle = page.getByTestId('drag-handle').first();
   // The list ignores touches until it has measured its rows and positioned each one absolutely.
@@ -39,7 +47,7 @@ test.describe('an archived subject', () => {
   });
 
   test('keeps its chip while it has open work', async ({ app }) => {
-    await expect(app.getByRole('checkbox', 'Maths')).toBeVisible();
+    await expect(app.getByRole('checkbox', /^Maths/)).toBeVisible();
   });
 
   test('is not offered for new work', async ({ app }) => {

@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
+import { ArchiveHeader } from '@/components/subjects/ArchiveHeader';
 import { SubjectRow } from '@/components/subjects/SubjectRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { playHapticFeedback } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import type { Subject } from '@/domain/schema';
+import { listActiveSubjects } from '@/domain/subjects';
 import { useActions } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
 
@@ -21,6 +23,9 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
   const { t } = useTranslation();
   const { moveSubject } = useActions();
   const subjects = useSubjects();
+  const activeSubjects = useMemo(() => listActiveSubjects(subjects), [subjects]);
+  const archivedSubjects = subjects.filter((subject) => subject.archived);
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   return (
@@ -32,8 +37,8 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
       }
     >
       <Animated.ScrollView ref={scrollRef}>
-        <View className="px-4 pb-6 pt-2">
-          {subjects.length === 0 && (
+        <View className="gap-2 px-4 pb-6 pt-2">
+          {activeSubjects.length === 0 && (
             <EmptyState
               icon="library-outline"
               title={t('subjects.emptyTitle')}
@@ -42,7 +47,7 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
           )}
           <Sortable.Grid
             customHandle
-            data={subjects}
+            data={activeSubjects}
             renderItem={renderSubject}
             rowGap={8}
             overDrag="vertical"
@@ -55,6 +60,15 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
             onDragStart={playHapticFeedback}
             onDragEnd={({ fromIndex, toIndex }) => moveSubject(fromIndex, toIndex)}
           />
+          {archivedSubjects.length > 0 && (
+            <ArchiveHeader
+              summary={t('count.subjects', { count: archivedSubjects.length })}
+              isExpanded={isArchiveExpanded}
+              onToggle={() => setIsArchiveExpanded(!isArchiveExpanded)}
+            />
+          )}
+          {isArchiveExpanded &&
+            archivedSubjects.map((subject) => <SubjectRow key={subject.id} subject={subject} />)}
         </View>
       </Animated.ScrollView>
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Subject } from '@/domain/schema';
 import { useTable } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
+import { describeSubject } from '@/locales/describeSubject';
 
 import { ChipGroup } from '../ui/Chip';
 import { Dialog, type DialogAction } from '../ui/Dialog';
@@ -43,7 +44,7 @@ export function DeleteSubjectDialog({ subject, onDelete, onClose }: DeleteSubjec
 
   return (
     <Dialog
-      title={t('subjects.deleteTitle', { name: subject.name })}
+      title={t('subjects.deleteTitle', { name: describeSubject(subject) })}
       message={hasItems ? t('subjects.deleteMessage', counts) : t('subjects.deleteEmptyMessage')}
       actions={canMove ? [moveAction, deleteAction] : [deleteAction]}
       onClose={onClose}

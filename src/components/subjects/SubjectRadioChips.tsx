@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Subject } from '@/domain/schema';
+import { describeSubject } from '@/locales/describeSubject';
 
 import { Chip } from '../ui/Chip';
 
@@ -11,14 +12,14 @@ interface SubjectRadioChipsProps {
 }
 
 export function SubjectRadioChips({ subjects, value, onChange }: SubjectRadioChipsProps): ReactNode {
-  return subjects.map(({ id, name, color }) => (
+  return subjects.map((subject) => (
     <Chip
-      key={id}
+      key={subject.id}
       role="radio"
-      text={name}
-      dotColor={color}
-      isSelected={id === value}
-      onPress={() => onChange(id)}
+      text={describeSubject(subject)}
+      dotColor={subject.color}
+      isSelected={subject.id === value}
+      onPress={() => onChange(subject.id)}
     />
   ));
 }

@@ -7,6 +7,7 @@ import Sortable from 'react-native-sortables';
 import type { Subject } from '@/domain/schema';
 import { useActions } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
+import { describeArchiveLabel, describeSubject } from '@/locales/describeSubject';
 import { joinDetails } from '@/locales/descriptions';
 
 import { ColorDot } from '../ui/ColorDot';
@@ -19,21 +20,22 @@ export function SubjectRow({ subject }: { subject: Subject }): ReactNode {
   const navigation = useNavigation();
   const { moveSubject } = useActions();
   const index = useSubjects().findIndex(({ id }) => id === subject.id);
-  const details = joinDetails([subject.archived && t('subjects.archived'), subject.note]);
+  const details = joinDetails([subject.archived && describeArchiveLabel(subject), subject.note]);
+  const moveActions = [
+    { name: 'moveUp', label: t('common.moveUp') },
+    { name: 'moveDown', label: t('common.moveDown') },
+  ];
 
   return (
     <View className="flex-row items-center rounded-row border border-raised bg-page">
       <Touchable
-        label={joinDetails([subject.name, details])}
+        label={joinDetails([describeSubject(subject), subject.note])}
         onPress={() => navigation.navigate('SubjectEdit', { subjectId: subject.id })}
-        accessibilityActions={[
-          { name: 'moveUp', label: t('common.moveUp') },
-          { name: 'moveDown', label: t('common.moveDown') },
-        ]}
+        accessibilityActions={subject.archived ? undefined : moveActions}
         onAccessibilityAction={({ nativeEvent }) =>
           moveSubject(index, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
         }
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4"
+        className="flex-1 flex-row items-center gap-3 px-4 py-3"
       >
         <ColorDot color={subject.color} size={24} />
         <View className="flex-1">
@@ -47,11 +49,13 @@ export function SubjectRow({ subject }: { subject: Subject }): ReactNode {
           )}
         </View>
       </Touchable>
-      <Sortable.Handle>
-        <View testID="drag-handle" className="h-14 w-14 items-center justify-center">
-          <Icon name="reorder-three" size={26} tone="muted" />
-        </View>
-      </Sortable.Handle>
+      {!subject.archived && (
+        <Sortable.Handle>
+          <View testID="drag-handle" className="h-14 w-14 items-center justify-center">
+            <Icon name="reorder-three" size={26} tone="muted" />
+          </View>
+        </Sortable.Handle>
+      )}
     </View>
   );
 }

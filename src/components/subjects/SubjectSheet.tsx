@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listActiveSubjects } from '@/domain/subjects';
 import { useSubjects } from '@/hooks/useSubjects';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
@@ -14,13 +15,11 @@ interface SubjectSheetProps {
 
 export function SubjectSheet({ nullChoice, onSelect, onClose }: SubjectSheetProps): ReactNode {
   const { t } = useTranslation();
-  const subjectChoices = useSubjects()
-    .filter((subject) => !subject.archived)
-    .map(({ id, name, color }): SheetAction => ({
-      label: name,
-      dotColor: color,
-      onPress: () => onSelect(id),
-    }));
+  const subjectChoices = listActiveSubjects(useSubjects()).map(({ id, name, color }): SheetAction => ({
+    label: name,
+    dotColor: color,
+    onPress: () => onSelect(id),
+  }));
   const choices: SheetAction[] = [{ ...nullChoice, onPress: () => onSelect(null) }, ...subjectChoices];
   return <ActionSheet title={t('common.subject')} actions={choices} onClose={onClose} />;
 }

@@ -7,24 +7,22 @@ export const MAX_SUBJECT_NAME_LENGTH = 40;
 const MAX_SUBJECT_NOTE_LENGTH = 200;
 const MAX_TERM_LABEL_LENGTH = 20;
 
-export const termLabelSchema = z
-  .string()
-  .trim()
-  .min(1, 'termLabelRequired')
-  .max(MAX_TERM_LABEL_LENGTH, 'termLabelTooLong');
+// A form may leave these two blank. A stored value is never blank.
+export const subjectNameTextSchema = z.string().trim().max(MAX_SUBJECT_NAME_LENGTH, 'nameTooLong');
+export const termLabelTextSchema = z.string().trim().max(MAX_TERM_LABEL_LENGTH, 'termLabelTooLong');
 
 export const weekParitySchema = z.enum(['even', 'odd']);
 const lessonDaysSchema = z.record(weekParitySchema, z.array(z.int().min(0).max(6)));
 
 export const subjectSchema = z.object({
   id: idSchema,
-  name: z.string().trim().min(1, 'nameRequired').max(MAX_SUBJECT_NAME_LENGTH, 'nameTooLong'),
+  name: subjectNameTextSchema.min(1, 'nameRequired'),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   note: z.string().max(MAX_SUBJECT_NOTE_LENGTH, 'noteTooLong').nullable(),
   sortOrder: z.int(),
   archived: z.boolean(),
   /** The term that an archived subject ended in, such as `2026–27`. */
-  termLabel: termLabelSchema.optional(),
+  termLabel: termLabelTextSchema.min(1, 'termLabelRequired').optional(),
   createdAt: instantSchema,
   /** School calendar course names that import into this subject. */
   courses: z.array(z.string()).optional(),

@@ -1,4 +1,5 @@
 import {
+  appendSubjects,
   createSubject,
   deleteSubject,
   findSubjectByName,
@@ -7,12 +8,17 @@ import {
   toSubjectFields,
 } from '@/domain/subjects';
 import { findById, updateWhere, upsertRows } from '@/domain/tables';
+import { describeSubject } from '@/locales/describeSubject';
+import { t } from '@/locales/i18n';
+import { SUBJECT_COLORS } from '@/theme/colors';
 
 import type { StoreContext } from '../context';
 
 export interface SubjectActions {
-  /** Returns the new subject's id. */
+  /** Returns the new subject's id. It has no undo, because an open form then refers to the subject. */
   addSubject(draft: SubjectDraft): string;
+  /** Adds `draft` unless its name is blank, and a subject for each of `names`. */
+  addSubjects(names: string[], draft: SubjectDraft): void;
   updateSubject(id: string, draft: SubjectDraft): void;
   moveSubject(fromIndex: number, toIndex: number): void;
   /** Moves the subject's items to `targetId`, or deletes them if it is null. */
@@ -34,10 +40,27 @@ export function createSubjectActions({
       return subject.id;
     },
 
-    updateSubject: (id, draft) =>
-      updateTables(({ subjects }) => ({
-        subjects: updateWhere(subjects, (subject) => subject.id === id, toSubjectFields(draft)),
-      })),
+    addSubjects(names, draft) {
+      const existing = store.getState().tables.subjects;
+      const subjects = appendSubjects(
+        existing,
+        { names, draft, palette: SUBJECT_COLORS },
+        createWriteContext(),
+      );
+      const added = subjects.slice(existing.length);
+      if (added[0])
+        updateTables(() => ({ subjects }), {
+          message: t('subjects.added', { name: added[0].name, count: added.length }),
+        });
+    },
+
+    updateSubject(id, draft) {
+      const fields = toSubjectFields(draft);
+      updateTables(
+        ({ subjects }) => ({ subjects: updateWhere(subjects, (subject) => subject.id === id, fields) }),
+        { message: t('undo.changed', { name: describeSubject(fields) }) },
+      );
+    },
 
     moveSubject: (fromIndex, toIndex) =>
       updateTables(({ subjects }) => ({ subjects: moveSubject(subjects, fromIndex, toIndex) })),
@@ -45,7 +68,9 @@ export function createSubjectActions({
     deleteSubject(id, targetId) {
       const subject = findById(store.getState().tables.subjects, id);
       if (subject)
-        updateTables((tables) => deleteSubject(tables, id, targetId), { deletedName: subject.name });
+        updateTables((tables) => deleteSubject(tables, id, targetId), {
+          deletedName: describeSubject(subject),
+        });
     },
   };
 }
