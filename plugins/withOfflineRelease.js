@@ -1,7 +1,4 @@
-const { mkdir, writeFile } = require('node:fs/promises');
-const path = require('node:path');
-
-const { withDangerousMod } = require('expo/config-plugins');
+const withAndroidSourceFiles = require('./withAndroidSourceFiles');
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
@@ -13,12 +10,4 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (modConfig) => {
-      const releaseDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
-      await mkdir(releaseDirectory, { recursive: true });
-      await writeFile(path.join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
-      return modConfig;
-    },
-  ]);
+  withAndroidSourceFiles(config, { 'release/AndroidManifest.xml': RELEASE_MANIFEST });

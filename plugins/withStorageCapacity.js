@@ -1,7 +1,7 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// An import holds the old data and a 25 MB backup at the same time.
-const DATABASE_MEGABYTES = '200';
+// A restore holds the old data and a 100 MB backup at the same time. The rest is for SQLite's overhead.
+const DATABASE_MEGABYTES = '400';
 
 /**
  * Raises AsyncStorage's 6 MB database limit on Android.
