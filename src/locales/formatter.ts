@@ -11,7 +11,7 @@ const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
-  numericDay: { day: 'numeric', month: 'numeric', numberingSystem: 'latn' },
+  numericDay: { day: 'numeric', month: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
@@ -51,7 +51,7 @@ export function createFormatter(locale: LocaleSettings, currentYear: number): Fo
   function formatWallClock(style: DateStyle | 'time', date: string, time: string): string {
     formats[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
       ...getOptions(style),
-      calendar: 'gregory',
+      calendar: locale.gregorianCalendarId ?? 'gregory',
       timeZone: 'UTC',
     });
     return formats[style].format(Date.parse(`${date}T${time}:00Z`));
@@ -78,7 +78,11 @@ export function createFormatter(locale: LocaleSettings, currentYear: number): Fo
     formatDate,
     formatTime,
     formatDue,
-    isDayFirst: () => /22.*11/.test(formatDate('2027-11-22', 'numericDay')),
+    isDayFirst() {
+      // Hermes on iOS ignores `numberingSystem`. In every script's digits, 22 sorts after 11.
+      const [first = '', second = ''] = formatDate('2027-11-22', 'numericDay').match(/(\S)\1/gu) ?? [];
+      return first > second;
+    },
     formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatMoment(moment) {
       const { date, time } = toWallClock(moment);

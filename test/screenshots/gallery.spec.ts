@@ -10,7 +10,19 @@ const VARIANTS = [
   { name: 'small', viewport: { width: 320, height: 640 }, dataset: DATASETS.crowded, textScale: 1 },
   { name: 'large-text', viewport: { width: 390, height: 844 }, dataset: DATASETS.sample, textScale: 2 },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, dataset: DATASETS.crowded, textScale: 1 },
+  { name: 'landscape', viewport: { width: 1133, height: 744 }, dataset: DATASETS.sample, textScale: 1 },
 ];
+
+// The preview frames the app as a phone in a wide window, which would hide the landscape layout.
+test.beforeEach(({ page }) =>
+  page.route('**/preview.css', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace(/@media [^{]+/, '@media not all'),
+    });
+  }),
+);
 
 for (const { name, viewport, dataset, textScale } of VARIANTS) {
   test.describe(name, () => {

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { deviceDateTimePicker } from '@/services/dateTimePicker/deviceDateTimePicker';
@@ -10,6 +11,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'NativePicker',
   DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(() => [{ calendar: 'gregory' }]),
 }));
 
 /** Opens the picker the way this platform does, and returns the props that reach the native library. */
@@ -36,3 +42,15 @@ test.each([
   );
   expect(await pickedValue).toBe(expectedValue);
 });
+
+if (Platform.OS === 'ios') {
+  test.each([
+    ['persian', 'date', 'en_GB@calendar=gregorian'],
+    ['buddhist', 'date', 'en_GB@calendar=gregorian'],
+    ['buddhist', 'time', undefined],
+    ['gregory', 'date', undefined],
+  ])('with the %s calendar, the %s picker’s locale is %s', (calendar, mode, expectedLocale) => {
+    getCalendars.mockReturnValue([{ calendar }]);
+    expect(openPicker(mode, mode === 'date' ? '2027-03-14' : '08:00').locale).toBe(expectedLocale);
+  });
+}

@@ -1,10 +1,12 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
+import { createFormatter } from '@/locales/formatter';
 import { createDeviceSystem } from '@/services/system/deviceSystem';
 
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(),
-  getLocales: () => [{ languageTag: 'en-US' }],
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
 }));
 
 test.each([
@@ -25,4 +27,44 @@ test.each([
   const system = createDeviceSystem();
   getCalendars.mockReturnValue([{ timeZone }]);
   expect(system.hasTimeZoneChanged()).toBe(expected);
+});
+
+describe('dates in a locale with its own calendar or digits', () => {
+  const { DateTimeFormat } = Intl;
+
+  // Hermes on iOS ignores `numberingSystem`, and `calendar: 'gregory'` has no effect there.
+  function createIosHermesFormat(languageTag, { calendar, ...options }) {
+    return new DateTimeFormat(languageTag, {
+      ...options,
+      numberingSystem: undefined,
+      calendar: calendar === 'gregory' ? undefined : calendar,
+    });
+  }
+
+  function createDeviceFormatter(languageTag) {
+    getLocales.mockReturnValue([{ languageTag }]);
+    getCalendars.mockReturnValue([{}]);
+    return createFormatter(createDeviceSystem().getLocaleSettings(), 2027);
+  }
+
+  beforeEach(() => {
+    if (Platform.OS === 'ios') Intl.DateTimeFormat = createIosHermesFormat;
+  });
+  afterEach(() => {
+    Intl.DateTimeFormat = DateTimeFormat;
+  });
+
+  test.each([
+    ['th-TH', /14.*2027|2027.*14/],
+    ['fa-IR', /۱۴.*۲۰۲۷|۲۰۲۷.*۱۴/],
+    ['fa', /۱۴.*۲۰۲۷|۲۰۲۷.*۱۴/],
+  ])('%s shows the Gregorian day and year', (languageTag, expectedPattern) => {
+    expect(createDeviceFormatter(languageTag).formatDate('2027-03-14', 'dayWithYear')).toMatch(
+      expectedPattern,
+    );
+  });
+
+  test('a locale with Arabic digits is day-first', () => {
+    expect(createDeviceFormatter('ar-EG').isDayFirst()).toBe(true);
+  });
 });

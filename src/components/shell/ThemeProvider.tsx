@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
@@ -15,6 +16,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const theme = usePlannerState((state) => (state.recovery ?? state).tables.settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemScheme : theme;
+  const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     system.setNativeTheme(theme);
@@ -26,7 +28,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ColorSchemeContext value={colorScheme}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       <View className="flex-1" style={THEME_VARIABLES[colorScheme]}>
         <View className="flex-1 overflow-hidden bg-page">{children}</View>
       </View>

@@ -2,6 +2,7 @@ import NativePicker, {
   type AndroidNativeProps,
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import { CalendarIdentifier, getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -30,6 +31,12 @@ function openAndroidPicker(options: PickerOptions): Promise<string | null> {
   });
 }
 
+/** The picker follows the phone's calendar setting. An explicit locale also drops its first weekday and 24-hour settings. */
+function getIosPickerLocale({ mode, locale }: PickerOptions): string | undefined {
+  if (mode === 'time' || getCalendars()[0].calendar === CalendarIdentifier.GREGORY) return undefined;
+  return `${locale.languageTag.replaceAll('-', '_')}@calendar=gregorian`;
+}
+
 function IosPicker(props: InlinePickerProps): ReactNode {
   const { mode, colorScheme, accentColor, onChange } = props;
   return (
@@ -37,6 +44,7 @@ function IosPicker(props: InlinePickerProps): ReactNode {
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={toPickerDate(props)}
+      locale={getIosPickerLocale(props)}
       themeVariant={colorScheme}
       accentColor={accentColor}
       onValueChange={(_event, date) => onChange(toWallClock(date)[mode])}

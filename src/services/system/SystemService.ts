@@ -6,6 +6,8 @@ export interface LocaleSettings {
   firstWeekday: number;
   /** Null leaves the choice to the locale. */
   uses24HourClock: boolean | null;
+  /** The `Intl` calendar that gives Gregorian dates in this locale, where `gregory` does not. */
+  gregorianCalendarId?: 'iso8601';
 }
 
 export interface SystemService {

@@ -3,11 +3,18 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 
-import type { SystemService } from './SystemService';
+import type { LocaleSettings, SystemService } from './SystemService';
 
 const MONDAY = 1;
+/** Languages and regions whose default calendar is Persian, Buddhist or Islamic. */
+const NON_GREGORIAN_LOCALE = /^(fa|ps|th)\b|-(AF|IR|SA|TH)\b/;
+
+/** Hermes passes the id to Foundation unmapped. Foundation does not know `gregory`, and uses the locale's default. */
+function getGregorianCalendarId(languageTag: string): LocaleSettings['gregorianCalendarId'] {
+  return Platform.OS === 'ios' && NON_GREGORIAN_LOCALE.test(languageTag) ? 'iso8601' : undefined;
+}
 
 export function createDeviceSystem(): SystemService {
   const launchTimeZone = getCalendars()[0].timeZone;
@@ -17,8 +24,10 @@ export function createDeviceSystem(): SystemService {
     createId: () => randomUUID(),
     getLocaleSettings() {
       const { firstWeekday, uses24hourClock } = getCalendars()[0];
+      const { languageTag } = getLocales()[0];
       return {
-        languageTag: getLocales()[0].languageTag,
+        languageTag,
+        gregorianCalendarId: getGregorianCalendarId(languageTag),
         // expo-localization numbers Sunday as 1.
         firstWeekday: firstWeekday ? firstWeekday - 1 : MONDAY,
         uses24HourClock: uses24hourClock,
