@@ -1,0 +1,184 @@
+import { countDaysBetween } from '../dates';
+import type { Subject } from '../schema';
+import type { DateKind } from './datePatterns';
+import { getNextWord, getPreviousWord, isWorkWord } from './neighbors';
+import { matchesWrittenWeekday, RECENT_PAST_DAYS, type ResolvedDate } from './resolveDate';
+import type { SpanContext } from './spans';
+import { createWordPattern, FUNCTION_WORD, MERIDIEM, NUMBER_LABEL, PART_OF_DAY } from './vocabulary';
+
+/** About a term. A date with little else to mark it is a deadline only this far ahead. */
+const NEAR_DAYS = 100;
+/** Further ahead, a date without a year is more likely one that has just passed. */
+const MAX_IMPLIED_YEAR_DAYS = 300;
+const MAX_DAYS_AHEAD = 5 * 366;
+
+const TIME = `(?:(?:[01]?\\d|2[0-3])[:.]?[0-5]\\d\\b|[\\d:.–-]{1,11} ?${MERIDIEM}|noon|midday|midnight)`;
+const TIME_FOLLOWS = new RegExp(`^,? (?:(?:at |by |@ ?)\\d|(?:at |by )?${TIME}|${PART_OF_DAY}$)`, 'i');
+const TIME_PRECEDES = new RegExp(`(?:\\d ?${MERIDIEM}|\\d:\\d\\d|noon|midnight),? $`, 'i');
+const LEADING_NAMED_TIME = new RegExp(`^ (?:${PART_OF_DAY}|noon|midnight)\\b`, 'i');
+const SEPARATOR_PRECEDES = /(?:^|[,;:|([>→–—-]) ?$/;
+const SEPARATOR_FOLLOWS = /^ ?(?:$|[,;:|()\].!#>→–—-])/;
+const TITLE_CASE = /^[A-Z][a-z]+$/;
+
+const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
+const LABEL_WORD = createWordPattern(NUMBER_LABEL);
+/** These words make a date part of a longer phrase: "the Sun", "cities of tomorrow", "mon to fri". */
+const BINDING_WORD = createWordPattern(
+  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|w/c|beginning|commencing',
+);
+/** Weekday abbreviations that are also words. */
+const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
+const TOPIC_NOUN = createWordPattern('essay|report|paper|notes|article|research|documentary');
+const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;
+/** Capitals mark a name. These idioms are also common without them. */
+const IDIOM = createWordPattern(
+  '(?:black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today',
+);
+
+/** A date phrase with everything that the rules look at. `before` ends ahead of `preposition`. */
+export interface DateCandidate extends ResolvedDate, SpanContext {
+  kind: DateKind;
+  phrase: string;
+  /** The lower-case "due", "on" or the like in front of the phrase, or an empty string. */
+  preposition: string;
+  hasDueWord: boolean;
+  today: string;
+  subjects: Subject[];
+}
+
+export function isPlausibleDeadline(date: string, today: string): boolean {
+  const daysAhead = countDaysBetween(today, date);
+  return daysAhead >= -RECENT_PAST_DAYS && daysAhead <= MAX_DAYS_AHEAD;
+}
+
+export function isNearDate(date: string, today: string): boolean {
+  return date >= today && countDaysBetween(today, date) <= NEAR_DAYS;
+}
+
+/** "3.12" and "10-12" are far more often a section or a page range than a date. */
+function isUnslashedPair({ kind, phrase, written }: DateCandidate): boolean {
+  return kind === 'numeric' && written.year === null && !phrase.includes('/');
+}
+
+function endsClause({ after }: DateCandidate): boolean {
+  return SEPARATOR_FOLLOWS.test(after) || TIME_FOLLOWS.test(after) || !/[\p{L}\p{N}]/u.test(after);
+}
+
+/** Whether the phrase could modify the word after it, as in "19th century" and "September 11 attacks". */
+function precedesNoun(candidate: DateCandidate): boolean {
+  return !endsClause(candidate) && !ANY_FUNCTION_WORD.test(getNextWord(candidate.after));
+}
+
+/** False for a match that nobody would read as a date, so that it is not even offered. */
+export function looksLikeDate(candidate: DateCandidate): boolean {
+  const { kind, phrase, before, after, date, written, preposition, hasDueWord, today } = candidate;
+  if (isUnslashedPair(candidate)) {
+    const isMarked = preposition.includes('due') || matchesWrittenWeekday(candidate);
+    return isMarked && date !== null && endsClause(candidate) && !/\.(?:15|30)$/.test(phrase);
+  }
+  if (hasDueWord) return true;
+  if (kind === 'ordinal') return written.weekday !== null || !precedesNoun(candidate);
+  if (kind === 'numeric' && !/\d{4}/.test(phrase))
+    return date !== null && (phrase.includes('/') || Math.abs(countDaysBetween(today, date)) <= 2 * 366);
+  if (phrase === 'SAT') return !/[a-z]/.test(before + after);
+  return !(HOMOGRAPH.test(phrase) && /\bthe $/i.test(before));
+}
+
+function isCertainCalendarDate(candidate: DateCandidate, daysAhead: number): boolean {
+  const { phrase, before, written, preposition, today } = candidate;
+  const previousWord = preposition ? '' : getPreviousWord(before.replace(/\. $/, ' '));
+  // "chapter 5 May"
+  if (/^\d+ /.test(phrase) && LABEL_WORD.test(previousWord)) return false;
+  // In "19 Mar 27" and "19 March 20 questions" either number could be the day.
+  if (/^\d\d?$/.test(previousWord) && /^[a-z]+ \d+$/i.test(phrase))
+    return endsClause(candidate) && written.day !== Number(today.slice(2, 4));
+  if (written.year !== null) return true;
+  return daysAhead <= (precedesNoun(candidate) ? NEAR_DAYS : MAX_IMPLIED_YEAR_DAYS);
+}
+
+function isCertainNumericDate(candidate: DateCandidate, daysAhead: number): boolean {
+  const { phrase, before, after, written, preposition, subjects } = candidate;
+  if (written.year !== null) return true;
+  if (daysAhead > NEAR_DAYS) return false;
+  if (TIME_PRECEDES.test(before) || (TIME_FOLLOWS.test(after) && !/^ by \d+\b(?!:)/.test(after))) return true;
+  const isSimpleFraction = /^\d\/\d$/.test(phrase);
+  const isDelimited = endsClause(candidate) || isWorkWord(getNextWord(after), subjects);
+  return !isSimpleFraction && isDelimited && (preposition !== '' || SEPARATOR_PRECEDES.test(before));
+}
+
+/** "Black Friday", "Sunday Times", "The Day After Tomorrow". A line's first word is capitalised anyway. */
+function isPartOfName(candidate: DateCandidate): boolean {
+  const { phrase, before, after, preposition, subjects } = candidate;
+  if (/^The [A-Z]/.test(phrase)) return true;
+  if (!TITLE_CASE.test(phrase)) return false;
+  const followsOneWordTitle = !before.trim().includes(' ') && endsClause(candidate);
+  const previousWord = preposition || followsOneWordTitle ? '' : getPreviousWord(before);
+  const nextWord = getNextWord(after.replace(LEADING_NAMED_TIME, ''));
+  return [previousWord, nextWord].some(
+    (word) => /^[A-Z]../.test(word) && !ANY_FUNCTION_WORD.test(word) && !isWorkWord(word, subjects),
+  );
+}
+
+function isCertainDayName(candidate: DateCandidate): boolean {
+  const { phrase, before, after, preposition, subjects } = candidate;
+  const previousWord = getPreviousWord(before);
+  if (isPartOfName(candidate) || (!preposition && IDIOM.test(`${previousWord} ${phrase}`))) return false;
+  // The title may end in "a week" or "week": "Diary of a week on friday", "Plan revision week tomorrow".
+  if (candidate.kind === 'relative' && /^week|weeks? on /i.test(phrase)) return false;
+  if (TIME_FOLLOWS.test(after)) return true;
+  // A final number that is not a time may be a mistyped one, or a day of the month.
+  if (/^ \d[\d:.]*$/.test(after)) return false;
+
+  const followsWork = isWorkWord(previousWord, subjects);
+  const startsClause = SEPARATOR_PRECEDES.test(before);
+  const precedesWork = isWorkWord(getNextWord(after), subjects);
+  if (!HOMOGRAPH.test(phrase))
+    return !precedesNoun(candidate) || preposition !== '' || startsClause || followsWork || precedesWork;
+  const isNoun =
+    /^sun$/i.test(phrase) || (/^sat$/i.test(phrase) && (preposition === 'for' || !endsClause(candidate)));
+  if (isNoun) return (followsWork || startsClause) && !precedesNoun(candidate);
+  return !precedesNoun(candidate) || precedesWork;
+}
+
+/** "by" also names an author or an operand, and an ordinal can be an adjective after any word. */
+function isCertainAfterDueWord(candidate: DateCandidate): boolean {
+  const { kind, phrase, before, written, preposition } = candidate;
+  if (kind === 'ordinal') return written.weekday !== null || !precedesNoun(candidate);
+  if (preposition !== 'by') return true;
+  if (kind === 'numeric') return !ARITHMETIC_VERB.test(before);
+  return !(HOMOGRAPH.test(phrase) && isPartOfName(candidate));
+}
+
+/** Whether the phrase names one day, with nothing in or after it that says otherwise. */
+function isSingleDay(candidate: DateCandidate): boolean {
+  const { after, written, rangeEndDate } = candidate;
+  if (written.weekday !== null && !matchesWrittenWeekday(candidate)) return false;
+  // "today's sheet", "friday of week 7", "monday after half term"
+  const isQualified =
+    written.day === null &&
+    /^(?:['’]s|,? (?:of |in )?(?:week|wk) ?\w\w?\b| (?:after|before) (?!(?:the )?(?:school|class|lesson|lecture|lab|seminar|period|lunch|noon|midnight|\d)))/i.test(
+      after,
+    );
+  return rangeEndDate === null && !isUnslashedPair(candidate) && !isQualified;
+}
+
+/** Decides from its form and position whether a date is surely meant as one, rather than as part of a title. */
+export function isCertainDate(candidate: DateCandidate): boolean {
+  const { kind, phrase, before, after, date, written, preposition, today, subjects } = candidate;
+  if (date === null || !isPlausibleDeadline(date, today) || !isSingleDay(candidate)) return false;
+  if (candidate.hasDueWord) return isCertainAfterDueWord(candidate);
+  if (`${before}${after}`.trim() === '') return true;
+
+  const daysAhead = countDaysBetween(today, date);
+  const previousWord = getPreviousWord(before);
+  if (daysAhead < 0 || (!preposition && BINDING_WORD.test(previousWord))) return false;
+  if (written.day !== null && written.weekday !== null) return true;
+  const canBeTopic = written.month !== null || /^sun$/i.test(phrase);
+  if (canBeTopic && preposition === 'on' && TOPIC_NOUN.test(previousWord)) return false;
+
+  if (kind === 'calendar') return isCertainCalendarDate(candidate, daysAhead);
+  if (kind === 'numeric') return isCertainNumericDate(candidate, daysAhead);
+  if (kind === 'ordinal')
+    return endsClause(candidate) && (preposition !== '' || isWorkWord(previousWord, subjects));
+  return isCertainDayName(candidate);
+}

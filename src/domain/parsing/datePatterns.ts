@@ -1,0 +1,65 @@
+import { createPhrasePattern, DUE_WORD, MERIDIEM, MONTH, TOMORROW, WEEKDAY } from './vocabulary';
+
+// Run on a whole line, chrono-node reads "5 minute speech" as a time and "Sheet 4 - 19 March" as a range.
+// These patterns only delimit the phrases.
+
+export type DateKind = 'calendar' | 'numeric' | 'ordinal' | 'weekday' | 'relative';
+
+const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
+const DAY = `(?<day>\\d{1,2})${ORDINAL_SUFFIX}?`;
+const RANGE_END = `(?:[–-](?<endDay>\\d{1,2})${ORDINAL_SUFFIX}?)?`;
+const NAMED_MONTH = `(?<monthName>${MONTH})`;
+const YEAR = "(?:(?:,? |,|-| ['’])(?<year>\\d{4}(?![ -]words?)|(?<=[a-z]-|['’])\\d{2}))?";
+const LEADING_WEEKDAY = `(?:(?:this|next) )?(?<weekday>${WEEKDAY})\\.?(?:, ?| [–-] | )`;
+const BRACKETED_WEEKDAY = `(?: \\((?<bracketedWeekday>${WEEKDAY})\\.?\\))?`;
+const NUMBER_START = '(?<!\\d[/.:])';
+const NUMBER_END = `(?![/.:]\\d|%|(?:[–-][\\d:.]{1,5})? ?${MERIDIEM})`;
+const NO_WORD_FOLLOWS = '(?! (?!at |by )[a-z])';
+// Nobody gives a deadline as 80 days, but a title can.
+const COUNT = '(?:[1-3]?\\d|an?|one|two|three|four|five|six|seven|eight|nine|ten|a couple(?: of)?)';
+const WEEKS = '(?:weeks?|wks?|fortnight)';
+const WEEK = '(?:week|wk)';
+const NEXT = '(?:next|nxt)';
+
+function allowWeekday(date: string): string {
+  return `(?:${LEADING_WEEKDAY})?${date}${BRACKETED_WEEKDAY}`;
+}
+
+const DAY_THEN_MONTH = `(?:the )?${NUMBER_START}${DAY}${RANGE_END}(?: of |[ -])?${NAMED_MONTH}${YEAR}`;
+const MONTH_THEN_DAY = `${NAMED_MONTH}(?:\\.? ?| the |-)${DAY}${RANGE_END}${NUMBER_END}${YEAR}`;
+/** In "4 Mar 19" the day is the second number, unless a suffix or the previous word marks the first. */
+const MARKED_DAY = `(?:(?=(?:the )?\\d+${ORDINAL_SUFFIX})|(?<=\\b(?:${DUE_WORD}|on|for|${WEEKDAY}),? ))`;
+
+const SOURCES: [DateKind, string][] = [
+  ['calendar', allowWeekday(`(?=\\d|the )${MARKED_DAY}${DAY_THEN_MONTH}`)],
+  ['calendar', allowWeekday(`(?<!\\d-)${MONTH_THEN_DAY}(?! ${MONTH}\\b(?!\\.? \\d))`)],
+  ['calendar', allowWeekday(DAY_THEN_MONTH)],
+  ['numeric', allowWeekday('(?<year>\\d{4})[/.-](?<month>\\d{1,2})[/.-](?<day>\\d{1,2})')],
+  [
+    'numeric',
+    allowWeekday(
+      `${NUMBER_START}(?<first>\\d{1,2})(?<separator>[/.-])(?<second>\\d{1,2})(?:\\k<separator>(?<year>\\d{4}|\\d{2}))?${NUMBER_END}`,
+    ),
+  ],
+  [
+    'ordinal',
+    allowWeekday(`(?:the )?(?<day>\\d{1,2})${ORDINAL_SUFFIX}(?! (?:period|hour|block|lesson|class|draft))`),
+  ],
+  // A smaller number after a weekday could be an hour.
+  ['ordinal', `${LEADING_WEEKDAY}(?<day>1[3-9]|[23]\\d)(?!-)${NUMBER_END}${NO_WORD_FOLLOWS}`],
+  ['relative', `(?:(?:in )?${COUNT} )?${WEEKS} (?:from |on )?(?:today|now|${TOMORROW})`],
+  ['relative', `(?:in )?${COUNT} (?:${WEEKS}|days?) (?:from |on )?(?:today|now|${WEEKDAY})`],
+  ['relative', `${WEEKDAY} (?:after next|week(?! \\w))|(?:the )?week after next`],
+  ['weekday', `${WEEKDAY},? (?:of )?(?:this|${NEXT}) ${WEEK}`],
+  ['weekday', `(?:(?:this|${NEXT}) (?:${WEEK},? (?:on |by )?)?|(?:this )?coming |last )?${WEEKDAY}`],
+  ['relative', `(?:(?:the )?day after )?${TOMORROW}|today|tdy|2day|toni(?:ght|te)|yesterday`],
+  [
+    'relative',
+    `this (?:morning|afternoon|evening)|(?:with)?in ${COUNT} ?(?:days?|${WEEKS}|months?)(?:['’]?s? time)?`,
+  ],
+  ['relative', `(?:the )?end of (?:(?:the |this |${NEXT} )?(?:${WEEK}|month)|${MONTH})|eow`],
+  ['relative', `(?:this|${NEXT}) (?:weekend|${WEEK})|${NEXT} month|(?:over |at )?the weekend`],
+];
+
+/** In order of precedence. */
+export const DATE_RULES = SOURCES.map(([kind, source]) => ({ kind, pattern: createPhrasePattern(source) }));

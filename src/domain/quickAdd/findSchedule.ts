@@ -1,0 +1,90 @@
+import { addDays, getWeekday, toDateString } from '../dates';
+import { listLessonDates } from '../lessons';
+import { type DateOptions, findDates } from '../parsing/findDates';
+import { type Deadline, findDeadline } from '../parsing/findDeadline';
+import { getMatchSpan, getSpanText, maskSpans } from '../parsing/spans';
+import { createPhrasePattern, DUE_WORD, MONTH } from '../parsing/vocabulary';
+import type { Subject } from '../schema';
+import { findRepeat, type RepeatMatch } from './findRepeat';
+
+const LESSON = '(?:lesson|class|lecture|seminar|tutorial)';
+const LESSON_PHRASE = createPhrasePattern(
+  `(?:(?:${DUE_WORD}:?|for) )?(?:the |our )?(?:ne?xt (?:\\w+ )??${LESSON}(?!['’])|(?<isSecond>${LESSON} after next))`,
+);
+/** Words that speak of a deadline which the finder could not read: "due after half term". */
+const UNREAD_DEADLINE = new RegExp(
+  `\\b(?:due|deadline|until|till|before|after|next|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+day|days|(?:week|wk|month|hour)s?|weekend|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
+  'i',
+);
+
+export interface QuickRepeat extends Pick<RepeatMatch, 'frequency' | 'weekdays'> {
+  /** Null for the default length. */
+  endDate: string | null;
+}
+
+export interface Schedule extends Deadline {
+  repeat: QuickRepeat | null;
+  /** Which of the subject's lessons gave `dueDate`. */
+  lesson: 'nextLesson' | 'lessonAfter' | null;
+}
+
+function findFirstOccurrence(weekdays: number[], earliestDate: string): string {
+  const dayCounts = weekdays.map((weekday) => (weekday - getWeekday(earliestDate) + 7) % 7);
+  return addDays(earliestDate, Math.min(...dayCounts));
+}
+
+/** Null if the line has no repeat, or another date that does not fit it. */
+function findRepeatingSchedule(line: string, options: DateOptions): Schedule | null {
+  const match = findRepeat(line);
+  if (!match) return null;
+  const dates = findDates(line, options);
+  const end = dates.find((date) => date.isCertain && /^(?:until|till?) /i.test(getSpanText(line, date)));
+  const repeatSpans = end ? [match, end] : [match];
+  const deadline = findDeadline(maskSpans(line, repeatSpans), options, repeatSpans);
+  const startDate = deadline.dueDate ?? deadline.dateSuggestion?.value;
+  const weekdays =
+    match.weekdays.length === 0 && deadline.dueDate ? [getWeekday(deadline.dueDate)] : match.weekdays;
+  if (weekdays.length === 0 || (startDate && !weekdays.includes(getWeekday(startDate)))) return null;
+
+  const today = toDateString(options.now);
+  const includesToday = dates.some(({ date }) => date === today) && deadline.dueTime === null;
+  return {
+    ...deadline,
+    dueDate: startDate ?? findFirstOccurrence(weekdays, includesToday ? today : addDays(today, 1)),
+    dateSpans: [...repeatSpans, ...deadline.dateSpans],
+    dateSuggestion: null,
+    repeat: { frequency: match.frequency, weekdays, endDate: end?.date ?? null },
+    lesson: null,
+  };
+}
+
+/** When the line says that the work is due, once or repeatedly. */
+export function findSchedule(line: string, options: DateOptions): Schedule {
+  return (
+    findRepeatingSchedule(line, options) ?? { ...findDeadline(line, options), repeat: null, lesson: null }
+  );
+}
+
+/** Dates a line that says "next lesson", or that has nothing like a date or time, from the subject's lesson days. */
+export function applyLessonDays(
+  schedule: Schedule,
+  line: string,
+  subject: Subject | undefined,
+  now: Date,
+): Schedule {
+  if (schedule.dueDate !== null) return schedule;
+  const [match] = line.matchAll(LESSON_PHRASE);
+  const mentionsDeadline = schedule.mentionsDate || schedule.dueTime !== null || UNREAD_DEADLINE.test(line);
+  if (!match && mentionsDeadline) return schedule;
+
+  const [nextDate, secondDate] = listLessonDates(subject, toDateString(now), 2);
+  if (!nextDate || !secondDate) return schedule;
+  const isSecond = match?.groups?.isSecond !== undefined;
+  return {
+    ...schedule,
+    dueDate: isSecond ? secondDate : nextDate,
+    lesson: isSecond ? 'lessonAfter' : 'nextLesson',
+    dateSpans: match ? [getMatchSpan(match)] : [],
+    dateSuggestion: null,
+  };
+}
