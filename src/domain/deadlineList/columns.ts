@@ -1,0 +1,62 @@
+import { findTimes, type TimeMatch } from '../parsing/findTimes';
+import { isProse, isWorkHeading, namesWork } from './vocabulary';
+
+export type ColumnRole =
+  'notDue' | 'due' | 'week' | 'date' | 'course' | 'work' | 'topic' | 'title' | 'detail' | 'unknown';
+
+export interface Column {
+  role: ColumnRole;
+  /** The header without words such as "due date": "Draft" for "Draft due". */
+  name: string;
+  /** The time in a header such as "Due (5pm)". */
+  time: TimeMatch | null;
+}
+
+/** The first match wins, so "Date set" is not a due date and "Homework due" is. */
+const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
+  [
+    'notDue',
+    /^(?:date )?set(?: on| date)?$|\b(?:out|assigned|released?|posted|issued?|given|available|opens?|starts?|late|feedback|returned|solutions?)\b(?!.*\bdue\b)(?<!\bdue\b.*)|^late\b/i,
+  ],
+  ['due', /\b(?:due|deadlines?|hand[- ]?in|submit by|submission dates?|closes?)\b|^in$/i],
+  ['date', /\b(?:dates?|when)\b/i],
+  ['week', /^(?:week|wk)\b/i],
+  ['course', /^(?:course|subject|class|module)(?: name| code| title)?$/i],
+  ['topic', /\b(?:topics?|lectures?|lessons?|themes?|content|agenda|events?)\b/i],
+  ['work', /^(?:work|to[- ]do)$/i],
+  ['title', /\b(?:title|name|description|details?|item|activity|what)\b/i],
+  [
+    'detail',
+    /^(?:#|%|no\.?|number|day|time|weight(?:ing)?|worth|points|marks|grade|score|status|type|notes?|readings?|slides|materials?|room|location|teacher)$/i,
+  ],
+];
+const DATE_ROLES: ColumnRole[] = ['notDue', 'due', 'date'];
+const DATE_WORDS = /\(.*|\b(?:due|deadlines?|dates?|number|no)\b\.?|#/gi;
+
+export function findColumnRole(label: string): ColumnRole {
+  // A number makes it an item, such as "Homework 1 due".
+  if (isProse(label) || /^[^(]*\d(?![\d:.]* ?[ap]\.?m)/i.test(label)) return 'unknown';
+  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
+  return role ?? (namesWork(label) || isWorkHeading(label) ? 'work' : 'unknown');
+}
+
+export function isDateColumn({ role }: Column): boolean {
+  return DATE_ROLES.includes(role);
+}
+
+export function toColumn(label: string): Column {
+  return {
+    role: findColumnRole(label),
+    name: label.replace(DATE_WORDS, '').trim(),
+    time: findTimes(label, [])[0] ?? null,
+  };
+}
+
+/** The columns that `labels` name, or null if they are not the header of a table with dates. */
+export function parseHeader(labels: string[]): Column[] | null {
+  if (labels.length < 2) return null;
+  const columns = labels.map(toColumn);
+  const knownCount = columns.filter(({ role }) => role !== 'unknown').length;
+  const hasDates = columns.some((column) => isDateColumn(column) || column.role === 'week');
+  return hasDates && knownCount * 2 >= labels.filter(Boolean).length ? columns : null;
+}

@@ -1,0 +1,142 @@
+import { padTwoDigits } from '../dates';
+import { type DateMatch, findDates } from '../parsing/findDates';
+import type { Span } from '../parsing/spans';
+
+export interface ListDate {
+  /** As written, so there may be no such day. The year is a placeholder if `isYearMissing`. */
+  date: string;
+  isYearMissing: boolean;
+  /** The weekday that was written. */
+  weekday: number | null;
+  /** "Friday" or "tomorrow". */
+  isRelative: boolean;
+  isDoubtful: boolean;
+}
+
+/** Dates that are written together: "Mar 16", "March 18th & 25th" or "Mar 9 to Mar 16". */
+export interface DateGroup extends Span {
+  dates: ListDate[];
+  isRange: boolean;
+  hasDueWord: boolean;
+}
+
+export type DateGroupFinder = (text: string) => DateGroup[];
+
+const LIST_CONNECTOR = /^ ?(?:[,&/+]|,? ?and|or) ?$/i;
+const RANGE_CONNECTOR = /^ ?(?:[-–—→]|->|to|through) ?$/i;
+const WEEKDAY_CONNECTOR = /^[ ,(:-]*$/;
+const FURTHER_DAY = /(?: ?[,&/]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[,&;)(–-]|and |: )))/giy;
+const MAX_FURTHER_DAYS_LENGTH = 60;
+const LEAP_YEAR = 2000;
+
+function isFullDate({ kind }: DateMatch): boolean {
+  return kind === 'calendar' || kind === 'numeric';
+}
+
+function isShortNumeric({ kind, written }: DateMatch): boolean {
+  return kind === 'numeric' && written.year === null;
+}
+
+function hasForcedOrder({ written }: DateMatch): boolean {
+  return (written.day ?? 0) > 12;
+}
+
+/** One date such as 22/05 settles the order for the whole list. Weekdays do only if they all agree. */
+function inferDayFirst(matches: DateMatch[], defaultDayFirst: boolean): boolean {
+  const ordered = matches.filter(
+    ({ isDayFirst, written }) => isDayFirst !== null && written.day !== written.month,
+  );
+  const balance = ordered.filter(hasForcedOrder).reduce((sum, match) => sum + (match.isDayFirst ? 1 : -1), 0);
+  if (balance !== 0) return balance > 0;
+  const areAllSwapped =
+    ordered.length > 0 && ordered.every(({ isDayFirst }) => isDayFirst !== defaultDayFirst);
+  return areAllSwapped !== defaultDayFirst;
+}
+
+function toListDate(match: DateMatch, dayFirst: boolean): ListDate {
+  const { year, month, day, weekday } = match.written;
+  if (month === null || day === null) {
+    return {
+      date: match.date ?? '',
+      weekday,
+      isYearMissing: false,
+      isRelative: true,
+      isDoubtful: !match.isCertain,
+    };
+  }
+  const hasOtherOrder = match.isDayFirst === !dayFirst;
+  const monthAndDay = hasOtherOrder && !hasForcedOrder(match) ? [day, month] : [month, day];
+  return {
+    date: [year ?? LEAP_YEAR, ...monthAndDay.map(padTwoDigits)].join('-'),
+    weekday,
+    isYearMissing: year === null,
+    isRelative: false,
+    isDoubtful: hasOtherOrder && hasForcedOrder(match),
+  };
+}
+
+/** `textAfter` may hold further days of the same month. */
+function toGroup(match: DateMatch, textAfter: string, dayFirst: boolean): DateGroup {
+  const { start, end, kind, rangeEndDate, hasDueWord } = match;
+  const first = toListDate(match, dayFirst);
+  const furtherDays = kind === 'calendar' && !rangeEndDate ? [...textAfter.matchAll(FURTHER_DAY)] : [];
+  const days = rangeEndDate
+    ? [rangeEndDate.slice(-2)]
+    : furtherDays.map(([, day]) => padTwoDigits(Number(day)));
+  return {
+    start,
+    end: furtherDays.reduce((index, [phrase]) => index + phrase.length, end),
+    dates: [first, ...days.map((day) => ({ ...first, date: first.date.slice(0, -2) + day, weekday: null }))],
+    isRange: rangeEndDate !== null,
+    hasDueWord,
+  };
+}
+
+/** Adds `next` to `group` if `gap`, the text between them, connects them. */
+function mergeGroup(group: DateGroup, gap: string, next: DateGroup): boolean {
+  const [isWeekday, isNextWeekday] = [group, next].map(({ dates }) => dates[0]?.isRelative);
+  if (next.hasDueWord) return false;
+  if (isWeekday !== isNextWeekday && WEEKDAY_CONNECTOR.test(gap)) {
+    if (isWeekday) group.dates = next.dates;
+  } else if (RANGE_CONNECTOR.test(gap) || LIST_CONNECTOR.test(gap)) {
+    group.dates.push(...next.dates);
+    group.isRange = RANGE_CONNECTOR.test(gap);
+  } else {
+    return false;
+  }
+  group.end = next.end;
+  return true;
+}
+
+/** Returns a finder for the cells of one list, which reads each date in the style of the whole list. */
+export function createDateGroupFinder(
+  cells: string[],
+  { now, dayFirst: defaultDayFirst }: { now: Date; dayFirst: boolean },
+): DateGroupFinder {
+  const fullDates = cells
+    .flatMap((cell) => findDates(cell, { now, dayFirst: defaultDayFirst }))
+    .filter(isFullDate);
+  const dayFirst = inferDayFirst(fullDates, defaultDayFirst);
+  const isNumericStyle = fullDates.filter(isShortNumeric).length * 2 >= fullDates.length;
+
+  // Leaves out the fraction in "Questions 1/2" and the ordinal in "3rd draft".
+  function isPlausible(match: DateMatch): boolean {
+    if (match.isCertain || match.hasDueWord) return true;
+    return isShortNumeric(match) ? isNumericStyle : match.kind !== 'ordinal';
+  }
+
+  return (text) => {
+    const groups: DateGroup[] = [];
+    const matches = findDates(text, { now, dayFirst }).filter(isPlausible);
+    for (const [index, match] of matches.entries()) {
+      const previous = groups.at(-1);
+      if (previous && match.start < previous.end) continue;
+      const next = matches[index + 1];
+      const limit = next && isFullDate(next) ? next.start : match.end + MAX_FURTHER_DAYS_LENGTH;
+      const group = toGroup(match, text.slice(match.end, limit), dayFirst);
+      if (!previous || !mergeGroup(previous, text.slice(previous.end, group.start), group))
+        groups.push(group);
+    }
+    return groups;
+  };
+}
