@@ -36,6 +36,11 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            {
+              target: './src/components/ui',
+              from: ['./src/store', './src/hooks/usePlanner.ts'],
+              message: 'The kit does not read the store. Use a prop or KitContext.',
+            },
             { target: ['./src', './index.ts'], from: ['./dev', './test', './scripts'] },
             {
               target: ['./src/!(services)/**', './dev/**'],

@@ -11,9 +11,9 @@ import { useStore } from 'zustand';
 
 import { LoadedCopyDialog } from '@/components/backup/LoadedCopyDialog';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { KitProvider } from '@/components/shell/KitProvider';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { ToastHost } from '@/components/shell/ToastHost';
-import { OverlayHost } from '@/components/ui/Overlay';
 import { PlannerContext, usePlannerState } from '@/hooks/usePlanner';
 import { i18n } from '@/locales/i18n';
 import type { Planner } from '@/store/planner';
@@ -49,11 +49,11 @@ export function App({ planner }: { planner: Planner }): ReactNode {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ErrorBoundary onError={(error) => planner.actions.logError('render', error)}>
-                  <OverlayHost>
+                  <KitProvider>
                     <CurrentFlow />
                     <LoadedCopyDialog />
                     <ToastHost />
-                  </OverlayHost>
+                  </KitProvider>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

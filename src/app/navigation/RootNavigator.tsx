@@ -11,6 +11,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { closeOverlays } from '@/components/ui/Overlay';
 import { usePlanner, usePlannerState } from '@/hooks/usePlanner';
 import { useTheme } from '@/hooks/useTheme';
 import type { NavigationRequest } from '@/store/state';
@@ -31,6 +32,7 @@ import { SubjectsScreen } from '../screens/SubjectsScreen';
 import { TipScreen } from '../screens/TipScreen';
 import { TipsScreen } from '../screens/TipsScreen';
 import { UpcomingRemindersScreen } from '../screens/UpcomingRemindersScreen';
+import { openAssignment } from './openAssignment';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,13 +51,7 @@ function followRequest(navigation: NavigationContainerRef<StackParams>, request:
       StackActions.popTo('Tabs', { screen: request.target === 'focus' ? 'Focus' : 'Assignments' }),
     );
   }
-  const { assignmentId } = request;
-  const route = navigation.getCurrentRoute();
-  const isAlreadyOpen =
-    route?.name === 'AssignmentEdit' &&
-    (route.params as StackParams['AssignmentEdit']).assignmentId === assignmentId;
-  // Pushing keeps any form that is open underneath.
-  if (!isAlreadyOpen) navigation.dispatch(StackActions.push('AssignmentEdit', { assignmentId }));
+  openAssignment(navigation, request.assignmentId);
 }
 
 export function RootNavigator(): ReactNode {
@@ -69,6 +65,8 @@ export function RootNavigator(): ReactNode {
 
   useEffect(() => {
     if (!isReady || !request) return;
+    // An overlay would cover the requested screen.
+    closeOverlays();
     followRequest(navigation, request);
     actions.setNavigationRequest(null);
   }, [actions, isReady, navigation, request]);

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useFormatter } from '@/hooks/usePlanner';
-
 import { type DateTimeProps, DateTimeTrigger } from './DateTimeTrigger';
+import { useKitDependencies } from './KitContext';
 import { SelectButton } from './SelectButton';
 
 interface DateTimeButtonProps extends DateTimeProps {
@@ -11,7 +10,7 @@ interface DateTimeButtonProps extends DateTimeProps {
 }
 
 export function DateTimeButton({ placeholder, ...props }: DateTimeButtonProps): ReactNode {
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDate, formatTime } = useKitDependencies().formatter;
   const isDate = props.mode === 'date';
   const valueText = placeholder ?? (isDate ? formatDate(props.value) : formatTime(props.value));
   return (

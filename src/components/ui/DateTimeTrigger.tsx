@@ -2,11 +2,11 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatter, useServices } from '@/hooks/usePlanner';
 import { useTheme } from '@/hooks/useTheme';
 import type { InlinePickerProps } from '@/services/dateTimePicker/DateTimePicker';
 
 import { Dialog } from './Dialog';
+import { useKitDependencies } from './KitContext';
 
 export interface DateTimeProps {
   label: string;
@@ -29,7 +29,7 @@ function InlinePickerDialog({
   onClose,
 }: InlinePickerDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useFormatter();
+  const { locale } = useKitDependencies().formatter;
   const { colorScheme, colors } = useTheme();
   const [pickedValue, setPickedValue] = useState(value);
 
@@ -59,8 +59,8 @@ export function DateTimeTrigger({
   children,
   ...props
 }: DateTimeProps & { children: (openPicker: () => void) => ReactNode }): ReactNode {
-  const { dateTimePicker } = useServices();
-  const { locale } = useFormatter();
+  const { dateTimePicker, formatter } = useKitDependencies();
+  const { locale } = formatter;
   const [isOpen, setIsOpen] = useState(false);
 
   async function openPicker(): Promise<void> {

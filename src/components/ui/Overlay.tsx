@@ -1,19 +1,25 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { usePlannerState } from '@/hooks/usePlanner';
-import { useReloadGuard } from '@/hooks/useReloadGuard';
 
 import { ignoreSecondTap } from './doubleTap';
 
-const useOverlayCount = create<number>(() => 0);
+const useOpenOverlays = create<{ close: () => void }[]>(() => []);
+
+export function useIsOverlayOpen(): boolean {
+  return useOpenOverlays((overlays) => overlays.length > 0);
+}
+
+export function closeOverlays(): void {
+  useOpenOverlays.getState().forEach((overlay) => overlay.close());
+}
 
 /** Renders overlays above `children`, and hides `children` from screen readers meanwhile. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = useOverlayCount((count) => count > 0);
+  const isCovered = useIsOverlayOpen();
   return (
     <PortalProvider>
       <View role="main" aria-hidden={isCovered} collapsable={false} className="flex-1">
@@ -32,18 +38,13 @@ interface OverlayProps {
 /** The modal layer under every dialog and sheet. The scrim, Android Back and the VoiceOver escape gesture close it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   useAndroidBack(onClose);
-  useReloadGuard();
-
-  // A tapped notification opens its screen, which this would otherwise cover.
-  const hasNavigationRequest = usePlannerState((state) => state.navigationRequest !== null);
-  useEffect(() => {
-    if (hasNavigationRequest) onClose();
-  }, [hasNavigationRequest, onClose]);
+  const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    useOverlayCount.setState((count) => count + 1);
-    return () => useOverlayCount.setState((count) => count - 1);
+    const overlay = { close: () => handleClose() };
+    useOpenOverlays.setState((overlays) => [...overlays, overlay], true);
+    return () => useOpenOverlays.setState((overlays) => overlays.filter((other) => other !== overlay), true);
   }, []);
 
   return (
