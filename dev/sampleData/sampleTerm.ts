@@ -1,7 +1,7 @@
 import { type AssignmentDraft, createDraft } from '@/domain/assignments/draft';
 import { setAssignmentStatus } from '@/domain/assignments/editing';
 import { createRepeat } from '@/domain/assignments/recurrence';
-import { createFromDraft } from '@/domain/assignments/series';
+import { addFromDraft } from '@/domain/assignments/series';
 import { serializeBackup } from '@/domain/backup';
 import { addDays, DAY_MS, toDateString } from '@/domain/dates';
 import type { WriteContext } from '@/domain/schema';
@@ -77,7 +77,7 @@ export function createSampleTerm(now: Date): string {
   let idCount = 0;
   const context: WriteContext = { now, createId: () => `sample-${(idCount += 1)}` };
   const today = toDateString(now);
-  const tables = createEmptyTables();
+  let tables = createEmptyTables();
 
   for (const { name, note, scores, work } of SAMPLE_SUBJECTS) {
     const color = pickFreeColor(tables.subjects, SUBJECT_COLORS);
@@ -97,8 +97,10 @@ export function createSampleTerm(now: Date): string {
       });
       const completedAt = new Date(now.getTime() + daysAhead * DAY_MS);
       const status = isCompleted ? 'completed' : 'open';
-      tables.assignments.push(
-        ...createFromDraft(draft, context).map((row) => setAssignmentStatus(row, status, completedAt)),
+      const previousCount = tables.assignments.length;
+      tables = addFromDraft(tables, draft, context);
+      tables.assignments = tables.assignments.map((row, index) =>
+        index < previousCount ? row : setAssignmentStatus(row, status, completedAt),
       );
     }
 

@@ -23,3 +23,8 @@ export function toggleItem<T>(items: T[], item: T): T[] {
 export function toggleNumber(values: number[], value: number): number[] {
   return toggleItem(values, value).sort((first, second) => first - second);
 }
+
+/** Objects must have their keys in the same order. */
+export function isJsonEqual(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

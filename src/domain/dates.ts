@@ -59,6 +59,20 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** Ignores the days of the month. */
+export function countMonthsBetween(startDate: string, endDate: string): number {
+  const toMonthNumber = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  return toMonthNumber(endDate) - toMonthNumber(startDate);
+}
+
+export function getEarliestDate(first: string, second: string): string {
+  return second < first ? second : first;
+}
+
+export function getLatestDate(first: string, ...others: string[]): string {
+  return others.reduce((latest, date) => (date > latest ? date : latest), first);
+}
+
 /** Consecutive local days have consecutive numbers. */
 export function getLocalDayNumber(instant: string): number {
   const moment = new Date(instant);

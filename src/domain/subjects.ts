@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { deleteAssignments } from './assignments/deleteAssignments';
 import { deleteRows } from './deletion';
 import {
   getSubjectNameKey,
@@ -131,6 +132,7 @@ function moveSubjectItems(tables: Tables, subjectId: string, targetId: string): 
   return {
     ...tables,
     subjects: updateWhere(tables.subjects, ({ id }) => id === targetId && courses.length > 0, { courses }),
+    series: updateWhere(tables.series, belongsToSubject, { subjectId: targetId }),
     assignments: updateWhere(tables.assignments, belongsToSubject, { subjectId: targetId }),
     marks: updateWhere(tables.marks, belongsToSubject, { subjectId: targetId }),
   };
@@ -138,7 +140,9 @@ function moveSubjectItems(tables: Tables, subjectId: string, targetId: string): 
 
 /** Deletes the subject's assignments and marks, or moves them to `targetId`. Focus sessions stay, untagged. */
 export function deleteSubject(tables: Tables, subjectId: string, targetId: string | null): Tables {
-  return deleteRows(targetId ? moveSubjectItems(tables, subjectId, targetId) : tables, 'subjects', [
-    subjectId,
-  ]);
+  const assignmentIds = tables.assignments.filter((row) => row.subjectId === subjectId).map(({ id }) => id);
+  const emptied = targetId
+    ? moveSubjectItems(tables, subjectId, targetId)
+    : deleteAssignments(tables, assignmentIds);
+  return deleteRows(emptied, 'subjects', [subjectId]);
 }

@@ -10,6 +10,7 @@ const REFERENCE_SUNDAY = '2027-01-03';
 const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
   numericDay: { day: 'numeric', month: 'numeric' },
   month: { month: 'long', year: 'numeric' },
@@ -26,6 +27,8 @@ export interface Formatter {
   isDayFirst(): boolean;
   /** The default style shows the year only when it is not the current one. */
   formatDate(date: string, style?: DateStyle): string;
+  /** Without the weekday, and with the year only when it is not the current one. */
+  formatDayAndMonth(date: string): string;
   formatWeekday(weekday: number, style: 'weekday' | 'narrowWeekday' | 'longWeekday'): string;
   formatTime(time: string): string;
   formatDue(due: Due): string;
@@ -57,12 +60,12 @@ export function createFormatter(locale: LocaleSettings, currentYear: number): Fo
     return formats[style].format(Date.parse(`${date}T${time}:00Z`));
   }
 
+  function isInCurrentYear(date: string): boolean {
+    return date.startsWith(`${currentYear}-`);
+  }
+
   function formatDate(date: string, style?: DateStyle): string {
-    return formatWallClock(
-      style ?? (date.startsWith(`${currentYear}-`) ? 'day' : 'dayWithYear'),
-      date,
-      '12:00',
-    );
+    return formatWallClock(style ?? (isInCurrentYear(date) ? 'day' : 'dayWithYear'), date, '12:00');
   }
 
   function formatTime(time: string): string {
@@ -83,6 +86,7 @@ export function createFormatter(locale: LocaleSettings, currentYear: number): Fo
       const [first = '', second = ''] = formatDate('2027-11-22', 'numericDay').match(/(\S)\1/gu) ?? [];
       return first > second;
     },
+    formatDayAndMonth: (date) => formatDate(date, isInCurrentYear(date) ? 'dayAndMonth' : 'dayWithYear'),
     formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatMoment(moment) {
       const { date, time } = toWallClock(moment);

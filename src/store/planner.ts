@@ -8,6 +8,7 @@ import { type CalendarImportActions, createCalendarImportActions } from './actio
 import { createFocusActions, type FocusActions } from './actions/focusActions';
 import { createMarkActions, type MarkActions } from './actions/markActions';
 import { createReminderActions, type ReminderActions } from './actions/reminderActions';
+import { createSeriesActions, type SeriesActions } from './actions/seriesActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
 import { createSubjectActions, type SubjectActions } from './actions/subjectActions';
 import { createUiActions, type UiActions } from './actions/uiActions';
@@ -27,6 +28,7 @@ export type PlannerActions = AssignmentActions &
   FocusActions &
   MarkActions &
   ReminderActions &
+  SeriesActions &
   SettingsActions &
   SubjectActions &
   UiActions &
@@ -77,6 +79,7 @@ export function startPlanner(services: Services): Planner {
       ...createFocusActions(context),
       ...createMarkActions(context),
       ...reminderActions,
+      ...createSeriesActions(context),
       ...createSettingsActions(context),
       ...createSubjectActions(context),
       ...createUiActions(context),

@@ -69,9 +69,8 @@ test('completed items sort latest first', () => {
 });
 
 describe('a series in Later', () => {
-  const series = { id: 'weekly', frequency: 'weekly', weekdays: [4], startDate: '2027-04-01' };
   const assignments = buildAssignments(3, (index) => ({
-    series,
+    seriesId: 'weekly',
     dueDate: ['2027-04-15', '2027-04-01', '2027-04-08'][index],
   }));
   const listItems = (expandedSeriesIds) =>

@@ -9,7 +9,11 @@ async function addAlgebraSheet(app, { deselectedOffset } = {}) {
   await app.tapButton('Add assignment');
   await app.fillField('Title', 'Algebra sheet');
   await app.tapRadio('Tomorrow');
-  if (deselectedOffset) await app.tapCheckbox(deselectedOffset);
+  if (deselectedOffset) {
+    await app.tapButton(/^Reminders: /);
+    await app.tapCheckbox(deselectedOffset);
+    await app.tapButton('Use these reminders');
+  }
   await app.tapButton('Save');
 }
 

@@ -16,7 +16,8 @@ test('imported, quick-added, repeating and stepped work survives a backup round 
   await app.tapButton('Add a step');
   await app.fillField('Step 1', 'Proofread');
   await app.tapButton('Repeat: Never');
-  await app.tapButton('Every month');
+  await app.tapRadio('Every month');
+  await app.tapButton('Set repeat');
   await app.tapButton('Save');
   await app.restart();
   await app.openFromMore('Settings');

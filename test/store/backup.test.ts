@@ -25,8 +25,12 @@ test('a version 1 backup is read whole', () => {
   const { schemaVersion: _schemaVersion, ...tables } = JSON.parse(BACKUP_TEXT);
   expect(parseBackup(BACKUP_TEXT)).toEqual({
     ...tables,
-    assignments: tables.assignments.map(({ oneOffReminder, ...fields }) => ({
+    series: [
+      expect.objectContaining({ id: 'weekly', frequency: 'fortnightly', skippedDates: ['2027-03-04'] }),
+    ],
+    assignments: tables.assignments.map(({ oneOffReminder, series, ...fields }) => ({
       ...fields,
+      ...(series && { seriesId: series.id, ruleDate: fields.dueDate }),
       extraReminders: oneOffReminder && [oneOffReminder],
     })),
     settings: { ...tables.settings, homeworkTime: '17:00', schemaVersion: 2 },

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AssignmentType } from '@/domain/schema';
 import type { PickedPhoto } from '@/services/photos/PhotoService';
 
 export const TAB_NAMES = ['Assignments', 'Calendar', 'Marks', 'Focus', 'More'] as const;
@@ -18,7 +19,12 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** Without `assignmentId`, the other params prefill a new assignment. */
-  AssignmentEdit: { assignmentId?: string; subjectId?: string | null; dueDate?: string };
+  AssignmentEdit: {
+    assignmentId?: string;
+    subjectId?: string | null;
+    type?: AssignmentType | null;
+    dueDate?: string;
+  };
   CalendarImport: undefined;
   /** With `text`, the review opens at once. */
   PasteList: { text?: string } | undefined;

@@ -1,69 +1,46 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ClassificationFields } from '@/components/assignmentForm/ClassificationFields';
+import { AssignmentFields } from '@/components/assignmentForm/AssignmentFields';
 import { DeleteAssignmentButton } from '@/components/assignmentForm/DeleteAssignmentButton';
-import { DueFields } from '@/components/assignmentForm/DueFields';
-import { ReminderFields } from '@/components/assignmentForm/ReminderFields';
-import { RepeatField } from '@/components/assignmentForm/RepeatField';
-import { StepsField } from '@/components/assignmentForm/StepsField';
-import { SubjectField } from '@/components/subjects/SubjectField';
+import { useAssignmentForm } from '@/components/assignmentForm/useAssignmentForm';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import {
-  type AssignmentDraft,
-  assignmentDraftSchema,
-  createDraft,
-  toDraft,
-} from '@/domain/assignments/draft';
-import { getRepeat, listFollowingOccurrences, type SeriesScope } from '@/domain/assignments/series';
-import { inferEditScope } from '@/domain/assignments/seriesEditing';
-import { addDays } from '@/domain/dates';
-import { findOnlyActiveSubject } from '@/domain/subjects';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { type AssignmentDraft, getDraftChanges, toDraft } from '@/domain/assignments/draft';
+import { SERIES_SCOPES, type SeriesScope } from '@/domain/assignments/series';
+import { needsScope } from '@/domain/assignments/seriesEditing';
 import { findById } from '@/domain/tables';
-import { useToday } from '@/hooks/useClock';
 import { useFormExit } from '@/hooks/useFormExit';
-import { useActions, useTable } from '@/hooks/usePlanner';
+import { usePlanner, usePlannerState } from '@/hooks/usePlanner';
 
 import type { ScreenProps } from '../navigation/routes';
 
+interface Submission {
+  changes: Partial<AssignmentDraft>;
+  togglesStatus: boolean;
+}
+
 export function AssignmentEditScreen({ route: { params } }: ScreenProps<'AssignmentEdit'>): ReactNode {
   const { t } = useTranslation();
-  const { addAssignment, updateAssignment, deleteAssignment, toggleCompleted } = useActions();
-  const assignments = useTable('assignments');
-  const subjects = useTable('subjects');
-  const { defaultOffsets } = useTable('settings');
-  const today = useToday();
-  const original = findById(assignments, params.assignmentId);
-  const hasFollowing = original !== undefined && listFollowingOccurrences(assignments, original).length > 0;
-
-  const [initialDraft] = useState(() => {
-    if (original) return toDraft(original, getRepeat(assignments, original));
-    const subjectId = params.subjectId ?? findOnlyActiveSubject(subjects)?.id ?? '';
-    return createDraft({
-      subjectId,
-      dueDate: params.dueDate ?? addDays(today, 1),
-      reminderOffsets: defaultOffsets,
-    });
-  });
-  const form = useForm({ resolver: zodResolver(assignmentDraftSchema), defaultValues: initialDraft });
+  const { store, actions } = usePlanner();
+  const original = usePlannerState((state) => findById(state.tables.assignments, params.assignmentId));
+  const form = useAssignmentForm(original, params);
   const exit = useFormExit(form.formState.isDirty);
-  const [draftAwaitingScope, setDraftAwaitingScope] = useState<AssignmentDraft | null>(null);
+  const [pendingSubmission, setPendingSubmission] = useState<Submission | null>(null);
+  const isOpen = original?.status === 'open';
 
-  function saveDraft(draft: AssignmentDraft, scope: SeriesScope): void {
-    exit.commitAndClose(() =>
-      original ? updateAssignment(original.id, draft, scope) : addAssignment(draft),
-    );
+  function commitEdit(id: string, { changes, togglesStatus }: Submission, scope: SeriesScope): void {
+    const update = togglesStatus ? actions.updateAndToggleCompleted : actions.updateAssignment;
+    exit.commitAndClose(() => update(id, changes, scope));
   }
 
-  function handleSave(draft: AssignmentDraft): void {
-    const scope = inferEditScope(initialDraft, draft);
-    if (scope === null && hasFollowing) setDraftAwaitingScope(draft);
-    else saveDraft(draft, scope ?? 'single');
+  function submitDraft(draft: AssignmentDraft, togglesStatus: boolean): void {
+    if (!original) return exit.commitAndClose(() => actions.addAssignment(draft));
+    const submission = { changes: getDraftChanges(toDraft(original), draft), togglesStatus };
+    if (needsScope(store.getState().tables.assignments, original, submission.changes))
+      setPendingSubmission(submission);
+    else commitEdit(original.id, submission, 'single');
   }
 
   return (
@@ -71,45 +48,35 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
       title={t(params.assignmentId ? 'assignmentForm.editTitle' : 'assignmentForm.newTitle')}
       form={form}
       exit={exit}
-      onSave={handleSave}
+      onSave={(draft) => submitDraft(draft, false)}
+      secondaryButton={
+        original && (
+          <SubmitButton
+            variant="secondary"
+            label={t(isOpen ? 'assignmentForm.markDone' : 'assignmentForm.reopen')}
+            icon={isOpen ? 'checkmark' : 'arrow-undo-outline'}
+            className="shrink grow"
+            onSubmit={(draft: AssignmentDraft) => submitDraft(draft, true)}
+          />
+        )
+      }
     >
-      <FormTextField
-        multiline
-        blurOnSubmit
-        enterKeyHint="done"
-        name="title"
-        label={t('common.title')}
-        autoFocus={!params.assignmentId}
-      />
-      {original && (
-        <SwitchRow
-          label={t('group.completed')}
-          value={original.status === 'completed'}
-          onChange={() => toggleCompleted(original.id)}
-        />
-      )}
-      <SubjectField />
-      <DueFields />
-      <ReminderFields original={original} />
-      <ClassificationFields />
-      <FormTextField multiline name="notes" label={t('assignmentForm.notes')} className="min-h-28" />
-      <StepsField />
-      <RepeatField />
+      <AssignmentFields original={original} isNew={!params.assignmentId} />
       {original && (
         <DeleteAssignmentButton
-          title={original.title}
-          hasFollowing={hasFollowing}
-          onDelete={(scope) => exit.commitAndClose(() => deleteAssignment(original.id, scope))}
+          assignment={original}
+          onDelete={(scope) => exit.commitAndClose(() => actions.deleteAssignment(original.id, scope))}
         />
       )}
-      {draftAwaitingScope && (
+      {original && pendingSubmission && (
         <Dialog
           title={t('series.editQuestion')}
-          actions={[
-            { label: t('series.scope.single'), onPress: () => saveDraft(draftAwaitingScope, 'single') },
-            { label: t('series.scope.following'), onPress: () => saveDraft(draftAwaitingScope, 'following') },
-          ]}
-          onClose={() => setDraftAwaitingScope(null)}
+          message={t('series.editHint')}
+          actions={SERIES_SCOPES.map((scope) => ({
+            label: t(`series.scope.${scope}`),
+            onPress: () => commitEdit(original.id, pendingSubmission, scope),
+          }))}
+          onClose={() => setPendingSubmission(null)}
         />
       )}
     </FormScreen>

@@ -1,31 +1,58 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SeriesScope } from '@/domain/assignments/series';
+import { listOpenFollowingOccurrences, SERIES_SCOPES, type SeriesScope } from '@/domain/assignments/series';
+import type { Assignment } from '@/domain/schema';
+import { findById } from '@/domain/tables';
+import { useFormatter, useTable } from '@/hooks/usePlanner';
+import { describeLostOverrides } from '@/locales/describeRepeat';
 
 import { Button } from '../ui/Button';
-import { Dialog, type DialogAction } from '../ui/Dialog';
+import { Dialog } from '../ui/Dialog';
+import { OverrideWarning } from './repeat/OverrideWarning';
 
-interface DeleteAssignmentButtonProps {
-  title: string;
-  hasFollowing: boolean;
+interface DeleteProps {
+  assignment: Assignment;
   onDelete: (scope: SeriesScope) => void;
 }
 
-export function DeleteAssignmentButton({
-  title,
-  hasFollowing,
-  onDelete,
-}: DeleteAssignmentButtonProps): ReactNode {
+function DeleteDialog({ assignment, onDelete, onClose }: DeleteProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const series = findById(useTable('series'), assignment.seriesId);
+  const following = listOpenFollowingOccurrences(useTable('assignments'), assignment);
+
+  if (!series || following.length === 0)
+    return (
+      <Dialog
+        title={t('assignmentForm.deleteTitle')}
+        message={assignment.title}
+        actions={[{ label: t('common.delete'), variant: 'danger', onPress: () => onDelete('single') }]}
+        onClose={onClose}
+      />
+    );
+  return (
+    <Dialog
+      title={t('series.deleteQuestion')}
+      message={t('series.deleteHint', { title: assignment.title, count: following.length })}
+      actions={SERIES_SCOPES.map((scope) => ({
+        label: t(`series.scope.${scope}`),
+        variant: 'danger',
+        onPress: () => onDelete(scope),
+      }))}
+      onClose={onClose}
+    >
+      <OverrideWarning
+        heading={t('series.lostWithFollowing')}
+        lines={describeLostOverrides(following, series, formatter)}
+      />
+    </Dialog>
+  );
+}
+
+export function DeleteAssignmentButton(props: DeleteProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const scopes: SeriesScope[] = hasFollowing ? ['single', 'following'] : ['single'];
-  const actions = scopes.map((scope): DialogAction => ({
-    label: t(hasFollowing ? `series.scope.${scope}` : 'common.delete'),
-    variant: 'danger',
-    onPress: () => onDelete(scope),
-  }));
-
   return (
     <>
       <Button
@@ -34,14 +61,7 @@ export function DeleteAssignmentButton({
         label={t('assignmentForm.delete')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <Dialog
-          title={t('assignmentForm.deleteTitle')}
-          message={title}
-          actions={actions}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DeleteDialog {...props} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { moveRepeat } from '@/domain/assignments/recurrence';
+import { alignRepeat } from '@/domain/assignments/recurrence';
 
 import { IconButton } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
 import { DateTimeButton } from '../ui/DateTimeButton';
-import { Field } from '../ui/Field';
 import { DateShortcutChips } from './DateShortcutChips';
 import { useDraftField } from './useDraftField';
 
@@ -15,17 +14,18 @@ const INITIAL_PICKER_TIME = '09:00';
 
 export function DueFields(): ReactNode {
   const { t } = useTranslation();
+  const [subjectId] = useDraftField('subjectId');
   const [dueDate, setDueDate] = useDraftField('dueDate');
   const [dueTime, setDueTime] = useDraftField('dueTime');
   const [repeat, setRepeat] = useDraftField('repeat');
 
   function changeDueDate(date: string): void {
     setDueDate(date);
-    if (repeat) setRepeat(moveRepeat(repeat, dueDate, date));
+    if (repeat) setRepeat(alignRepeat(repeat, date));
   }
 
   return (
-    <Field label={t('assignmentForm.due')}>
+    <View className="-mb-2 gap-1">
       <View className="flex-row flex-wrap gap-2">
         <DateTimeButton
           mode="date"
@@ -47,8 +47,8 @@ export function DueFields(): ReactNode {
         </View>
       </View>
       <ChipGroup role="radiogroup" aria-label={t('assignmentForm.due')}>
-        <DateShortcutChips value={dueDate} onChange={changeDueDate} />
+        <DateShortcutChips subjectId={subjectId} value={dueDate} onChange={changeDueDate} />
       </ChipGroup>
-    </Field>
+    </View>
   );
 }

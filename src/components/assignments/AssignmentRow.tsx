@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDueTimestamp } from '@/domain/assignments/due';
-import { isLastOccurrence } from '@/domain/assignments/series';
+import { listLastOccurrenceIds } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
 import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
@@ -32,12 +32,15 @@ export const AssignmentRow = memo(function AssignmentRow({
   const { toggleCompleted, deleteAssignment } = useActions();
   const { formatDue } = useFormatter();
   const subject = useSubject(assignment.subjectId);
-  const isLast = usePlannerState((state) => isLastOccurrence(state.tables.assignments, assignment));
+  const isLast = usePlannerState(
+    (state) =>
+      assignment.seriesId !== undefined && listLastOccurrenceIds(state.tables.assignments).has(assignment.id),
+  );
 
   const dueTimestamp = getDueTimestamp(assignment);
   const isPastDue = usePlannerState((state) => dueTimestamp < state.now);
 
-  const { id, title, priority, series, steps = [] } = assignment;
+  const { id, title, priority, seriesId, steps = [] } = assignment;
   const isCompleted = assignment.status === 'completed';
   const stepProgress = steps.length > 0 && {
     done: steps.filter((step) => step.done).length,
@@ -96,7 +99,7 @@ export const AssignmentRow = memo(function AssignmentRow({
               </Text>
               {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
               {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
-              {series && <Icon name="repeat" size={16} tone="muted" />}
+              {seriesId && <Icon name="repeat" size={16} tone="muted" />}
             </View>
             {!isCompleted && <Countdown assignment={assignment} />}
           </View>

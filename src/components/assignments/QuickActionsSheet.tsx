@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isLastOccurrence } from '@/domain/assignments/series';
+import { listLastOccurrenceIds } from '@/domain/assignments/series';
 import { getThisEvening } from '@/domain/reminders/reminderTimes';
 import type { Assignment } from '@/domain/schema';
 import { useNow } from '@/hooks/useClock';
@@ -24,7 +24,7 @@ export function QuickActionsSheet({
   const { formatTime } = useFormatter();
   const thisEvening = getThisEvening(useNow());
   const problem = useReminderProblem();
-  const isLast = isLastOccurrence(useTable('assignments'), assignment);
+  const isLast = listLastOccurrenceIds(useTable('assignments')).has(assignment.id);
   const { id } = assignment;
 
   const actions: SheetAction[] = [

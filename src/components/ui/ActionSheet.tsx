@@ -1,21 +1,13 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/hooks/useTheme';
-import { TRANSITION } from '@/theme/motion';
-
-import { IconButton } from './Button';
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
-import { Overlay } from './Overlay';
+import { SheetFrame, SheetHeader } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_HEIGHT_RATIO = 0.8;
-const CORNER_RADIUS = 24;
 
 export interface SheetAction {
   label: string;
@@ -56,10 +48,7 @@ function ActionRow({ label, detail, icon, dotColor, onPress }: SheetAction): Rea
 }
 
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
 
   function runAction(action: SheetAction): void {
     onClose();
@@ -67,39 +56,13 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   }
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <BottomSheet
-        // By default the sheet is one "adjustable" element, which hides its rows from screen readers.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={null}
-        enablePanDownToClose
-        enableOverDrag={false}
-        animationConfigs={TRANSITION}
-        maxDynamicContentSize={frame.height * MAX_HEIGHT_RATIO}
-        style={{
-          backgroundColor: colors.page,
-          borderTopLeftRadius: CORNER_RADIUS,
-          borderTopRightRadius: CORNER_RADIUS,
-        }}
-        onClose={onClose}
-      >
-        <BottomSheetFlatList
-          data={actions}
-          renderItem={({ item }) => <ActionRow {...item} onPress={() => runAction(item)} />}
-          contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
-          ListHeaderComponent={
-            <View className="flex-row items-center gap-3 pb-2 pl-6 pr-4 pt-4">
-              <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
-          }
-        />
-      </BottomSheet>
-    </Overlay>
+    <SheetFrame title={title} onClose={onClose}>
+      <BottomSheetFlatList
+        data={actions}
+        renderItem={({ item }) => <ActionRow {...item} onPress={() => runAction(item)} />}
+        contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+        ListHeaderComponent={<SheetHeader title={title} onClose={onClose} />}
+      />
+    </SheetFrame>
   );
 }

@@ -10,14 +10,25 @@ const INPUT_STYLE = { fontSize: TEXT_SIZES.body.fontSize, includeFontPadding: fa
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
   hasError?: boolean;
+  /** For text that is edited in place, in a row of a list. */
+  isBorderless?: boolean;
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextInput({ label, hasError = false, className = '', ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  label,
+  hasError = false,
+  isBorderless = false,
+  className = '',
+  ...props
+}: TextInputProps): ReactNode {
   const { colors } = useTheme();
   const borderClass = hasError
     ? 'border-danger focus:border-danger'
     : 'border-controlOutline focus:border-accentInk';
+  const boxClass = isBorderless
+    ? 'min-h-11 px-0 py-2.5'
+    : `min-h-12 rounded-field border px-3 py-[11px] ${borderClass}`;
   return (
     <NativeTextInput
       aria-label={label}
@@ -25,7 +36,7 @@ export function TextInput({ label, hasError = false, className = '', ...props }:
       cursorColor={colors.accentInk}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={INPUT_STYLE}
-      className={`min-h-12 min-w-0 rounded-field border px-3 py-[11px] font-regular text-ink ${borderClass} ${className}`}
+      className={`min-w-0 font-regular text-ink ${boxClass} ${className}`}
       {...props}
     />
   );

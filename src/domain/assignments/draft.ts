@@ -1,23 +1,18 @@
 import * as z from 'zod';
 
-import { addMonths } from '../dates';
-import {
-  type Assignment,
-  assignmentSchema,
-  dateSchema,
-  MAX_TITLE_LENGTH,
-  seriesSchema,
-  stepSchema,
-} from '../schema';
+import { isJsonEqual } from '../collections';
+import { type Assignment, assignmentSchema, MAX_TITLE_LENGTH, stepSchema } from '../schema';
+import { findById } from '../tables';
 import { collapseWhitespace } from '../text';
-
-const MAX_SERIES_MONTHS = 12;
-
-const repeatSchema = seriesSchema.pick({ frequency: true, weekdays: true }).extend({ endDate: dateSchema });
+import { findNewRepeatError, repeatSchema } from './recurrence';
 
 // A step that was added but left blank is dropped rather than reported.
 const stepsSchema = z
-  .array(stepSchema.extend({ title: z.string().trim().max(MAX_TITLE_LENGTH, 'titleTooLong') }))
+  .array(
+    stepSchema.extend({
+      title: z.string().transform(collapseWhitespace).pipe(z.string().max(MAX_TITLE_LENGTH, 'titleTooLong')),
+    }),
+  )
   .transform((steps) => steps.filter((step) => step.title !== ''));
 
 /** The editable part of an assignment. */
@@ -36,32 +31,15 @@ export const assignmentDraftSchema = assignmentSchema
     notes: assignmentSchema.shape.notes.unwrap(),
     steps: stepsSchema,
     extraReminders: assignmentSchema.shape.extraReminders.unwrap(),
+    /** Starts a new series. An existing one is changed through `planRepeatChange`. */
     repeat: repeatSchema.nullable(),
   })
   .superRefine(({ dueDate, repeat }, context) => {
-    const message = repeat && findRepeatError(dueDate, repeat);
+    const message = repeat && findNewRepeatError(repeat, dueDate);
     if (message) context.addIssue({ code: 'custom', path: ['repeat'], message });
   });
 
 export type AssignmentDraft = z.infer<typeof assignmentDraftSchema>;
-export type Repeat = z.infer<typeof repeatSchema>;
-type RepeatError = 'weekdayRequired' | 'repeatEndsEarly' | 'repeatTooLong';
-
-function getLatestEndDate(dueDate: string): string {
-  return addMonths(dueDate, MAX_SERIES_MONTHS);
-}
-
-export function clampEndDate(endDate: string, dueDate: string): string {
-  const latestEndDate = getLatestEndDate(dueDate);
-  return endDate < latestEndDate ? endDate : latestEndDate;
-}
-
-export function findRepeatError(dueDate: string, repeat: Repeat): RepeatError | null {
-  if (repeat.frequency !== 'monthly' && repeat.weekdays.length === 0) return 'weekdayRequired';
-  if (repeat.endDate < dueDate) return 'repeatEndsEarly';
-  if (repeat.endDate > getLatestEndDate(dueDate)) return 'repeatTooLong';
-  return null;
-}
 
 export function createDraft(
   fields: Pick<AssignmentDraft, 'subjectId' | 'dueDate' | 'reminderOffsets'> & Partial<AssignmentDraft>,
@@ -79,7 +57,7 @@ export function createDraft(
   };
 }
 
-export function toDraft(assignment: Assignment, repeat: Repeat | null = null): AssignmentDraft {
+export function toDraft(assignment: Assignment): AssignmentDraft {
   const { subjectId, title, type, dueDate, dueTime, priority, reminderOffsets } = assignment;
   return {
     subjectId,
@@ -92,6 +70,27 @@ export function toDraft(assignment: Assignment, repeat: Repeat | null = null): A
     notes: assignment.notes ?? '',
     steps: assignment.steps ?? [],
     extraReminders: assignment.extraReminders ?? [],
-    repeat,
+    repeat: null,
   };
+}
+
+/** The fields of `edited` that differ from `base`. */
+export function getDraftChanges(base: AssignmentDraft, edited: AssignmentDraft): Partial<AssignmentDraft> {
+  const fields = Object.keys(base) as (keyof AssignmentDraft)[];
+  const changedFields = fields.filter((field) => !isJsonEqual(base[field], edited[field]));
+  return Object.fromEntries(changedFields.map((field) => [field, edited[field]]));
+}
+
+/** Replays the unsaved edits of `base` onto `stored`. Ticks are saved at once, so the stored ones are current. */
+export function rebaseDraft(
+  base: AssignmentDraft,
+  edited: AssignmentDraft,
+  stored: AssignmentDraft,
+): AssignmentDraft {
+  const rebased = { ...stored, ...getDraftChanges(base, edited) };
+  const steps = rebased.steps.map((step) => ({
+    ...step,
+    done: (findById(stored.steps, step.id) ?? step).done,
+  }));
+  return { ...rebased, steps };
 }

@@ -1,6 +1,7 @@
-import { addDays } from '../dates';
+import { addDays, countDaysBetween, toDateString } from '../dates';
 import type { Assignment, WriteContext } from '../schema';
 import { type AssignmentDraft, toDraft } from './draft';
+import { clampStepDates, shiftStepDates } from './steps';
 
 type EditableFields = Pick<Assignment, Exclude<keyof AssignmentDraft, 'repeat'>>;
 
@@ -14,7 +15,7 @@ function toEditableFields({
   return {
     ...fields,
     notes: notes.trim() === '' ? null : notes,
-    steps: steps.length > 0 ? steps : undefined,
+    steps: steps.length > 0 ? clampStepDates(steps, fields.dueDate) : undefined,
     extraReminders: extraReminders.length > 0 ? extraReminders : undefined,
   };
 }
@@ -42,15 +43,34 @@ export function editAssignment(
   return hasSameDue ? edited : { ...edited, snoozedUntil: undefined, dueInstant: undefined };
 }
 
-/** A new open assignment with the same content and unticked steps. */
-export function copyAssignment(source: Assignment, dueDate: string, context: WriteContext): Assignment {
+/** A new open assignment with the same content. Its steps are unticked, and keep the days that are still to come. */
+export function copyAssignment(source: Assignment, context: WriteContext): Assignment {
   const draft = toDraft(source);
-  const steps = draft.steps.map(({ title }) => ({ id: context.createId(), title, done: false }));
-  return createAssignment({ ...draft, dueDate, steps, extraReminders: [] }, context);
+  const today = toDateString(context.now);
+  const steps = draft.steps.map(({ title, date }) => ({
+    id: context.createId(),
+    title,
+    done: false,
+    date: date && date >= today ? date : undefined,
+  }));
+  return createAssignment({ ...draft, steps, extraReminders: [] }, context);
+}
+
+/** Moves the deadline and the step days together. */
+export function shiftAssignment(assignment: Assignment, dueDate: string, now: Date): Assignment {
+  const steps = shiftStepDates(assignment.steps ?? [], countDaysBetween(assignment.dueDate, dueDate));
+  return editAssignment(assignment, { dueDate, steps }, now);
 }
 
 export function postponeAssignment(assignment: Assignment, now: Date): Assignment {
   return editAssignment(assignment, { dueDate: addDays(assignment.dueDate, 1) }, now);
+}
+
+export function toggleStep(assignment: Assignment, stepId: string, now: Date): Assignment {
+  const steps = (assignment.steps ?? []).map((step) =>
+    step.id === stepId ? { ...step, done: !step.done } : step,
+  );
+  return editAssignment(assignment, { steps }, now);
 }
 
 export function setAssignmentStatus(

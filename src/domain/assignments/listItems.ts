@@ -27,12 +27,12 @@ export function toListItem(assignment: Assignment): ListItem {
 /** Shows the next occurrence of each series, then a toggle, then the rest if the series is expanded. */
 function collapseSeries(assignments: Assignment[], expandedSeriesIds: string[]): ListItem[] {
   const items: ListItem[] = [];
-  const groups = groupBy(assignments, (assignment) => assignment.series?.id ?? assignment);
+  const groups = groupBy(assignments, (assignment) => assignment.seriesId ?? assignment);
   for (const [next, ...rest] of groups.values()) {
     if (!next) continue;
     items.push(toListItem(next));
-    if (!next.series || rest.length === 0) continue;
-    const seriesId = next.series.id;
+    if (!next.seriesId || rest.length === 0) continue;
+    const { seriesId } = next;
     const isExpanded = expandedSeriesIds.includes(seriesId);
     items.push({
       kind: 'seriesToggle',

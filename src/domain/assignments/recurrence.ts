@@ -1,58 +1,78 @@
-import { toggleNumber } from '../collections';
-import { addDays, addMonths, countDaysBetween, getWeekday, getWeekStart } from '../dates';
-import type { Series } from '../schema';
-import { clampEndDate, type Repeat } from './draft';
+import * as z from 'zod';
+
+import { addDays, addMonths, countDaysBetween, countMonthsBetween, getWeekday, getWeekStart } from '../dates';
+import { dateSchema, type RecurrenceRule, recurrenceRuleSchema } from '../schema';
 
 const DEFAULT_SERIES_DAYS = 12 * 7;
+const MAX_SERIES_MONTHS = 12;
 const MONDAY = 1;
 
-type RecurrenceRule = Omit<Series, 'id'>;
+/** The part of a series that the student chooses. */
+export const repeatSchema = recurrenceRuleSchema.omit({ startDate: true }).extend({ endDate: dateSchema });
+
+export type Repeat = z.infer<typeof repeatSchema>;
+export type RepeatError = 'weekdayRequired' | 'repeatEndsEarly' | 'repeatTooLong';
+
+/** Weeks start on Monday in every locale, as in iCalendar, so a series is the same on every phone. */
+export function getRuleWeekStart(date: string): string {
+  return getWeekStart(date, MONDAY);
+}
+
+/** The rule is unbounded here: `startDate` only sets its phase. */
+export function isRuleDate({ frequency, weekdays, startDate }: RecurrenceRule, date: string): boolean {
+  // Counting from `startDate` returns to the 30th after February.
+  if (frequency === 'monthly') return date === addMonths(startDate, countMonthsBetween(startDate, date));
+  if (!weekdays.includes(getWeekday(date))) return false;
+  return (
+    frequency === 'weekly' || countDaysBetween(getRuleWeekStart(startDate), getRuleWeekStart(date)) % 14 === 0
+  );
+}
+
+/** Both bounds are inclusive. */
+export function listRuleDates(rule: RecurrenceRule, firstDate: string, lastDate: string): string[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDate, index)).filter((date) =>
+    isRuleDate(rule, date),
+  );
+}
+
+/** The first chosen weekday from `dueDate` on. */
+export function getFirstRepeatDate({ frequency, weekdays }: Repeat, dueDate: string): string {
+  if (frequency === 'monthly') return dueDate;
+  const weeklyRule = { frequency: 'weekly' as const, weekdays, startDate: dueDate };
+  return listRuleDates(weeklyRule, dueDate, addDays(dueDate, 6))[0] ?? dueDate;
+}
+
+/** The dates of a new series whose form has `dueDate`. */
+export function listRepeatDates(repeat: Repeat, dueDate: string): string[] {
+  const startDate = getFirstRepeatDate(repeat, dueDate);
+  return listRuleDates({ ...repeat, startDate }, startDate, repeat.endDate);
+}
 
 export function getDefaultEndDate(startDate: string): string {
   return addDays(startDate, DEFAULT_SERIES_DAYS);
 }
 
-function listMonthlyDates(startDate: string, endDate: string): string[] {
-  const dates: string[] = [];
-  // Counting from `startDate` returns to the 30th after February.
-  for (let date = startDate; date <= endDate; date = addMonths(startDate, dates.length)) dates.push(date);
-  return dates;
+export function getMaxEndDate(startDate: string): string {
+  return addMonths(startDate, MAX_SERIES_MONTHS);
 }
 
-function listWeeklyDates({ frequency, weekdays, startDate }: RecurrenceRule, endDate: string): string[] {
-  const weekInterval = frequency === 'fortnightly' ? 2 : 1;
-  // Weeks start on Monday in every locale, as in iCalendar, so a series is the same on every phone.
-  const firstWeekStart = getWeekStart(startDate, MONDAY);
-  const dates = [startDate];
-  for (let date = addDays(startDate, 1); date <= endDate; date = addDays(date, 1)) {
-    const weekIndex = Math.floor(countDaysBetween(firstWeekStart, date) / 7);
-    if (weekIndex % weekInterval === 0 && weekdays.includes(getWeekday(date))) dates.push(date);
-  }
-  return dates;
+export function findRepeatError(repeat: Repeat, firstDate: string, maxEndDate: string): RepeatError | null {
+  if (repeat.frequency !== 'monthly' && repeat.weekdays.length === 0) return 'weekdayRequired';
+  if (repeat.endDate < firstDate) return 'repeatEndsEarly';
+  return repeat.endDate > maxEndDate ? 'repeatTooLong' : null;
 }
 
-/** Due dates from `rule.startDate`, which is always the first, through `endDate`. */
-export function listOccurrenceDates(rule: RecurrenceRule, endDate: string): string[] {
-  return rule.frequency === 'monthly'
-    ? listMonthlyDates(rule.startDate, endDate)
-    : listWeeklyDates(rule, endDate);
+export function findNewRepeatError(repeat: Repeat, dueDate: string): RepeatError | null {
+  const firstDate = getFirstRepeatDate(repeat, dueDate);
+  return findRepeatError(repeat, firstDate, getMaxEndDate(firstDate));
 }
 
 export function createRepeat(frequency: Repeat['frequency'], dueDate: string): Repeat {
   return { frequency, weekdays: [getWeekday(dueDate)], endDate: getDefaultEndDate(dueDate) };
 }
 
-/** Keeps a repeat valid when the form's due date moves. The date's weekday moves with it. */
-export function moveRepeat(repeat: Repeat, previousDueDate: string, dueDate: string): Repeat {
-  const previousWeekday = getWeekday(previousDueDate);
-  const weekday = getWeekday(dueDate);
-  const movesWeekday = repeat.weekdays.includes(previousWeekday) && !repeat.weekdays.includes(weekday);
-  const shiftedEndDate = addDays(repeat.endDate, countDaysBetween(previousDueDate, dueDate));
-  return {
-    frequency: repeat.frequency,
-    weekdays: movesWeekday
-      ? [previousWeekday, weekday].reduce(toggleNumber, repeat.weekdays)
-      : repeat.weekdays,
-    endDate: clampEndDate(shiftedEndDate, dueDate),
-  };
+/** A new repeat on one weekday follows the form's due date. Several weekdays and the end stay as chosen. */
+export function alignRepeat(repeat: Repeat, dueDate: string): Repeat {
+  return repeat.weekdays.length === 1 ? { ...repeat, weekdays: [getWeekday(dueDate)] } : repeat;
 }

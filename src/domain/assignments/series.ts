@@ -1,55 +1,116 @@
-import type { Assignment, WriteContext } from '../schema';
+import { addDays, countDaysBetween } from '../dates';
+import type { Assignment, Series, SeriesTemplate, Tables, WriteContext } from '../schema';
+import { upsertRows } from '../tables';
 import { compareStrings } from '../text';
-import { type AssignmentDraft, clampEndDate, type Repeat } from './draft';
-import { copyAssignment, createAssignment } from './editing';
-import { listOccurrenceDates } from './recurrence';
+import { type AssignmentDraft, createDraft } from './draft';
+import { createAssignment, editAssignment } from './editing';
+import { listRepeatDates, type Repeat } from './recurrence';
 
-export type SeriesScope = 'single' | 'following';
+export const SERIES_SCOPES = ['single', 'following'] as const;
 
-function isFollowingOccurrence(other: Assignment, { series, dueDate }: Assignment): boolean {
-  return series !== undefined && other.series?.id === series.id && other.dueDate > dueDate;
+export type SeriesScope = (typeof SERIES_SCOPES)[number];
+export type Occurrence = Assignment & Required<Pick<Assignment, 'seriesId' | 'ruleDate'>>;
+
+export function isOccurrence(assignment: Assignment): assignment is Occurrence {
+  return assignment.seriesId !== undefined && assignment.ruleDate !== undefined;
 }
 
-/** The occurrences of the same series that are due after `assignment`, soonest first. */
-export function listFollowingOccurrences(assignments: Assignment[], assignment: Assignment): Assignment[] {
+/** In order of rule date. */
+export function listOccurrences(assignments: Assignment[], seriesId: string): Occurrence[] {
   return assignments
-    .filter((other) => isFollowingOccurrence(other, assignment))
-    .sort((first, second) => compareStrings(first.dueDate, second.dueDate));
+    .filter((assignment) => assignment.seriesId === seriesId)
+    .filter(isOccurrence)
+    .sort((first, second) => compareStrings(first.ruleDate, second.ruleDate));
 }
 
-export function isLastOccurrence(assignments: Assignment[], assignment: Assignment): boolean {
-  return (
-    assignment.series !== undefined && !assignments.some((other) => isFollowingOccurrence(other, assignment))
+export function listFollowingOccurrences(assignments: Assignment[], assignment: Assignment): Occurrence[] {
+  if (!isOccurrence(assignment)) return [];
+  return listOccurrences(assignments, assignment.seriesId).filter(
+    ({ ruleDate }) => ruleDate > assignment.ruleDate,
   );
 }
 
-/** The repeat as the form shows it. An extended series can outlast the form's limit, so `endDate` is clamped. */
-export function getRepeat(assignments: Assignment[], assignment: Assignment): Repeat | null {
-  if (!assignment.series) return null;
-  const lastDate = (listFollowingOccurrences(assignments, assignment).at(-1) ?? assignment).dueDate;
-  const { frequency, weekdays } = assignment.series;
-  return { frequency, weekdays, endDate: clampEndDate(lastDate, assignment.dueDate) };
+/** What deleting "this and following" or stopping the repeat removes after `assignment`. */
+export function listOpenFollowingOccurrences(
+  assignments: Assignment[],
+  assignment: Assignment,
+): Occurrence[] {
+  return listFollowingOccurrences(assignments, assignment).filter(({ status }) => status === 'open');
 }
 
-export function createOccurrence(template: Assignment, dueDate: string, context: WriteContext): Assignment {
-  return { ...copyAssignment(template, dueDate, context), series: template.series };
+/** The id of each series' last occurrence, in one pass. */
+export function listLastOccurrenceIds(assignments: Assignment[]): Set<string> {
+  const lastBySeriesId = new Map<string, Occurrence>();
+  for (const occurrence of assignments.filter(isOccurrence)) {
+    const last = lastBySeriesId.get(occurrence.seriesId);
+    if (!last || occurrence.ruleDate > last.ruleDate) lastBySeriesId.set(occurrence.seriesId, occurrence);
+  }
+  return new Set([...lastBySeriesId.values()].map(({ id }) => id));
 }
 
-/** The dates of the series after `occurrence`, through `endDate`. */
-export function listDatesAfter(occurrence: Assignment, endDate: string): string[] {
-  if (!occurrence.series) return [];
-  return listOccurrenceDates(occurrence.series, endDate).filter((date) => date > occurrence.dueDate);
+export function toTemplate(assignment: Pick<Assignment, keyof SeriesTemplate | 'dueDate'>): SeriesTemplate {
+  const { subjectId, title, type, dueDate, dueTime, priority, reminderOffsets, notes } = assignment;
+  const steps = (assignment.steps ?? []).map((step) =>
+    step.date
+      ? { title: step.title, daysBeforeDue: countDaysBetween(step.date, dueDate) }
+      : { title: step.title },
+  );
+  return { subjectId, title, type, dueTime, priority, reminderOffsets, notes, steps };
 }
 
-export function extendSeries(last: Assignment, endDate: string, context: WriteContext): Assignment[] {
-  return listDatesAfter(last, endDate).map((date) => createOccurrence(last, date, context));
+export function createOccurrence(series: Series, ruleDate: string, context: WriteContext): Occurrence {
+  const { subjectId, title, type, dueTime, priority, reminderOffsets } = series;
+  const steps = series.steps.map((step) => ({
+    id: context.createId(),
+    title: step.title,
+    done: false,
+    date: step.daysBeforeDue === undefined ? undefined : addDays(ruleDate, -step.daysBeforeDue),
+  }));
+  const fields = { subjectId, title, type, dueTime, priority, reminderOffsets, steps };
+  const draft = createDraft({ ...fields, notes: series.notes ?? '', dueDate: ruleDate });
+  return { ...createAssignment(draft, context), seriesId: series.id, ruleDate };
 }
 
-/** One assignment, or every occurrence if the draft repeats. */
-export function createFromDraft(draft: AssignmentDraft, context: WriteContext): Assignment[] {
+/** Saves `assignment` as the first occurrence and the template of a new series. */
+export function startSeries(
+  tables: Tables,
+  assignment: Assignment,
+  repeat: Repeat,
+  context: WriteContext,
+): Tables {
+  const ruleDates = listRepeatDates(repeat, assignment.dueDate);
+  const startDate = ruleDates[0] ?? assignment.dueDate;
+  const first =
+    assignment.status === 'open'
+      ? editAssignment(assignment, { dueDate: startDate }, context.now)
+      : assignment;
+  const series: Series = {
+    id: context.createId(),
+    ...repeat,
+    startDate,
+    ...toTemplate(first),
+    skippedDates: [],
+  };
+  const occurrences = [
+    { ...first, seriesId: series.id, ruleDate: first.dueDate },
+    ...ruleDates
+      .filter((date) => date > first.dueDate)
+      .map((date) => createOccurrence(series, date, context)),
+  ];
+  return saveSeries(tables, series, occurrences);
+}
+
+export function saveSeries(tables: Tables, series: Series, changedOccurrences: Assignment[]): Tables {
+  return {
+    ...tables,
+    series: upsertRows(tables.series, [series]),
+    assignments: upsertRows(tables.assignments, changedOccurrences),
+  };
+}
+
+/** Appends one assignment, or a series and its occurrences in date order if the draft repeats. */
+export function addFromDraft(tables: Tables, draft: AssignmentDraft, context: WriteContext): Tables {
   const assignment = createAssignment(draft, context);
-  if (!draft.repeat) return [assignment];
-  const { endDate, ...rule } = draft.repeat;
-  const first = { ...assignment, series: { id: context.createId(), ...rule, startDate: draft.dueDate } };
-  return [first, ...extendSeries(first, endDate, context)];
+  if (draft.repeat) return startSeries(tables, assignment, draft.repeat, context);
+  return { ...tables, assignments: [...tables.assignments, assignment] };
 }

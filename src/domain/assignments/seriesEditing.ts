@@ -1,15 +1,20 @@
-import { addDays, countDaysBetween } from '../dates';
-import type { Assignment, WriteContext } from '../schema';
-import { type AssignmentDraft, toDraft } from './draft';
+import { isJsonEqual } from '../collections';
+import { countDaysBetween } from '../dates';
+import type { Assignment, Series, Step, Tables, WriteContext } from '../schema';
+import { findById, upsertRows } from '../tables';
+import type { AssignmentDraft } from './draft';
 import { editAssignment } from './editing';
-import { moveRepeat } from './recurrence';
 import {
   createOccurrence,
-  getRepeat,
-  listDatesAfter,
+  isOccurrence,
   listFollowingOccurrences,
+  saveSeries,
   type SeriesScope,
+  startSeries,
+  toTemplate,
 } from './series';
+import { shiftSeries } from './seriesShift';
+import { shiftStepDates } from './steps';
 
 const SHARED_FIELDS = [
   'subjectId',
@@ -21,132 +26,99 @@ const SHARED_FIELDS = [
   'notes',
 ] as const;
 
-interface EditResult {
-  saved: Assignment[];
-  removed: Assignment[];
+/** An edit of one occurrence that the following ones share. */
+interface SharedEdit {
+  series: Series;
+  original: Assignment;
+  changes: Partial<AssignmentDraft>;
 }
 
-function isEqual(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+/** Steps of different occurrences correspond by title. A ticked step is never removed. */
+function applyStepChanges(steps: Step[], before: Step[], after: Step[], context: WriteContext): Step[] {
+  const unmatched = [...before];
+  const keptSteps = steps.flatMap((step) => {
+    const index = unmatched.findIndex(({ title }) => title === step.title);
+    const [previous] = index < 0 ? [] : unmatched.splice(index, 1);
+    if (!previous) return step;
+    const next = findById(after, previous.id);
+    if (!next) return step.done ? step : [];
+    return { ...step, title: next.title, date: step.date === previous.date ? next.date : step.date };
+  });
+  const addedSteps = after
+    .filter(({ id, title }) => !findById(before, id) && !keptSteps.some((step) => step.title === title))
+    .map((step) => ({ ...step, id: context.createId(), done: false }));
+  return [...keptSteps, ...addedSteps];
 }
 
-function listStepTitles(draft: AssignmentDraft): string[] {
-  return draft.steps.map((step) => step.title);
-}
-
-/** Only changed fields propagate, so notes written on a later occurrence survive a rename. */
-function getSharedChanges(before: AssignmentDraft, after: AssignmentDraft): Partial<AssignmentDraft> {
-  const changedFields = SHARED_FIELDS.filter((field) => !isEqual(before[field], after[field]));
-  const changes = Object.fromEntries(changedFields.map((field) => [field, after[field]]));
-  return isEqual(listStepTitles(before), listStepTitles(after))
-    ? changes
-    : { ...changes, steps: after.steps };
-}
-
-function applySharedChanges(
+function applySharedEdit(
   occurrence: Assignment,
-  changes: Partial<AssignmentDraft>,
+  { series, original, changes }: SharedEdit,
   context: WriteContext,
 ): Assignment {
-  const steps = changes.steps?.map(({ title }) => ({
-    id: context.createId(),
-    title,
-    done: occurrence.steps?.some((step) => step.title === title && step.done) ?? false,
-  }));
-  return editAssignment(occurrence, steps ? { ...changes, steps } : changes, context.now);
-}
-
-function hasSamePattern(before: AssignmentDraft, after: AssignmentDraft): boolean {
-  return (
-    before.dueDate === after.dueDate &&
-    before.repeat?.frequency === after.repeat?.frequency &&
-    isEqual(before.repeat?.weekdays, after.repeat?.weekdays)
+  const isOpen = occurrence.status === 'open';
+  // An earlier edit may have changed the template from a later date on, so the original's value counts too.
+  const inheritedFields = SHARED_FIELDS.filter(
+    (field) =>
+      field in changes &&
+      (isOpen || field !== 'dueTime') &&
+      [series, original].some((source) => isJsonEqual(occurrence[field], source[field])),
   );
-}
-
-/** False when the repeat has only followed a new due date. */
-function wasRepeatEdited(before: AssignmentDraft, after: AssignmentDraft): boolean {
-  return !isEqual(before.repeat && moveRepeat(before.repeat, before.dueDate, after.dueDate), after.repeat);
-}
-
-/** The scope that an edit implies, or null if the student has to choose. */
-export function inferEditScope(before: AssignmentDraft, after: AssignmentDraft): SeriesScope | null {
-  if (wasRepeatEdited(before, after)) return 'following';
-  if (!before.repeat) return 'single';
-  const affectsOthers =
-    before.dueDate !== after.dueDate || Object.keys(getSharedChanges(before, after)).length > 0;
-  return affectsOthers ? null : 'single';
-}
-
-function removeOpenAfter(occurrences: Assignment[], endDate: string): EditResult {
-  const removed = occurrences.filter(({ status, dueDate }) => status === 'open' && dueDate > endDate);
-  return { saved: occurrences.filter((occurrence) => !removed.includes(occurrence)), removed };
-}
-
-/**
- * Moves existing occurrences onto a new pattern's dates, so that their ticks and notes are kept.
- * Each moves by `shiftDays`, as the first did, or else to the next free date from that week on.
- */
-function moveOntoPattern(
-  first: Assignment,
-  following: Assignment[],
-  { endDate, shiftDays, fillsGaps }: { endDate: string; shiftDays: number; fillsGaps: boolean },
-  context: WriteContext,
-): EditResult {
-  const dates = new Set(listDatesAfter(first, endDate));
-  const freeDates = new Set(dates);
-  for (const { dueDate } of following) freeDates.delete(addDays(dueDate, shiftDays));
-  const result: EditResult = { saved: [first], removed: [] };
-
-  for (const occurrence of following) {
-    const shiftedDate = addDays(occurrence.dueDate, shiftDays);
-    // Moving it to a later free date would mark future work as done.
-    if (occurrence.status === 'completed' && !dates.has(shiftedDate)) continue;
-    const dueDate = dates.has(shiftedDate)
-      ? shiftedDate
-      : [...freeDates].find((date) => countDaysBetween(shiftedDate, date) > -7);
-    if (dueDate) {
-      freeDates.delete(dueDate);
-      result.saved.push({ ...editAssignment(occurrence, { dueDate }, context.now), series: first.series });
-    } else {
-      result.removed.push(occurrence);
-    }
+  const sharedChanges: Partial<AssignmentDraft> = Object.fromEntries(
+    inheritedFields.map((field) => [field, changes[field]]),
+  );
+  if (changes.steps && isOpen) {
+    const dayCount = countDaysBetween(original.dueDate, occurrence.dueDate);
+    const before = shiftStepDates(original.steps ?? [], dayCount);
+    const after = shiftStepDates(
+      changes.steps,
+      countDaysBetween(changes.dueDate ?? original.dueDate, occurrence.dueDate),
+    );
+    sharedChanges.steps = applyStepChanges(occurrence.steps ?? [], before, after, context);
   }
-  if (fillsGaps) result.saved.push(...[...freeDates].map((date) => createOccurrence(first, date, context)));
-  return result;
+  const hasChanges = Object.keys(sharedChanges).length > 0;
+  return hasChanges ? editAssignment(occurrence, sharedChanges, context.now) : occurrence;
 }
 
-/** Applies an edit to `original` and the occurrences after it. Completed occurrences are never removed. */
-export function editWithFollowing(
+/** Whether the student has to choose between "This one" and "This and following". */
+export function needsScope(
   assignments: Assignment[],
   original: Assignment,
-  draft: AssignmentDraft,
+  changes: Partial<AssignmentDraft>,
+): boolean {
+  const isShared = [...SHARED_FIELDS, 'dueDate', 'steps'].some((field) => field in changes);
+  return isShared && listFollowingOccurrences(assignments, original).length > 0;
+}
+
+/** Saves the changed fields of a form. `changes.repeat` makes a single assignment the first of a new series. */
+export function applyEdit(
+  tables: Tables,
+  original: Assignment,
+  changes: Partial<AssignmentDraft>,
+  scope: SeriesScope,
   context: WriteContext,
-): EditResult {
-  const before = toDraft(original, getRepeat(assignments, original));
-  const changes = getSharedChanges(before, draft);
-  const edited = editAssignment(original, draft, context.now);
-  const following = listFollowingOccurrences(assignments, original).map((occurrence) =>
-    applySharedChanges(occurrence, changes, context),
+): Tables {
+  const series = findById(tables.series, original.seriesId);
+  if (scope === 'single' || !series || !isOccurrence(original)) {
+    const edited = editAssignment(original, changes, context.now);
+    if (changes.repeat && !series) return startSeries(tables, edited, changes.repeat, context);
+    return { ...tables, assignments: upsertRows(tables.assignments, [edited]) };
+  }
+
+  const edit = { series, original, changes };
+  const templateOccurrence = createOccurrence(series, original.dueDate, context);
+  const editedSeries = { ...series, ...toTemplate(applySharedEdit(templateOccurrence, edit, context)) };
+  const following = listFollowingOccurrences(tables.assignments, original).map((occurrence) =>
+    applySharedEdit(occurrence, edit, context),
   );
-
-  if (!draft.repeat) {
-    const { saved, removed } = removeOpenAfter(following, original.dueDate);
-    return { saved: [{ ...edited, series: undefined }, ...saved], removed };
-  }
-
-  const { endDate, ...rule } = draft.repeat;
-  if (!hasSamePattern(before, draft)) {
-    const series = { id: original.series?.id ?? context.createId(), ...rule, startDate: draft.dueDate };
-    const shiftDays = countDaysBetween(original.dueDate, draft.dueDate);
-    // A plain move must not bring back an occurrence that was deleted, such as one in a holiday.
-    const fillsGaps = wasRepeatEdited(before, draft);
-    return moveOntoPattern({ ...edited, series }, following, { endDate, shiftDays, fillsGaps }, context);
-  }
-  if (endDate === before.repeat?.endDate) return { saved: [edited, ...following], removed: [] };
-
-  const { saved, removed } = removeOpenAfter(following, endDate);
-  const addedDates = listDatesAfter(following.at(-1) ?? edited, endDate);
-  const added = addedDates.map((date) => createOccurrence(edited, date, context));
-  return { saved: [edited, ...saved, ...added], removed };
+  const shared = saveSeries(tables, editedSeries, following);
+  const shifted = changes.dueDate
+    ? shiftSeries(shared, editedSeries, original, changes.dueDate, context.now)
+    : shared;
+  return applyEdit(
+    shifted,
+    findById(shifted.assignments, original.id) ?? original,
+    changes,
+    'single',
+    context,
+  );
 }

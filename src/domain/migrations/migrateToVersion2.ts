@@ -1,5 +1,6 @@
 import { migrateMarkLinks } from './migrateMarkLinks';
 import { migrateReminders } from './migrateReminders';
+import { migrateSeries } from './migrateSeries';
 import { isRawObject, type RawObject } from './rawDocument';
 
 function setSchemaVersion(document: RawObject): RawObject {
@@ -7,7 +8,7 @@ function setSchemaVersion(document: RawObject): RawObject {
   return { ...document, settings: isRawObject(settings) ? { ...settings, schemaVersion: 2 } : settings };
 }
 
-const STEPS = [setSchemaVersion, migrateMarkLinks, migrateReminders];
+const STEPS = [setSchemaVersion, migrateMarkLinks, migrateReminders, migrateSeries];
 
 export function migrateToVersion2(document: RawObject): RawObject {
   return STEPS.reduce((migrated, migrate) => migrate(migrated), document);

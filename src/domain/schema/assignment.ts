@@ -9,7 +9,6 @@ import {
   timeSchema,
   titleSchema,
 } from './fields';
-import { seriesSchema } from './series';
 
 export const MAX_NOTES_LENGTH = 2000;
 export const ASSIGNMENT_TYPES = ['homework', 'assignment', 'assessment', 'exam'] as const;
@@ -39,7 +38,11 @@ export const assignmentSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   steps: z.array(stepSchema).optional(),
-  series: seriesSchema.optional(),
+  seriesId: idSchema.optional(),
+  /** The date that the rule gave this occurrence. It identifies and orders it, as iCalendar's RECURRENCE-ID. */
+  ruleDate: dateSchema.optional(),
+  /** Keeps a due date that the student set from following the rule, even where a later rule gives the same date. */
+  isDatePinned: z.boolean().optional(),
   extraReminders: z.array(z.object({ date: dateSchema, time: timeSchema })).optional(),
   snoozedUntil: instantSchema.optional(),
   /** Set on timed calendar imports. `dueDate` and `dueTime` are then derived from it. */
@@ -47,6 +50,9 @@ export const assignmentSchema = z.object({
   /** The calendar event's identity, and its due value at the last import. */
   calendarSource: z.object({ uid: z.string(), due: z.string() }).optional(),
 });
+
+/** The fields that take an occurrence out of its series. */
+export const NO_SERIES = { seriesId: undefined, ruleDate: undefined, isDatePinned: undefined };
 
 export type Assignment = z.infer<typeof assignmentSchema>;
 export type Step = z.infer<typeof stepSchema>;

@@ -1,10 +1,11 @@
 import type * as z from 'zod';
 
 import { achievementSchema } from './achievement';
-import { assignmentSchema } from './assignment';
+import { assignmentSchema, NO_SERIES } from './assignment';
 import { backgroundSchema, sessionSchema } from './focus';
 import { markSchema } from './mark';
 import { reminderSchema } from './reminder';
+import { seriesSchema } from './series';
 import type { Settings } from './settings';
 import { getSubjectNameKey, subjectSchema } from './subject';
 
@@ -35,10 +36,18 @@ const DECLARATIONS = {
       { field: 'name', getKey: ({ name, archived }) => (archived ? null : getSubjectNameKey(name)) },
     ],
   }),
+  series: declareTable({
+    rowSchema: seriesSchema,
+    primaryKey: 'id',
+    references: [{ field: 'subjectId', table: 'subjects', onDelete: 'cascade' }],
+  }),
   assignments: declareTable({
     rowSchema: assignmentSchema,
     primaryKey: 'id',
-    references: [{ field: 'subjectId', table: 'subjects', onDelete: 'cascade' }],
+    references: [
+      { field: 'subjectId', table: 'subjects', onDelete: 'cascade' },
+      { field: 'seriesId', table: 'series', onDelete: NO_SERIES },
+    ],
   }),
   reminders: declareTable({
     rowSchema: reminderSchema,

@@ -1,19 +1,13 @@
+import { deleteAssignments } from '@/domain/assignments/deleteAssignments';
 import type { AssignmentDraft } from '@/domain/assignments/draft';
 import {
   copyAssignment,
-  editAssignment,
   postponeAssignment,
   setAssignmentStatus,
+  toggleStep,
 } from '@/domain/assignments/editing';
-import { getDefaultEndDate } from '@/domain/assignments/recurrence';
-import {
-  createFromDraft,
-  extendSeries,
-  listFollowingOccurrences,
-  type SeriesScope,
-} from '@/domain/assignments/series';
-import { editWithFollowing } from '@/domain/assignments/seriesEditing';
-import { deleteRows } from '@/domain/deletion';
+import { addFromDraft, listOpenFollowingOccurrences, type SeriesScope } from '@/domain/assignments/series';
+import { applyEdit } from '@/domain/assignments/seriesEditing';
 import type { Assignment, WriteContext } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
@@ -22,19 +16,28 @@ import type { StoreContext } from '../context';
 
 export interface AssignmentActions {
   addAssignment(draft: AssignmentDraft): void;
-  updateAssignment(id: string, draft: AssignmentDraft, scope: SeriesScope): void;
+  /** `changes` holds only the fields that the student edited. */
+  updateAssignment(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): void;
+  /** Both changes share one Undo. */
+  updateAndToggleCompleted(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): void;
   deleteAssignment(id: string, scope: SeriesScope): void;
   toggleCompleted(id: string): void;
   duplicateAssignment(id: string): void;
   postponeAssignment(id: string): void;
-  extendSeries(lastOccurrenceId: string): void;
+  toggleStep(assignmentId: string, stepId: string): void;
 }
 
-type UndoKey = 'changed' | 'completed' | 'reopened' | 'duplicated' | 'postponed' | 'extended';
+type UndoKey = 'completed' | 'reopened' | 'duplicated' | 'postponed';
+
+function toggleStatus(assignment: Assignment, now: Date): Assignment {
+  return setAssignmentStatus(assignment, assignment.status === 'open' ? 'completed' : 'open', now);
+}
 
 export function createAssignmentActions({ store, updateTables }: StoreContext): AssignmentActions {
   const findAssignment = (id: string): Assignment | undefined =>
     findById(store.getState().tables.assignments, id);
+  const getToggleUndoKey = (id: string): UndoKey =>
+    findAssignment(id)?.status === 'open' ? 'completed' : 'reopened';
 
   function saveDerivedRows(
     id: string,
@@ -50,29 +53,28 @@ export function createAssignmentActions({ store, updateTables }: StoreContext): 
   }
 
   return {
-    addAssignment: (draft) =>
-      updateTables(({ assignments }, write) => ({
-        assignments: [...assignments, ...createFromDraft(draft, write)],
-      })),
+    addAssignment: (draft) => updateTables((tables, write) => addFromDraft(tables, draft, write)),
 
-    updateAssignment(id, draft, scope) {
+    updateAssignment(id, changes, scope) {
+      const original = findAssignment(id);
+      if (!original || Object.keys(changes).length === 0) return;
+      updateTables((tables, write) => applyEdit(tables, original, changes, scope, write), {
+        message: t('undo.changed', { name: changes.title ?? original.title }),
+      });
+    },
+
+    updateAndToggleCompleted(id, changes, scope) {
       const original = findAssignment(id);
       if (!original) return;
       updateTables(
         (tables, write) => {
-          if (scope === 'single')
-            return {
-              assignments: upsertRows(tables.assignments, [editAssignment(original, draft, write.now)]),
-            };
-          const { saved, removed } = editWithFollowing(tables.assignments, original, draft, write);
-          const assignments = upsertRows(tables.assignments, saved);
-          return deleteRows(
-            { ...tables, assignments },
-            'assignments',
-            removed.map((assignment) => assignment.id),
+          const edited = applyEdit(tables, original, changes, scope, write);
+          const assignments = edited.assignments.map((row) =>
+            row.id === id ? toggleStatus(row, write.now) : row,
           );
+          return { ...edited, assignments };
         },
-        { message: t('undo.changed', { name: draft.title }) },
+        { message: t(`undo.${getToggleUndoKey(id)}`, { name: changes.title ?? original.title }) },
       );
     },
 
@@ -82,32 +84,23 @@ export function createAssignmentActions({ store, updateTables }: StoreContext): 
       updateTables(
         (tables) => {
           const following =
-            scope === 'following' ? listFollowingOccurrences(tables.assignments, assignment) : [];
-          const openFollowing = following.filter(({ status }) => status === 'open');
-          return deleteRows(tables, 'assignments', [id, ...openFollowing.map((occurrence) => occurrence.id)]);
+            scope === 'following' ? listOpenFollowingOccurrences(tables.assignments, assignment) : [];
+          return deleteAssignments(tables, [id, ...following.map((occurrence) => occurrence.id)]);
         },
         { deletedName: assignment.title },
       );
     },
 
-    toggleCompleted(id) {
-      const isOpen = findAssignment(id)?.status === 'open';
-      saveDerivedRows(id, isOpen ? 'completed' : 'reopened', (assignment, { now }) => [
-        setAssignmentStatus(assignment, isOpen ? 'completed' : 'open', now),
-      ]);
-    },
+    toggleCompleted: (id) =>
+      saveDerivedRows(id, getToggleUndoKey(id), (assignment, { now }) => [toggleStatus(assignment, now)]),
 
     duplicateAssignment: (id) =>
-      saveDerivedRows(id, 'duplicated', (assignment, write) => [
-        copyAssignment(assignment, assignment.dueDate, write),
-      ]),
+      saveDerivedRows(id, 'duplicated', (assignment, write) => [copyAssignment(assignment, write)]),
 
     postponeAssignment: (id) =>
       saveDerivedRows(id, 'postponed', (assignment, { now }) => [postponeAssignment(assignment, now)]),
 
-    extendSeries: (id) =>
-      saveDerivedRows(id, 'extended', (last, write) =>
-        extendSeries(last, getDefaultEndDate(last.dueDate), write),
-      ),
+    toggleStep: (assignmentId, stepId) =>
+      saveDerivedRows(assignmentId, null, (assignment, { now }) => [toggleStep(assignment, stepId, now)]),
   };
 }

@@ -62,7 +62,7 @@ export class ReminderModel {
   listWithFollowing(item) {
     return this.items.filter(
       (other) =>
-        other === item || (item.seriesKey && other.seriesKey === item.seriesKey && other.date > item.date),
+        other === item || (item.seriesKey && other.seriesKey === item.seriesKey && other.week > item.week),
     );
   }
 

@@ -1,7 +1,5 @@
-import { createDraft, toDraft } from '@/domain/assignments/draft';
-import { getRepeat } from '@/domain/assignments/series';
+import { createDraft } from '@/domain/assignments/draft';
 import { parseQuickAdd } from '@/domain/quickAdd/parseQuickAdd';
-import { findById } from '@/domain/tables';
 
 import { buildCalendar } from '../../support/builders';
 import { getLocalParts, shiftDate } from './ReminderModel';
@@ -16,15 +14,6 @@ function getDate({ phone, input }) {
 
 function getNewestIds(phone, count) {
   return phone.tables.assignments.slice(-count).map(({ id }) => id);
-}
-
-function editInApp(phone, id, changes, scope) {
-  const assignment = findById(phone.tables.assignments, id);
-  phone.actions.updateAssignment(
-    id,
-    { ...toDraft(assignment, getRepeat(phone.tables.assignments, assignment)), ...changes },
-    scope,
-  );
 }
 
 /** Wraps a command that needs an existing item. It does nothing when there is none. */
@@ -62,6 +51,8 @@ function createItems(context, weekCount) {
       offsets,
       date: shiftDate(dueDate, week * 7),
       seriesKey: repeat && ids[0],
+      week,
+      templateTitle: title,
     })),
   );
 }
@@ -109,8 +100,7 @@ export const CHANGE_COMMANDS = {
 
   edit: withItem((context, item) => {
     const { title, time, offsets } = context.input;
-    editInApp(
-      context.phone,
+    context.phone.actions.updateAssignment(
       item.id,
       { title, dueDate: getDate(context), dueTime: time, reminderOffsets: offsets },
       'single',
@@ -120,15 +110,22 @@ export const CHANGE_COMMANDS = {
   }),
 
   editSteps: withItem(({ phone, model, input }, item) => {
-    editInApp(phone, item.id, { steps: [{ id: 'step', title: input.title, done: true }] }, 'single');
+    phone.actions.updateAssignment(
+      item.id,
+      { steps: [{ id: 'step', title: input.title, done: true }] },
+      'single',
+    );
     model.expireUndo();
   }),
 
   renameWithFollowing: withItem(({ phone, model, input: { title } }, item) => {
     if (title === item.title) return;
-    editInApp(phone, item.id, { title }, 'following');
+    phone.actions.updateAssignment(item.id, { title }, 'following');
     model.expireUndo();
-    for (const occurrence of model.listWithFollowing(item)) occurrence.title = title;
+    const inheritedTitles = [item.title, item.templateTitle];
+    for (const occurrence of model.listWithFollowing(item))
+      if (inheritedTitles.includes(occurrence.title)) occurrence.title = title;
+    for (const other of model.items) if (other.seriesKey === item.seriesKey) other.templateTitle = title;
   }),
 
   postpone: withItem(({ phone, model }, item) => {

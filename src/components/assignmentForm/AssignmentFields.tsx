@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isOccurrence } from '@/domain/assignments/series';
+import type { Assignment } from '@/domain/schema';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/typography';
+
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { LinkedMarkRow, PriorityRow, RemindersRow, TypeRow } from './DetailRows';
+import { DueFields } from './DueFields';
+import { DraftRepeatRow } from './repeat/DraftRepeatRow';
+import { SeriesRepeatRow } from './repeat/SeriesRepeatRow';
+import { StatusLine } from './StatusLine';
+import { StepsField } from './steps/StepsField';
+import { SubjectSelect } from './SubjectSelect';
+
+const TITLE_STYLE = {
+  fontSize: TEXT_SIZES.heading.fontSize,
+  fontFamily: FONT_FAMILIES.semibold,
+  includeFontPadding: false,
+};
+
+interface AssignmentFieldsProps {
+  /** Undefined for a new assignment, and for one that was deleted while the form was open. */
+  original: Assignment | undefined;
+  isNew: boolean;
+}
+
+/** Memoised, because `useForm` renders the screen again after mounting and when `isDirty` changes. */
+export const AssignmentFields = memo(function AssignmentFields({
+  original,
+  isNew,
+}: AssignmentFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openFocusTimer(subjectId: string): void {
+    navigation.navigate('Tabs', { screen: 'Focus', params: { subjectId } }, { pop: true });
+  }
+
+  return (
+    <>
+      <View className="gap-2">
+        {!isNew && original?.status !== 'open' && <StatusLine assignment={original} />}
+        <FormTextField
+          multiline
+          blurOnSubmit
+          enterKeyHint="done"
+          name="title"
+          label={t('common.title')}
+          autoFocus={isNew}
+          style={TITLE_STYLE}
+        />
+        <SubjectSelect />
+        <DueFields />
+      </View>
+      <FormTextField
+        multiline
+        name="notes"
+        label={t('assignmentForm.notes')}
+        placeholder={t('assignmentForm.notesPlaceholder')}
+      />
+      <View>
+        <StepsField original={original} />
+        {original?.status === 'open' && (
+          <Button
+            variant="secondary"
+            icon="timer-outline"
+            label={t('assignmentForm.startFocus')}
+            onPress={() => openFocusTimer(original.subjectId)}
+            className="my-3"
+          />
+        )}
+        {original && <LinkedMarkRow assignmentId={original.id} />}
+        <RemindersRow original={original} />
+        <TypeRow />
+        <PriorityRow />
+        {original && isOccurrence(original) ? <SeriesRepeatRow occurrence={original} /> : <DraftRepeatRow />}
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Repeat } from '@/domain/assignments/recurrence';
+import {
+  findRepeatChangeError,
+  planRepeatChange,
+  type SeriesAnchor,
+  toRepeat,
+} from '@/domain/assignments/repeatChange';
+import { isJsonEqual } from '@/domain/collections';
+import { toDateString } from '@/domain/dates';
+import { useNow } from '@/hooks/useClock';
+import { useActions, useFormatter } from '@/hooks/usePlanner';
+import { describeLostOverrides, describeRepeat, describeRepeatPlan } from '@/locales/describeRepeat';
+
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/Field';
+import { Sheet } from '../../ui/Sheet';
+import { OverrideWarning } from './OverrideWarning';
+import { RepeatFields } from './RepeatFields';
+import { RepeatPreview } from './RepeatPreview';
+
+export function SeriesRepeatSheet({
+  target,
+  onClose,
+}: {
+  target: SeriesAnchor;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { changeRepeat } = useActions();
+  const formatter = useFormatter();
+  const now = new Date(useNow());
+  const { series, anchor } = target;
+  const storedRepeat = toRepeat(series);
+  const [repeat, setRepeat] = useState<Repeat | null>(storedRepeat);
+  const error = repeat && findRepeatChangeError(target, repeat, toDateString(now));
+  const isChanged = !isJsonEqual(repeat, storedRepeat);
+  const plan = isChanged && !error ? planRepeatChange(target, repeat, now) : null;
+  const removed = plan?.removed ?? [];
+
+  function saveRepeat(): void {
+    onClose();
+    changeRepeat(anchor.id, repeat);
+    // With unsaved edits, the form asks before it closes.
+    if (removed.some(({ id }) => id === anchor.id)) navigation.goBack();
+  }
+
+  return (
+    <Sheet
+      title={t('series.repeat')}
+      footer={
+        <Button
+          variant={removed.length > 0 ? 'danger' : 'primary'}
+          label={removed.length > 0 ? t('series.saveAndRemove', { count: removed.length }) : t('series.save')}
+          disabled={!plan}
+          onPress={saveRepeat}
+        />
+      }
+      onClose={onClose}
+    >
+      <RepeatFields value={repeat} defaultRepeat={storedRepeat} onChange={setRepeat} />
+      {error && <FieldError message={t(`validation.${error}`)} />}
+      {!isChanged && (
+        <RepeatPreview
+          heading={describeRepeat(series, series.startDate, formatter)}
+          lines={[t('series.changeHint', { date: formatter.formatDate(anchor.dueDate) })]}
+        />
+      )}
+      {plan && (
+        <RepeatPreview
+          heading={repeat ? describeRepeat(plan.series, plan.series.startDate, formatter) : t('series.stops')}
+          lines={describeRepeatPlan(plan, formatter)}
+        >
+          <OverrideWarning
+            heading={t('series.lost')}
+            lines={describeLostOverrides(removed, series, formatter)}
+          />
+        </RepeatPreview>
+      )}
+    </Sheet>
+  );
+}

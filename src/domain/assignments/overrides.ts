@@ -1,0 +1,36 @@
+import type { Series } from '../schema';
+import { shiftAssignment } from './editing';
+import type { Occurrence } from './series';
+
+const OVERRIDE_KINDS = ['title', 'date', 'notes', 'steps', 'ticks', 'reminders'] as const;
+
+export type OverrideKind = (typeof OVERRIDE_KINDS)[number];
+
+function hasDateOverride({ isDatePinned = false, dueDate, ruleDate }: Occurrence): boolean {
+  return isDatePinned || dueDate !== ruleDate;
+}
+
+/** What the student has put on this occurrence alone, and would lose with it. */
+export function listOverrides(occurrence: Occurrence, series: Series): OverrideKind[] {
+  const { title, notes, steps = [], extraReminders = [] } = occurrence;
+  const isOverridden: Record<OverrideKind, boolean> = {
+    title: title !== series.title,
+    date: hasDateOverride(occurrence),
+    notes: notes !== null && notes !== series.notes,
+    steps: steps.some((step) => !series.steps.some((templateStep) => templateStep.title === step.title)),
+    ticks: steps.some(({ done }) => done),
+    reminders: extraReminders.length > 0,
+  };
+  return OVERRIDE_KINDS.filter((kind) => isOverridden[kind]);
+}
+
+/** Assigns a new rule date. The deadline goes to `dueDate`, unless the work is completed or the student set its date. */
+export function rescheduleOccurrence(
+  occurrence: Occurrence,
+  { ruleDate, dueDate }: Pick<Occurrence, 'ruleDate' | 'dueDate'>,
+  now: Date,
+): Occurrence {
+  if (hasDateOverride(occurrence)) return { ...occurrence, ruleDate, isDatePinned: true };
+  if (occurrence.status === 'completed') return { ...occurrence, ruleDate };
+  return { ...occurrence, ...shiftAssignment(occurrence, dueDate, now), ruleDate };
+}
