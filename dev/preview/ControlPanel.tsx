@@ -61,9 +61,12 @@ function Controls({ api, planner, scheduler }: ControlPanelProps): ReactNode {
       </button>
       <h2>Pending notifications: {pending.length}</h2>
       <ol tabIndex={0} aria-label="Pending notifications">
-        {pending.map(({ id, fireAt, title, body }) => (
+        {pending.map(({ id, fireAt, title, body, isSilent }) => (
           <li key={id}>
-            <strong>{formatMoment(fireAt)}</strong>
+            <strong>
+              {formatMoment(fireAt)}
+              {isSilent && ', silent'}
+            </strong>
             {title} ({body})
           </li>
         ))}

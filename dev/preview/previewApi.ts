@@ -16,6 +16,8 @@ export interface PreviewApi {
   /** Changes the permission as the system settings would. */
   setPermission(permission: PermissionStatus): Promise<void>;
   setForeground(isForeground: boolean): Promise<void>;
+  /** Makes the device reject every request to schedule, or accept them again. */
+  setSchedulingFailure(isFailing: boolean): void;
 }
 
 declare global {
@@ -54,6 +56,7 @@ export function createPreviewApi({ planner, clock, scheduler, system }: PreviewP
       system.changePermission(permission);
       return waitForFollowers();
     },
+    setSchedulingFailure: (isFailing) => scheduler.state.setState({ isFailing }),
     setForeground(isForeground) {
       system.setForeground(isForeground);
       return waitForFollowers();

@@ -87,6 +87,7 @@ body,
   opacity: 0.5;
 }
 .notification .content {
+  white-space: pre-line;
   width: 100%;
   min-height: 44px;
   text-align: left;

@@ -32,6 +32,8 @@ interface DeviceNotificationState {
   permission: PermissionStatus;
   /** The channels that are switched off in Android's settings. */
   disabledChannels: NotificationChannel[];
+  /** While true, `schedule` rejects. */
+  isFailing: boolean;
   /** What the student answers to the system prompt. */
   promptAnswer: PermissionStatus;
 }
@@ -54,6 +56,7 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
     delivered: [],
     permission: 'undetermined',
     disabledChannels: [],
+    isFailing: false,
     promptAnswer: 'granted',
   }));
   const alarmCancellers = new Map<string, () => void>();
@@ -102,6 +105,7 @@ export function createMemoryScheduler(clock: Clock, platform: keyof typeof PLATF
 
     async schedule(id, fireAt, title, body, assignmentId, alertOptions = DEFAULT_ALERT_OPTIONS) {
       if (state.getState().permission !== 'granted') return 'denied';
+      if (state.getState().isFailing) throw new Error(`Injected scheduling failure: id=${id}`);
       const delayMs = Date.parse(fireAt) - clock.now().getTime();
       if (delayMs <= 0 && platform === 'ios') throw new Error(`fireAt is in the past: fireAt=${fireAt}`);
       removePending(id);

@@ -72,3 +72,10 @@ test('a tap for a deleted item shows the list with a message', async () => {
     notice: 'That assignment has been deleted',
   });
 });
+
+test('Undo reopens an item that Done completed', async () => {
+  const { phone, notification } = await launchAfterReminder();
+  phone.scheduler.respond(notification, 'done');
+  phone.actions.undoLastAction();
+  expect(phone.tables.assignments[0].status).toBe('open');
+});

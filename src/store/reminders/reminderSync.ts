@@ -6,8 +6,8 @@ import { runAllSteps } from './runAllSteps';
 
 /** `reminders` is absent: the reconciler writes that table, and must not trigger itself. */
 const PLAN_INPUT_TABLES = ['assignments', 'subjects', 'sessions', 'settings'] as const;
-/** A single failure is retried after two seconds, and is not worth a banner. */
-const MIN_REPORTED_FAILURE_COUNT = 2;
+/** A failure that the first retry repairs is not worth a banner. */
+const MIN_REPORTED_FAILURE_MS = 2000;
 
 export interface ReminderSync {
   /** Shows the system prompt if it can still be shown. */
@@ -32,7 +32,7 @@ export function createReminderSync(context: StoreContext): ReminderSync {
   const { store, services } = context;
   const reconciler = createReconciler(context);
   let shouldReadDevice = true;
-  let failureCount = 0;
+  let failingSince: number | null = null;
 
   async function readPermissions(): Promise<void> {
     const reminders = await services.scheduler.permissionStatus('reminders');
@@ -63,9 +63,10 @@ export function createReminderSync(context: StoreContext): ReminderSync {
     await reconciler.reconcile();
   }
 
-  function setFailureCount(count: number): void {
-    failureCount = count;
-    const isSchedulingFailing = count >= MIN_REPORTED_FAILURE_COUNT;
+  function recordOutcome(isComplete: boolean): void {
+    const now = services.clock.now().getTime();
+    failingSince = isComplete ? null : (failingSince ?? now);
+    const isSchedulingFailing = failingSince !== null && now - failingSince >= MIN_REPORTED_FAILURE_MS;
     if (isSchedulingFailing !== store.getState().isSchedulingFailing) store.setState({ isSchedulingFailing });
   }
 
@@ -73,11 +74,11 @@ export function createReminderSync(context: StoreContext): ReminderSync {
     if (store.getState().status !== 'ready') return;
     try {
       await runAllSteps([refreshFromDevice, reconciler.reconcile, requestPermissionOnce]);
-      setFailureCount(0);
+      recordOutcome(true);
     } catch (error) {
       // The device's state is now uncertain. A failed cancel can make iOS silently drop a later request.
       shouldReadDevice = true;
-      setFailureCount(reconciler.isComplete() ? 0 : failureCount + 1);
+      recordOutcome(reconciler.isComplete());
       throw error;
     }
   }
