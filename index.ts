@@ -8,6 +8,7 @@ import { deviceClock } from '@/services/clock/deviceClock';
 import { deviceDateTimePicker } from '@/services/dateTimePicker/deviceDateTimePicker';
 import { createDeviceErrorLog } from '@/services/errorLog/deviceErrorLog';
 import { deviceFiles } from '@/services/files/deviceFiles';
+import { deviceIncoming } from '@/services/incoming/deviceIncoming';
 import { devicePhotos } from '@/services/photos/devicePhotos';
 import { createDeviceScheduler } from '@/services/scheduler/deviceScheduler';
 import { createDeviceSystem } from '@/services/system/deviceSystem';
@@ -21,6 +22,7 @@ const planner = startPlanner({
   dateTimePicker: deviceDateTimePicker,
   errorLog: createDeviceErrorLog(),
   files: deviceFiles,
+  incoming: deviceIncoming,
   photos: devicePhotos,
   scheduler: createDeviceScheduler(),
   storage: AsyncStorage,

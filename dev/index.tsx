@@ -16,6 +16,7 @@ import { createPreviewApi } from './preview/previewApi';
 import { createBrowserClock } from './standIns/browserClock';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { createBrowserFiles } from './standIns/browserFiles';
+import { createBrowserIncoming } from './standIns/browserIncoming';
 import { browserPhotos } from './standIns/browserPhotos';
 import { createBrowserScheduler } from './standIns/browserScheduler';
 import { createBrowserSystem } from './standIns/browserSystem';
@@ -24,18 +25,20 @@ import { createMemoryErrorLog } from './standIns/memoryErrorLog';
 const clock = createBrowserClock();
 const scheduler = createBrowserScheduler(clock);
 const system = createBrowserSystem(scheduler);
+const incoming = createBrowserIncoming();
 const planner = startPlanner({
   clock,
   dateTimePicker: browserDateTimePicker,
   errorLog: createMemoryErrorLog(),
   files: createBrowserFiles(clock),
+  incoming,
   photos: browserPhotos,
   scheduler,
   storage: AsyncStorage,
   system,
 });
 
-window.preview = createPreviewApi({ planner, clock, scheduler, system });
+window.preview = createPreviewApi({ planner, clock, incoming, scheduler, system });
 addClickTimestamps();
 cancelClickAfterDrag();
 

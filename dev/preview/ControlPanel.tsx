@@ -7,6 +7,7 @@ import type { PermissionStatus } from '@/services/scheduler/ReminderScheduler';
 import type { Planner } from '@/store/planner';
 
 import { createSampleTerm } from '../sampleData/sampleTerm';
+import { chooseFile } from '../standIns/chooseFile';
 import type { MemoryScheduler } from '../standIns/memoryScheduler';
 import type { PreviewApi } from './previewApi';
 
@@ -25,6 +26,11 @@ function Controls({ api, planner, scheduler }: ControlPanelProps): ReactNode {
   const now = useStore(planner.store, (state) => state.now);
   const { clock } = planner.services;
   const [next] = pending;
+
+  async function openChosenFile(): Promise<void> {
+    const file = await chooseFile('.ics');
+    if (file) await api.openFile(new Uint8Array(await file.arrayBuffer()));
+  }
 
   return (
     <aside className="panel" aria-label="Preview controls">
@@ -58,6 +64,10 @@ function Controls({ api, planner, scheduler }: ControlPanelProps): ReactNode {
       <h2>Data</h2>
       <button className="action" onClick={() => api.load(createSampleTerm(clock.now()))}>
         Replace with a sample term
+      </button>
+      <h2>From another app</h2>
+      <button className="action" onClick={openChosenFile}>
+        Open an .ics file with Termlark
       </button>
       <h2>Pending notifications: {pending.length}</h2>
       <ol tabIndex={0} aria-label="Pending notifications">

@@ -3,11 +3,12 @@ import type { PermissionStatus } from '@/services/scheduler/ReminderScheduler';
 import type { Planner } from '@/store/planner';
 
 import type { BrowserClock } from '../standIns/browserClock';
+import type { BrowserIncoming } from '../standIns/browserIncoming';
 import type { BrowserSystem } from '../standIns/browserSystem';
 import type { LocalNotification, MemoryScheduler } from '../standIns/memoryScheduler';
 
 /** The preview's controls, for the panel and for scripts. */
-export interface PreviewApi {
+export interface PreviewApi extends Pick<BrowserIncoming, 'openFile' | 'launchWithFile'> {
   /** The pending notifications, soonest first. */
   pending(): LocalNotification[];
   advance(durationMs: number): Promise<void>;
@@ -29,6 +30,7 @@ declare global {
 interface PreviewParts {
   planner: Planner;
   clock: BrowserClock;
+  incoming: BrowserIncoming;
   scheduler: MemoryScheduler;
   system: BrowserSystem;
 }
@@ -39,9 +41,11 @@ async function waitForFollowers(): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
 }
 
-export function createPreviewApi({ planner, clock, scheduler, system }: PreviewParts): PreviewApi {
+export function createPreviewApi({ planner, clock, incoming, scheduler, system }: PreviewParts): PreviewApi {
   return {
     pending: () => scheduler.state.getState().pending,
+    openFile: incoming.openFile,
+    launchWithFile: incoming.launchWithFile,
     advance(durationMs) {
       clock.advance(durationMs);
       return waitForFollowers();

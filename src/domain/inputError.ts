@@ -19,6 +19,10 @@ export type InputErrorCode =
   | 'webPage'
   | 'truncatedCalendar'
   | 'malformedCalendar'
+  | 'invalidEventDate'
+  | 'invalidRepeat'
+  | 'tooManyRepeats'
+  | 'tooManyCourses'
   | 'unknownTimeZone';
 
 /** A file or stored document that cannot be used. `code` selects the message that the student sees. */

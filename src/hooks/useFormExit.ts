@@ -8,7 +8,7 @@ export interface FormExit {
   confirmDiscard(): void;
   cancelDiscard(): void;
   /** Runs `commit` and leaves without asking. Later calls do nothing, so a double tap saves once. */
-  commitAndClose(commit: () => void): void;
+  commitAndClose(commit: () => void, closeScreen?: () => void): void;
 }
 
 /** Intercepts every way of leaving a form screen while it has unsaved changes. */
@@ -30,11 +30,11 @@ export function useFormExit(isDirty: boolean): FormExit {
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     cancelDiscard: () => setBlockedAction(null),
-    commitAndClose(commit) {
+    commitAndClose(commit, closeScreen = () => navigation.goBack()) {
       if (hasCommitted.current) return;
       hasCommitted.current = true;
       commit();
-      navigation.goBack();
+      closeScreen();
     },
   };
 }

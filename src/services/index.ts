@@ -2,6 +2,7 @@ import type { Clock } from './clock/Clock';
 import type { DateTimePicker } from './dateTimePicker/DateTimePicker';
 import type { ErrorLog } from './errorLog/ErrorLog';
 import type { FileService } from './files/FileService';
+import type { IncomingService } from './incoming/IncomingService';
 import type { PhotoService } from './photos/PhotoService';
 import type { ReminderScheduler } from './scheduler/ReminderScheduler';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -13,6 +14,7 @@ export interface Services {
   dateTimePicker: DateTimePicker;
   errorLog: ErrorLog;
   files: FileService;
+  incoming: IncomingService;
   photos: PhotoService;
   scheduler: ReminderScheduler;
   storage: KeyValueStorage;

@@ -4,8 +4,8 @@ import type { Services } from '@/services';
 import { trackAchievements } from './achievementTracker';
 import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
 import { type BackupActions, createBackupActions } from './actions/backupActions';
-import { type CalendarImportActions, createCalendarImportActions } from './actions/calendarImportActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
+import { type ImportActions, createImportActions } from './actions/importActions';
 import { createMarkActions, type MarkActions } from './actions/markActions';
 import { createReminderActions, type ReminderActions } from './actions/reminderActions';
 import { createSeriesActions, type SeriesActions } from './actions/seriesActions';
@@ -14,6 +14,7 @@ import { createSubjectActions, type SubjectActions } from './actions/subjectActi
 import { createUiActions, type UiActions } from './actions/uiActions';
 import { createUndoActions, type UndoActions } from './actions/undoActions';
 import { createStoreContext } from './context';
+import { subscribeToIncomingFiles } from './incomingFiles';
 import { createPersistence } from './persistence/persistence';
 import { cleanUpPhotos } from './photoCleanup';
 import { createReminderSync } from './reminders/reminderSync';
@@ -24,7 +25,7 @@ import { reloadOnTimeZoneChange } from './timeZoneReload';
 
 export type PlannerActions = AssignmentActions &
   BackupActions &
-  CalendarImportActions &
+  ImportActions &
   FocusActions &
   MarkActions &
   ReminderActions &
@@ -66,6 +67,7 @@ export function startPlanner(services: Services): Planner {
 
   const reminderActions = createReminderActions(context, reminderSync);
   subscribeToResponses(context, reminderActions);
+  subscribeToIncomingFiles(context);
   services.system.subscribeToForeground(handleForegroundChange);
   void persistence.load();
 
@@ -75,7 +77,7 @@ export function startPlanner(services: Services): Planner {
     actions: {
       ...createAssignmentActions(context),
       ...createBackupActions(context, persistence, reminderSync),
-      ...createCalendarImportActions(context, persistence),
+      ...createImportActions(context, persistence),
       ...createFocusActions(context),
       ...createMarkActions(context),
       ...reminderActions,

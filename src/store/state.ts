@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AchievementKey } from '@/domain/achievements';
+import type { ImportSource } from '@/domain/deadlineImport/source';
 import type { NotificationChannel } from '@/domain/reminders/notificationKinds';
 import type { DeviceState, Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
@@ -20,7 +21,10 @@ export interface Recovery {
 
 /** A screen that something outside the navigator asked for. */
 export type NavigationRequest =
-  { target: 'assignment'; assignmentId: string } | { target: 'list' | 'upNext' | 'focus' | 'newSubject' };
+  | { target: 'assignment'; assignmentId: string }
+  | { target: 'importReview'; source: ImportSource }
+  | { target: 'calendarError'; errorReason: string }
+  | { target: 'list' | 'upNext' | 'focus' | 'newSubject' };
 
 export interface PlannerState {
   /** Nothing is saved or scheduled unless this is `ready`. */

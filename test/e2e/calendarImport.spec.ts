@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { buildCalendar, buildCanvasTerm } from '../support/builders';
+import { buildAssignment, buildCalendar, buildCanvasTerm } from '../support/builders';
 import { expect, test } from './support/fixtures';
 
 const CANVAS_TEXT = readFileSync('test/fixtures/calendars/canvas.ics', 'utf8');
@@ -62,4 +62,63 @@ test('any other file gets a message that names the cause', async ({ app, page })
   await app.launchEmpty();
   await pickCalendar(app, '<html>Sign in</html>');
   await expect(page.getByRole('dialog')).toContainText('This is a web page, not a calendar.');
+});
+
+const openFile = (page, text) => page.evaluate((content) => window.preview.openFile(content), text);
+
+test('Back from "Nothing new" links typed work, so that a later move finds it', async ({ app, page }) => {
+  const buildFile = (date) =>
+    buildCalendar('Canvas', [['UID:event-assignment-1', 'SUMMARY:Algebra sheet [Maths]', `DTSTART:${date}`]]);
+  await app.launchWithTables({ assignments: [buildAssignment()] });
+  await openFile(page, buildFile('20270312'));
+  await expect(app.getByRole('heading', 'Nothing new')).toBeVisible();
+  await app.tapButton('Back');
+  await openFile(page, buildFile('20270319'));
+  await app.tapButton('Import 1 item');
+  await expect(app.getRow('Algebra sheet')).toHaveText([/19 Mar/]);
+});
+
+test('a cancelled deadline can be deleted from the review', async ({ app, page }) => {
+  await app.launchEmpty();
+  await openFile(page, CANVAS_TEXT);
+  await app.tapButton('Import 2 items');
+  await openFile(page, CANVAS_TEXT.replace('SUMMARY:Lab report', 'STATUS:CANCELLED\r\n$&'));
+  await app.tapCheckbox(/^Lab report.*Cancelled by your school/);
+  await app.tapButton('Delete 1 item');
+  await expect(app.getRow('Problem set 4 (part b)')).toBeVisible();
+  await expect(app.getRow('Lab report')).toHaveCount(0);
+});
+
+test('Back asks before it drops the student’s choices', async ({ app }) => {
+  await app.launchEmpty();
+  await pickCalendar(app, CANVAS_TEXT);
+  await app.tapCheckbox(/^Lab report/);
+  await app.tapButton('Back');
+  await app.tapButton('Keep editing');
+  await expect(app.getByRole('checkbox', /^Lab report/)).not.toBeChecked();
+});
+
+test('the review names an event that could not be read', async ({ app }) => {
+  await app.launchEmpty();
+  await pickCalendar(
+    app,
+    CANVAS_TEXT.replace('DTSTART:20270318T140000Z', 'DTSTART;TZID=Mars:20270318T140000'),
+  );
+  await expect(app.getText('Its time zone couldn’t be read: Mars').locator('..')).toContainText('Lab report');
+});
+
+test('a file that starts a new install opens the review', async ({ app, page }) => {
+  await app.launch();
+  await page.evaluate((text) => window.preview.launchWithFile(text), CANVAS_TEXT);
+  await app.tapButton('Import 2 items');
+  await expect(app.getRow('Lab report')).toBeVisible();
+});
+
+test('a file opened over a form returns to that form', async ({ app, page }) => {
+  await app.launchWithTables({ assignments: [buildAssignment()] });
+  await app.tapLocator(app.getRow('Algebra sheet'));
+  await app.fillField('Title', 'Half typed');
+  await openFile(page, CANVAS_TEXT);
+  await app.tapButton('Import 2 items');
+  await expect(app.getByRole('textbox', 'Title')).toHaveValue('Half typed');
 });

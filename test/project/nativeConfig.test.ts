@@ -37,6 +37,12 @@ beforeAll(() => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('Android', () => {
+  test('the app offers to open calendar files', () => {
+    const filters = readManifest('main').match(/<intent-filter[^]*?<\/intent-filter>/g);
+    const calendarFilter = filters.find((filter) => filter.includes('android:mimeType="text/calendar"'));
+    expect(calendarFilter).toMatch(/action\.VIEW"[^]*android:scheme="content"[^]*category\.DEFAULT"/);
+  });
+
   test('the release manifest asks only for exact alarms and vibration', () => {
     const removedInRelease = listPermissions('release', { isRemoved: true });
     const permissions = listPermissions('main', { isRemoved: false }).filter(
@@ -110,6 +116,18 @@ describe('Android backup rules', () => {
 });
 
 describe('iOS', () => {
+  test('the app offers to open calendar files', () => {
+    expect(readGeneratedFile('ios/Termlark/Info.plist')).toMatch(
+      /LSItemContentTypes<\/key>\s*<array>\s*<string>com\.apple\.ical\.ics</,
+    );
+  });
+
+  test('an opened file arrives as a copy', () => {
+    expect(readGeneratedFile('ios/Termlark/Info.plist')).toMatch(
+      /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/,
+    );
+  });
+
   const TIME_SENSITIVE_ENTITLEMENT = 'com.apple.developer.usernotifications.time-sensitive';
 
   test('the scene manifest names Expo’s scene delegate', () => {

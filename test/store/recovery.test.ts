@@ -1,5 +1,6 @@
 import { buildAssignment, buildAssignments, buildBackup, buildCanvasTerm } from '../support/builders';
 import { FakePhone, launchPhone } from '../support/FakePhone';
+import { importCalendar } from '../support/imports';
 
 const launchWithAssignment = () => launchPhone({ assignments: [buildAssignment()] });
 
@@ -12,9 +13,7 @@ async function restartWithoutPage(phone, tableName) {
 
 async function launchWithImportedTerm() {
   const phone = await launchPhone();
-  phone.setPickedFile(buildCanvasTerm(150));
-  const { content: review } = await phone.actions.pickCalendar();
-  phone.actions.importCourses(review.courses, review);
+  await importCalendar(phone, buildCanvasTerm(150));
   return phone;
 }
 

@@ -1,5 +1,6 @@
 import { buildAssignments, buildBackup, buildCanvasTerm, buildMark } from '../support/builders';
 import { launchPhone } from '../support/FakePhone';
+import { importCalendar } from '../support/imports';
 
 const launchWithItems = () =>
   launchPhone({ assignments: buildAssignments(3), marks: [buildMark({ assignmentId: 'item-0' })] });
@@ -51,19 +52,13 @@ test.each([
   expect(phone.tables.marks).toMatchObject([{ assignmentId: 'item-0' }]);
 });
 
-async function importCalendar(phone) {
-  phone.setPickedFile(buildCanvasTerm(6));
-  const { content: review } = await phone.actions.pickCalendar();
-  phone.actions.importCourses(review.courses, review);
-}
-
 test.each([
   ['a tick', ({ actions }) => actions.toggleCompleted('item-1')],
   ['a delete', deleteAssignment],
   ['a postponement', ({ actions }) => actions.postponeAssignment('item-1')],
   ['a duplicate', ({ actions }) => actions.duplicateAssignment('item-1')],
   ['deleting a subject', ({ actions }) => actions.deleteSubject('maths', null)],
-  ['a calendar import', importCalendar],
+  ['a calendar import', (phone) => importCalendar(phone, buildCanvasTerm(6))],
   ['a backup import', (phone) => phone.importBackup(buildBackup({ settings: { theme: 'dark' } }))],
 ])('undo reverts %s exactly', async (_description, runAction) => {
   const phone = await launchWithItems();
@@ -97,7 +92,7 @@ test('an earlier action is not offered again after its own five seconds', async 
 
 test('undo keeps a setting that was changed since', async () => {
   const phone = await launchWithItems();
-  await importCalendar(phone);
+  await importCalendar(phone, buildCanvasTerm(6));
   phone.actions.updateSettings({ theme: 'dark' });
   phone.actions.undoLastAction();
   expect([phone.tables.assignments.length, phone.tables.settings.theme]).toEqual([3, 'dark']);
@@ -105,7 +100,7 @@ test('undo keeps a setting that was changed since', async () => {
 
 test('undo is withdrawn when a later row refers to one that it would remove', async () => {
   const phone = await launchWithItems();
-  await importCalendar(phone);
+  await importCalendar(phone, buildCanvasTerm(6));
   phone.actions.startSession({ focusMinutes: 25, breakMinutes: 5 }, phone.tables.subjects.at(-1).id);
   expect(phone.state.undoStack).toEqual([]);
 });

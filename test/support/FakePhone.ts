@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { startPlanner } from '@/store/planner';
 
 import { createMemoryErrorLog } from '../../dev/standIns/memoryErrorLog';
+import { createMemoryIncoming } from '../../dev/standIns/memoryIncoming';
 import { createMemoryScheduler } from '../../dev/standIns/memoryScheduler';
 import { buildTables, getLocalDate } from './builders';
 import { FakeClock } from './FakeClock';
@@ -15,6 +16,7 @@ export class FakePhone {
   lastGoodCopy = null;
   exportedText = null;
   pickedFile = null;
+  launchFileContent = null;
   photoFileNames = [];
   hasTimeZoneChanged = false;
   reloadCount = 0;
@@ -81,6 +83,7 @@ export class FakePhone {
           this.exportedText = null;
         },
       },
+      incoming: createMemoryIncoming(async () => '', this.launchFileContent),
       photos: {
         pickPhoto: async () => ({ uri: 'file:///picked.jpg', width: 4000, height: 3000 }),
         saveCroppedPhoto: async () => {

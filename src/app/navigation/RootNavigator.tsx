@@ -23,7 +23,9 @@ import { BackgroundsScreen } from '../screens/BackgroundsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImportScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
 import { FinalsCalculatorScreen } from '../screens/FinalsCalculatorScreen';
+import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { MarkEditScreen } from '../screens/MarkEditScreen';
+import { PasteListScreen } from '../screens/PasteListScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SubjectEditScreen } from '../screens/SubjectEditScreen';
@@ -45,6 +47,12 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
 }
 
 function followRequest(navigation: NavigationContainerRef<StackParams>, request: NavigationRequest): void {
+  if (request.target === 'importReview') {
+    return navigation.dispatch(StackActions.push('ImportReview', { source: request.source }));
+  }
+  if (request.target === 'calendarError') {
+    return navigation.dispatch(StackActions.push('CalendarImport', { errorReason: request.errorReason }));
+  }
   if (request.target === 'newSubject') return navigation.navigate('SubjectEdit', {});
   if (request.target !== 'assignment') {
     return navigation.dispatch(
@@ -83,6 +91,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AssignmentEdit" getComponent={() => AssignmentEditScreen} />
         <Stack.Screen name="CalendarImport" getComponent={() => CalendarImportScreen} />
+        <Stack.Screen name="PasteList" getComponent={() => PasteListScreen} />
+        <Stack.Screen name="ImportReview" getComponent={() => ImportReviewScreen} />
         <Stack.Screen name="Subjects" getComponent={() => SubjectsScreen} />
         <Stack.Screen name="SubjectEdit" getComponent={() => SubjectEditScreen} />
         <Stack.Screen name="SubjectMarks" getComponent={() => SubjectMarksScreen} />

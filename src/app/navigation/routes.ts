@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ImportSource } from '@/domain/deadlineImport/source';
 import type { AssignmentType } from '@/domain/schema';
 import type { PickedPhoto } from '@/services/photos/PhotoService';
 
@@ -25,7 +26,9 @@ export type StackParams = {
     type?: AssignmentType | null;
     dueDate?: string;
   };
-  CalendarImport: undefined;
+  /** `errorReason` says why a file from another app could not be read. */
+  CalendarImport: { errorReason: string } | undefined;
+  ImportReview: { source: ImportSource };
   /** With `text`, the review opens at once. */
   PasteList: { text?: string } | undefined;
   Subjects: undefined;

@@ -1,64 +1,48 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarReviewForm } from '@/components/calendarImport/CalendarReviewForm';
-import { ReviewSummary } from '@/components/calendarImport/ReviewSummary';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { FileErrorDialog } from '@/components/ui/FileErrorDialog';
 import { Markdown } from '@/components/ui/Markdown';
 import { Screen } from '@/components/ui/Screen';
 import { CALENDAR_EXPORT_HELP } from '@/content/calendarExportHelp';
-import type { CalendarReview, ReviewCourse } from '@/domain/schoolCalendar/review';
 import { useActions } from '@/hooks/usePlanner';
-import type { PickResult } from '@/store/actions/readPickedFile';
 
 import type { ScreenProps } from '../navigation/routes';
 
-export function CalendarImportScreen({ navigation }: ScreenProps<'CalendarImport'>): ReactNode {
+export function CalendarImportScreen({ navigation, route }: ScreenProps<'CalendarImport'>): ReactNode {
   const { t } = useTranslation();
-  const { pickCalendar, importCourses } = useActions();
-  const [result, setResult] = useState<PickResult<CalendarReview> | null>(null);
-  const clearResult = (): void => setResult(null);
+  const { pickCalendar } = useActions();
+  const [errorReason, setErrorReason] = useState(route.params?.errorReason);
 
-  function importAndClose(courses: ReviewCourse[], review: CalendarReview): void {
-    // A second tap arrives after the screen has lost focus.
-    if (!navigation.isFocused()) return;
-    importCourses(courses, review);
-    navigation.popTo('Tabs', { screen: 'Assignments' });
+  async function reviewFile(): Promise<void> {
+    const result = await pickCalendar();
+    if (result.status === 'read') navigation.navigate('ImportReview', { source: result.content });
+    if (result.status === 'failed') setErrorReason(result.reason);
   }
 
-  if (result?.status === 'read' && result.content.courses.length > 0) {
-    return (
-      <CalendarReviewForm
-        review={result.content}
-        onImport={(courses) => importAndClose(courses, result.content)}
-      />
-    );
-  }
   return (
     <Screen
       title={t('calendarImport.title')}
       footer={
-        <Button
-          icon="document-outline"
-          label={t('calendarImport.pickFile')}
-          onPress={async () => setResult(await pickCalendar())}
-        />
+        <>
+          <Button icon="document-outline" label={t('calendarImport.pickFile')} onPress={reviewFile} />
+          <Button
+            variant="secondary"
+            icon="clipboard-outline"
+            label={t('pasteList.title')}
+            onPress={() => navigation.navigate('PasteList')}
+          />
+        </>
       }
     >
       <Markdown source={CALENDAR_EXPORT_HELP} />
-      {result?.status === 'failed' && (
+      {errorReason !== undefined && (
         <FileErrorDialog
           title={t('calendarImport.unreadable')}
-          reason={result.reason}
-          onClose={clearResult}
+          reason={errorReason}
+          onClose={() => setErrorReason(undefined)}
         />
-      )}
-      {result?.status === 'read' && (
-        <Dialog title={t('calendarImport.nothingNew')} closeLabel={t('common.close')} onClose={clearResult}>
-          <ReviewSummary review={result.content} />
-        </Dialog>
       )}
     </Screen>
   );

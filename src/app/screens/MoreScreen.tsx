@@ -25,6 +25,11 @@ export function MoreScreen(): ReactNode {
             onPress={() => navigation.navigate('CalendarImport')}
           />
           <SettingRow
+            icon="clipboard-outline"
+            label={t('pasteList.title')}
+            onPress={() => navigation.navigate('PasteList')}
+          />
+          <SettingRow
             icon="trophy-outline"
             label={t('achievements.title')}
             onPress={() => navigation.navigate('Achievements')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { FormExit } from '@/hooks/useFormExit';
 
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Screen } from './Screen';
 import { SubmitButton } from './SubmitButton';
 
@@ -43,15 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       <Screen title={title} footer={footer}>
         {children}
       </Screen>
-      {exit.isConfirmingDiscard && (
-        <Dialog
-          title={t('form.discardTitle')}
-          message={t('form.discardMessage')}
-          actions={[{ label: t('form.discard'), variant: 'danger', onPress: exit.confirmDiscard }]}
-          closeLabel={t('form.keepEditing')}
-          onClose={exit.cancelDiscard}
-        />
-      )}
+      <DiscardDialog exit={exit} />
     </FormProvider>
   );
 }

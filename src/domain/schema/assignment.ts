@@ -47,8 +47,16 @@ export const assignmentSchema = z.object({
   snoozedUntil: instantSchema.optional(),
   /** Set on timed calendar imports. `dueDate` and `dueTime` are then derived from it. */
   dueInstant: instantSchema.optional(),
-  /** The calendar event's identity, and its due value at the last import. */
-  calendarSource: z.object({ uid: z.string(), due: z.string() }).optional(),
+  /** The calendar event or pasted row that this stands for, as it was at the last import. */
+  calendarSource: z
+    .object({
+      uid: z.string(),
+      due: z.string(),
+      title: z.string().optional(),
+      course: z.string().optional(),
+      sequence: z.int().optional(),
+    })
+    .optional(),
 });
 
 /** The fields that take an occurrence out of its series. */

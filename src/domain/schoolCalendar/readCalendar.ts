@@ -1,36 +1,82 @@
 import type { Due } from '../assignments/due';
-import { parseEvents } from './parseEvents';
+import { groupBy } from '../collections';
+import { InputError } from '../inputError';
+import { parseEvents, type RawEvent } from './parseEvents';
 import { type Classification, createClassifier } from './platforms';
 
 export const MAX_CALENDAR_MEGABYTES = 5;
 
-interface EventContent extends Classification {
-  description: string;
-  isRecurring: boolean;
+type EventContent = Required<Classification> &
+  Pick<RawEvent, 'description' | 'sequence' | 'isRecurring' | 'isCancelled' | 'error'> & {
+    isDeadline: boolean;
+    isUidShared?: boolean;
+  };
+
+export type CalendarEvent = EventContent & (Due | { dueDate: null; dueTime: null });
+
+function toCalendarEvent(rawEvent: RawEvent, classification: Classification): CalendarEvent {
+  const { description, sequence, isRecurring, isCancelled, error, due } = rawEvent;
+  const kind = error ? 'doubtful' : classification.kind;
+  return {
+    ...classification,
+    ...(due ?? { dueDate: null, dueTime: null }),
+    uid: classification.uid ?? rawEvent.uid,
+    aliasUids: [...rawEvent.aliasUids, ...(classification.aliasUids ?? [])],
+    kind,
+    isDeadline: kind === 'deadline',
+    description,
+    sequence,
+    isRecurring,
+    isCancelled,
+    error,
+  };
 }
 
-export type DatedEvent = EventContent & Due;
-type UndatedEvent = EventContent & { dueDate: null; dueTime: null };
-export type CalendarEvent = DatedEvent | UndatedEvent;
+function getQualifiedUid({ uid, title, dueDate }: CalendarEvent): string {
+  return `${uid}:${title}:${dueDate}`;
+}
 
-/** The events of an .ics file, in the local zone. Throws an `InputError` that names the cause for any other text. */
-export function readCalendar(text: string): CalendarEvent[] {
-  const rawEvents = parseEvents(text);
-  const classifyEvent = createClassifier(rawEvents);
-  const eventsByUid = new Map<string, CalendarEvent>();
+/**
+ * Lists an exact repeat once, and gives different events that share a UID one each. Either form of the UID
+ * is an alias of the other, because the next export may have more or fewer of those events.
+ */
+function separateEvents(eventsWithOneUid: CalendarEvent[]): CalendarEvent[] {
+  const events = [
+    ...new Map(
+      eventsWithOneUid.map((event) => [
+        [getQualifiedUid(event), event.course, event.isCancelled].join('\n'),
+        event,
+      ]),
+    ).values(),
+  ];
+  return events.map((event) =>
+    events.length === 1
+      ? { ...event, aliasUids: [getQualifiedUid(event), ...event.aliasUids] }
+      : {
+          ...event,
+          uid: getQualifiedUid(event),
+          aliasUids: [event.uid, ...event.aliasUids],
+          isUidShared: true,
+        },
+  );
+}
 
-  for (const rawEvent of rawEvents) {
-    const { due, description, isRecurring } = rawEvent;
-    const content = { ...classifyEvent(rawEvent), description, isRecurring };
-    const event = due
-      ? { ...content, ...due }
-      : { ...content, isDeadline: false, dueDate: null, dueTime: null };
-
-    // An exact repeat is listed once. Different events that share a UID are all kept.
-    const earlier = eventsByUid.get(event.uid);
-    const isDistinct = earlier && (earlier.title !== event.title || earlier.dueDate !== event.dueDate);
-    const uid = isDistinct ? `${event.uid}:${event.title}:${event.dueDate}` : event.uid;
-    eventsByUid.set(uid, { ...event, uid });
+/** Like `readCalendar`, but with the cancelled events too. */
+export function readAllEvents(text: string, now: Date): CalendarEvent[] {
+  const rawEvents = parseEvents(text, now.getTime());
+  const firstError = rawEvents[0]?.error;
+  if (firstError && firstError.code !== 'invalidEventDate' && rawEvents.every(({ due }) => due === null)) {
+    throw new InputError(firstError.code, firstError.detail);
   }
-  return [...eventsByUid.values()];
+  const classifyEvent = createClassifier(rawEvents);
+  const events = rawEvents.map((rawEvent) => toCalendarEvent(rawEvent, classifyEvent(rawEvent)));
+  return [...groupBy(events, ({ uid }) => uid).values()].flatMap(separateEvents);
+}
+
+/**
+ * The events of an .ics file, in the local zone. A repeating event gives its dates in the year after `now`.
+ * An event that cannot be read has an `error`. Throws an `InputError` that names the cause for any other text.
+ */
+export function readCalendar(text: string, now = new Date()): CalendarEvent[] {
+  return readAllEvents(text, now).filter((event) => !event.isCancelled);
 }

@@ -87,8 +87,6 @@ export const commonStrings = {
     added: 'Added to {{subject}}, due {{due}}',
     completed: '“{{title}}” is done',
     assignmentDeleted: 'That assignment has been deleted',
-    imported_one: '{{count}} item imported',
-    imported_other: '{{count}} items imported',
     saveFailed:
       'Your latest changes aren’t saved yet. Termlark keeps trying. Check that the phone has free space.',
     photoFailed: 'That photo couldn’t be used. Try another one.',

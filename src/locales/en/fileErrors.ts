@@ -21,6 +21,10 @@ export const fileErrorStrings = {
       'This is a web page, not a calendar. Sign in to your school’s site and download the calendar again.',
     truncatedCalendar: 'The calendar is cut short. Download it again.',
     malformedCalendar: 'The calendar has a damaged line: {{detail}}',
-    unknownTimeZone: 'The calendar uses a time zone that this phone doesn’t know: {{detail}}',
+    invalidEventDate: 'The calendar’s dates couldn’t be read.',
+    invalidRepeat: 'The calendar has a repeating event whose dates can’t be worked out.',
+    tooManyRepeats: 'The calendar’s repeating events cover more than {{detail}} dates. Export fewer events.',
+    tooManyCourses: 'It has more than {{detail}} courses. Import fewer at a time.',
+    unknownTimeZone: 'The calendar uses a time zone that couldn’t be read: {{detail}}',
   },
 } as const;

@@ -1,5 +1,6 @@
 import { InputError } from '@/domain/inputError';
 import { describeFileError } from '@/locales/descriptions';
+import type { FileService } from '@/services/files/FileService';
 
 import type { StoreContext } from '../context';
 
@@ -8,20 +9,26 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export type PickResult<Content> =
   { status: 'read'; content: Content } | { status: 'failed'; reason: string } | { status: 'cancelled' };
 
-/** Lets the student pick a file, and parses it. A file over the limit is refused before it is read. */
+/** Describes `error` for the student. An error that is not the input's fault is logged. */
+export function toFailure({ logError }: StoreContext, operation: string, error: unknown): PickResult<never> {
+  if (!(error instanceof InputError)) logError(operation, error);
+  return { status: 'failed', reason: describeFileError(error) };
+}
+
+/** Gets a file, by default from the picker, and parses it. A file over the limit is refused before it is read. */
 export async function readPickedFile<Content>(
-  { services: { files }, logError }: StoreContext,
+  context: StoreContext,
   maxMegabytes: number,
   parseBytes: (bytes: Uint8Array) => Content,
+  getFile: FileService['pickFile'] = () => context.services.files.pickFile(),
 ): Promise<PickResult<Content>> {
   try {
-    const file = await files.pickFile();
+    const file = await getFile();
     if (!file) return { status: 'cancelled' };
     if (file.byteCount > maxMegabytes * BYTES_PER_MEGABYTE)
       throw new InputError('tooLarge', String(maxMegabytes));
     return { status: 'read', content: parseBytes(await file.readBytes()) };
   } catch (error) {
-    if (!(error instanceof InputError)) logError('readPickedFile', error);
-    return { status: 'failed', reason: describeFileError(error) };
+    return toFailure(context, 'readPickedFile', error);
   }
 }

@@ -2,6 +2,7 @@ import { createDraft } from '@/domain/assignments/draft';
 import { parseQuickAdd } from '@/domain/quickAdd/parseQuickAdd';
 
 import { buildCalendar } from '../../support/builders';
+import { confirmReview, reviewCalendar } from '../../support/imports';
 import { getLocalParts, shiftDate } from './ReminderModel';
 
 // Each command applies one event to both the app and the model. `input` holds random values to draw on.
@@ -194,13 +195,13 @@ export const CHANGE_COMMANDS = {
     const { phone, model, input } = context;
     const uid = `event-assignment-${input.index % 3}`;
     const instant = Date.parse(`${getDate(context)}T14:00:00Z`);
-    phone.setPickedFile(
+    const review = await reviewCalendar(
+      phone,
       buildCalendar('Canvas', [
         [`UID:${uid}`, `SUMMARY:${uid} [Maths]`, `DTSTART:${getDate(context).replaceAll('-', '')}T140000Z`],
       ]),
     );
-    const { content: review } = await phone.actions.pickCalendar();
-    phone.actions.importCourses(review.courses, review);
+    confirmReview(phone, review, { isSelected: ({ status }) => status !== 'stored' });
     model.expireUndo();
 
     const { date, time } = getLocalParts(instant);
@@ -219,6 +220,8 @@ export const CHANGE_COMMANDS = {
     } else if (item.importedInstant !== instant && (item.date !== date || item.time !== time)) {
       model.setDue(item, date, time);
       Object.assign(item, { instant, importedInstant: instant });
+    } else {
+      item.importedInstant = instant;
     }
   },
 

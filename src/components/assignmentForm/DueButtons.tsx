@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '../ui/Button';
+import { DateTimeButton } from '../ui/DateTimeButton';
+
+const INITIAL_PICKER_TIME = '09:00';
+
+interface DueButtonsProps {
+  dueDate: string;
+  dueTime: string | null;
+  onChangeDate: (date: string) => void;
+  onChangeTime: (time: string | null) => void;
+}
+
+/** Pickers for a due date and its optional time. */
+export function DueButtons({ dueDate, dueTime, onChangeDate, onChangeTime }: DueButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <DateTimeButton
+        mode="date"
+        label={t('assignmentForm.dueDate')}
+        value={dueDate}
+        onChange={onChangeDate}
+      />
+      <View className="max-w-full grow flex-row items-center gap-2">
+        <DateTimeButton
+          mode="time"
+          label={t('assignmentForm.dueTime')}
+          value={dueTime ?? INITIAL_PICKER_TIME}
+          placeholder={dueTime === null ? t('assignmentForm.noTime') : undefined}
+          onChange={onChangeTime}
+        />
+        {dueTime !== null && (
+          <IconButton icon="close" label={t('assignmentForm.clearTime')} onPress={() => onChangeTime(null)} />
+        )}
+      </View>
+    </View>
+  );
+}

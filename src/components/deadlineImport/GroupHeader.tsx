@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findTargetError, findTargetSubject, type GroupTarget } from '@/domain/deadlineImport/groups';
+import type { ReviewGroup } from '@/domain/deadlineImport/review';
+import { listActiveSubjects } from '@/domain/subjects';
+import { findById } from '@/domain/tables';
+import { useSubjects } from '@/hooks/useSubjects';
+import { describeValidationError } from '@/locales/descriptions';
+
+import { SubjectRadioChips } from '../subjects/SubjectRadioChips';
+import { SubjectSheet } from '../subjects/SubjectSheet';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { FieldError } from '../ui/Field';
+import { Text } from '../ui/Text';
+import { TextInput } from '../ui/TextInput';
+
+interface GroupHeaderProps {
+  name: string;
+  group: ReviewGroup;
+  onChange: (target: GroupTarget) => void;
+}
+
+/** A group's name, and the subject that its items go to. */
+export function GroupHeader({ name, group, onChange }: GroupHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const subjects = listActiveSubjects(useSubjects());
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { target, items } = group;
+  const subject = findById(subjects, target.subjectId);
+  const targetName = subject?.name ?? t('subjects.new');
+  const targetLabel = t('importReview.subjectFor', { course: name, subject: targetName });
+  const error = describeValidationError(findTargetError(target));
+  const storedCount = items.filter(({ status }) => status === 'stored').length;
+  const selectSubject = (subjectId: string | null): void => onChange({ ...target, subjectId });
+  // The source gives no subject for this group, so choosing one is the expected step and takes one tap.
+  const showsAllSubjects = group.name === '' && subjects.length > 0;
+
+  return (
+    <View className="mt-3 gap-1 border-t border-raised pb-1 pt-4">
+      <Text role="heading" variant="heading" numberOfLines={3}>
+        {name}
+      </Text>
+      {showsAllSubjects && (
+        <ChipGroup role="radiogroup" aria-label={targetLabel}>
+          <SubjectRadioChips subjects={subjects} value={target.subjectId} onChange={selectSubject} />
+          <Chip
+            role="radio"
+            icon="add"
+            text={t('subjects.new')}
+            isSelected={!subject}
+            onPress={() => selectSubject(null)}
+          />
+        </ChipGroup>
+      )}
+      <ChipGroup>
+        {!showsAllSubjects && (
+          <Chip
+            text={targetName}
+            label={targetLabel}
+            dotColor={subject?.color}
+            trailingIcon="chevron-down"
+            onPress={() => setIsChoosing(true)}
+          />
+        )}
+        {!subject && (
+          <TextInput
+            label={t('importReview.nameFor', { course: name })}
+            value={target.newName}
+            hasError={error !== undefined}
+            onChangeText={(newName) => onChange({ subjectId: null, newName })}
+            className="grow basis-32"
+          />
+        )}
+      </ChipGroup>
+      {error !== undefined && <FieldError message={error} />}
+      {!subject && findTargetSubject(subjects, target) && (
+        <Text variant="detail" tone="warning">
+          {t('importReview.nameExists')}
+        </Text>
+      )}
+      {storedCount > 0 && (
+        <Text variant="detail" tone="muted">
+          {t('importReview.storedInGroup', { count: storedCount })}
+        </Text>
+      )}
+      {isChoosing && (
+        <SubjectSheet
+          nullChoice={{ label: t('subjects.new'), icon: 'add' }}
+          onSelect={selectSubject}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import { type Due, getDueTimestamp } from '../assignments/due';
+import { DAY_MS, toDateString } from '../dates';
+import type { Tables } from '../schema';
+import { getSourceDue, getSourceTitle } from './links';
+import { type Candidate, type Match, Matcher, type MatchRule } from './Matcher';
+import { serializeDue } from './source';
+
+/** Work with one title a week apart is usually weekly work. */
+const MAX_AMBIGUOUS_MOVE_MS = 6 * DAY_MS;
+/** Students write a deadline at midnight or early in the morning under the evening before. */
+const MAX_TYPED_DISTANCE_MS = DAY_MS / 2;
+
+function listUids({ link, deadline }: Candidate): string[] {
+  return [...deadline.aliasUids, link.uid];
+}
+
+/** Exporters reuse UIDs, so a UID is certain only together with the title or the due value. */
+const UID_RULES: MatchRule[] = [
+  {
+    isCertain: true,
+    listCandidateKeys: (candidate) =>
+      listUids(candidate).map((uid) => [uid, candidate.link.title, candidate.link.due].join('\n')),
+    listAssignmentKeys: (row) => [
+      [row.calendarSource?.uid, getSourceTitle(row), row.calendarSource?.due].join('\n'),
+    ],
+  },
+  {
+    isCertain: true,
+    listCandidateKeys: (candidate) => listUids(candidate).map((uid) => `${uid}\n${candidate.link.title}`),
+    listAssignmentKeys: (row) => [`${row.calendarSource?.uid}\n${getSourceTitle(row)}`],
+  },
+  {
+    isCertain: true,
+    listCandidateKeys: (candidate) => listUids(candidate).map((uid) => `${uid}\n${candidate.link.due}`),
+    listAssignmentKeys: (row) => [`${row.calendarSource?.uid}\n${row.calendarSource?.due}`],
+  },
+];
+
+/** A deadline that was both renamed and moved. */
+const BARE_UID_RULE: MatchRule = {
+  isCertain: false,
+  listCandidateKeys: (candidate) =>
+    candidate.isDeclined || candidate.deadline.isUidShared ? [] : listUids(candidate),
+  listAssignmentKeys: ({ calendarSource }) => (calendarSource ? [calendarSource.uid] : []),
+};
+
+/** Compares both sides as the source has them and as the student has edited them. */
+function createContentRule(matcher: Matcher, getDueKey: (due: Due) => string): MatchRule {
+  const listKeys = (subjectId: string, titles: string[], dues: Due[]): string[] => {
+    const dueKeys = [...new Set(dues.map(getDueKey))];
+    return [...new Set(titles)].flatMap((title) =>
+      dueKeys.map((dueKey) => `${matcher.getTitleKey(subjectId, title)}\n${dueKey}`),
+    );
+  };
+  return {
+    isCertain: false,
+    listCandidateKeys: ({ subjectId, title, due, deadline }) =>
+      subjectId ? listKeys(subjectId, [title, deadline.title], [due, deadline.due]) : [],
+    listAssignmentKeys: (row) =>
+      listKeys(row.subjectId, [row.title, getSourceTitle(row)], [row, getSourceDue(row)]),
+  };
+}
+
+/**
+ * The one rule for whether an incoming deadline is work that is already stored. The strongest evidence goes
+ * first: the UID, then the subject, title and day, then the subject and title alone.
+ * `candidates` are in date order.
+ */
+export function matchCandidates(candidates: Candidate[], tables: Tables, now: number): Map<Candidate, Match> {
+  const isDeadline = ({ deadline }: Candidate): boolean => deadline.kind === 'deadline';
+  const matcher = new Matcher(
+    [...candidates.filter(isDeadline), ...candidates.filter((candidate) => !isDeadline(candidate))],
+    tables.subjects,
+  );
+  const linked = tables.assignments.filter((row) => row.calendarSource);
+  for (const rule of UID_RULES) matcher.matchByKey(linked, rule);
+
+  const yesterday = toDateString(now - DAY_MS);
+  const firstDate = candidates.reduce(
+    (date, { due }) => (due.dueDate < date ? due.dueDate : date),
+    yesterday,
+  );
+  const subjectIds = new Set(candidates.map(({ subjectId }) => subjectId));
+  const recent = tables.assignments.filter(
+    (row) =>
+      subjectIds.has(row.subjectId) && (row.dueDate >= firstDate || getSourceDue(row).dueDate >= firstDate),
+  );
+  matcher.matchByKey(
+    recent,
+    createContentRule(matcher, ({ dueDate, dueTime }) => serializeDue({ dueDate, dueTime })),
+  );
+  matcher.matchByKey(
+    recent,
+    createContentRule(matcher, ({ dueDate }) => dueDate),
+  );
+
+  // Past work drops out of exports and series, so its absence shows a move only if the source reaches back to it.
+  const [first] = candidates;
+  const hasSeries = candidates.some(({ deadline }) => deadline.isRecurring);
+  const coveredFrom = first && !hasSeries ? Math.min(now, getDueTimestamp(first.deadline.due)) : now;
+  const movable = recent.filter(
+    (row) =>
+      row.calendarSource && getDueTimestamp(getSourceDue(row)) >= (row.status === 'open' ? coveredFrom : now),
+  );
+  matcher.matchByProximity(movable, now, (isOnlyPair) => (isOnlyPair ? Infinity : MAX_AMBIGUOUS_MOVE_MS));
+  matcher.matchByKey(linked, BARE_UID_RULE);
+
+  const typed = recent.filter((row) => !row.calendarSource && row.status === 'open');
+  matcher.matchByProximity(typed, now, () => MAX_TYPED_DISTANCE_MS);
+  return matcher.matches;
+}
