@@ -1,15 +1,8 @@
 import { groupBy } from '../collections';
+import type { ColumnRole } from './columns';
 import type { Entry } from './entries';
-import { hasDate, hasFullDate, type RowClause } from './rows';
-import {
-  hasUndecidedDate,
-  isGeneralRule,
-  isProse,
-  type Marker,
-  namesExam,
-  namesNumberedWork,
-  namesWork,
-} from './vocabulary';
+import { hasDate, hasFullDate, hasTitle, isCourse, isDateLed, listClauses, type RowClause } from './rows';
+import { isGeneralRule, isProse, type Marker, namesExam, namesNumberedWork, namesWork } from './vocabulary';
 
 /** A piece of work or an event, as the clause that names it and the clause that dates it. */
 export interface Candidate {
@@ -24,60 +17,56 @@ export interface Candidate {
 }
 
 /** Up to this many lines below a date are a to-do list. More are the description of a lesson. */
-const MAX_ITEM_COUNT = 4;
+const MAX_TO_DO_COUNT = 4;
 
 export function getMarker({ marker, column }: RowClause): Marker | null {
   return marker ?? (column?.role === 'due' || column?.role === 'notDue' ? column.role : null);
 }
 
 /** The undated clause that names the entry as a whole. */
-function findNameClause(clauses: RowClause[]): RowClause | undefined {
-  const titled = clauses.filter((clause) => clause.title !== '' && !hasDate(clause));
-  const findByRole = (role: string): RowClause | undefined =>
-    titled.find(({ column }) => column?.role === role);
-  const others = titled.filter(({ column }) => !column || column.role === 'unknown');
-  const isTimetableRow = !clauses.some(
-    (clause) => hasDate(clause) && clause.isDateFirst && getMarker(clause) === 'due',
-  );
+function findNameClause(entry: Entry): RowClause | undefined {
+  const clauses = listClauses(entry);
+  const names = clauses.filter((clause) => hasTitle(clause) && !hasDate(clause));
+  const unlabelled = names.filter(({ column }) => !column || column.role === 'unknown');
+  const findByRole = (role: ColumnRole): RowClause | undefined =>
+    names.find(({ column }) => column?.role === role);
+  const namedWork =
+    findByRole('work') ?? findByRole('title') ?? unlabelled.find(({ title }) => namesNumberedWork(title));
+  const hasDueDate = clauses.some((clause) => clause.isDateFirst && getMarker(clause) === 'due');
   return (
-    (isTimetableRow ? findByRole('topic') : undefined) ??
+    (hasDueDate ? namedWork : undefined) ??
+    findByRole('topic') ??
     findByRole('work') ??
     findByRole('title') ??
-    others.find(({ title }) => namesNumberedWork(title) && !isTimetableRow) ??
-    findByRole('topic') ??
-    others[0] ??
-    findByRole('course')
+    unlabelled[0] ??
+    findByRole('course') ??
+    entry.body.find(hasTitle)
   );
 }
 
-function pairDatedClauses(entry: Entry): Candidate[] {
-  const clauses = entry.cells.flat();
-  const nameClause = findNameClause(clauses);
-  const rowDateClause = clauses.find((clause) => hasFullDate(clause) && clause.isDateFirst);
-  const isNameFirst = nameClause !== undefined && clauses.indexOf(nameClause) < clauses.findIndex(hasDate);
+/** Pairs each date with the last title in its cell, or else with the entry's name. */
+function pairDatedClauses(entry: Entry, nameClause: RowClause | undefined): Candidate[] {
+  const rowDateClause = listClauses(entry).find((clause) => hasFullDate(clause) && clause.isDateFirst);
+  const isNameLed = nameClause !== undefined && !isCourse(nameClause) && !isDateLed(entry);
 
   return entry.cells.flatMap((cell) => {
+    const hasStages = isNameLed && !rowDateClause && !cell.includes(nameClause);
     let cellTitleClause: RowClause | undefined;
     return cell.flatMap((clause): Candidate[] => {
       // After a name, the words in "Mar 18 in the hall" are a remark.
-      const hasOwnTitle =
-        clause.title !== '' && !(clause.isDateFirst && isNameFirst && !namesWork(clause.title));
+      const hasOwnTitle = hasTitle(clause) && !(isNameLed && clause.isDateFirst && !namesWork(clause.title));
       if (hasOwnTitle) cellTitleClause = clause;
       if (!hasDate(clause) || getMarker(clause) === 'notDue') return [];
       const referenceClause = hasFullDate(clause) ? undefined : rowDateClause;
       if (referenceClause && !cellTitleClause && !getMarker(clause)) return [];
-      const isStage =
-        hasOwnTitle &&
-        isNameFirst &&
-        !rowDateClause &&
-        !cell.includes(nameClause) &&
-        !namesNumberedWork(clause.title);
+      const parentClause =
+        hasStages && hasOwnTitle && !namesNumberedWork(clause.title) ? nameClause : undefined;
       return [
         {
           entry,
           dateClause: clause,
           titleClause: cellTitleClause ?? nameClause,
-          parentClause: isStage ? nameClause : undefined,
+          parentClause,
           referenceClause,
         },
       ];
@@ -85,62 +74,60 @@ function pairDatedClauses(entry: Entry): Candidate[] {
   });
 }
 
-/** Of several dates for one title, a new date beats a due date, which beats the others. Unmarked dates on one line are "set" and "due". */
-function selectDeadlines(candidates: Candidate[]): Candidate[] {
+/** Of one title's dates, a moved date beats a due date, which beats the others. */
+function selectDueDates(candidates: Candidate[]): Candidate[] {
   for (const marker of ['moved', 'due']) {
     const marked = candidates.filter(({ dateClause }) => getMarker(dateClause) === marker);
     if (marked.length > 0) return marked;
   }
+  // Unmarked dates on one line say when the work is set, and then when it is due.
   return candidates.filter(
     ({ dateClause }, index) => dateClause.line !== candidates[index + 1]?.dateClause.line,
   );
 }
 
-/** Whether an undated clause is work that takes the date of its row, as "Due: Sheet 1" does. */
-function isItem(clause: RowClause): boolean {
-  const { title, text, column, marker } = clause;
-  if (getMarker(clause) === 'notDue' || isGeneralRule(text)) return false;
-  if (marker === 'due') return true;
+/** Whether the clause names work by itself, as "Due: Sheet 1" and "Midterm" do. */
+function isWorkItem(clause: RowClause): boolean {
+  const { title, text, column } = clause;
+  if (getMarker(clause) === 'notDue' || isGeneralRule(text) || isProse(title)) return false;
   return (
-    !isProse(title) &&
-    (column?.role === 'due' || column?.role === 'work' || namesExam(title) || namesNumberedWork(title))
+    getMarker(clause) === 'due' || column?.role === 'work' || namesExam(title) || namesNumberedWork(title)
   );
 }
 
-export function findCandidates(entry: Entry): Candidate[] {
-  const dated = [...groupBy(pairDatedClauses(entry), ({ titleClause }) => titleClause).values()].flatMap(
-    selectDeadlines,
-  );
-  const clauses = entry.cells.flat();
-  const isRowDate = (clause: RowClause): boolean => clause.isDateFirst && getMarker(clause) !== 'notDue';
-  let dateClause =
-    clauses.find((clause) => isRowDate(clause) && hasFullDate(clause)) ?? clauses.find(isRowDate);
-  if (!dateClause) return dated;
+/** Pairs the undated work in a timetable's row with the date of that row. */
+function pairUndatedClauses(entry: Entry): Candidate[] {
+  const clauses = listClauses(entry);
+  const rowDates = clauses.filter((clause) => clause.isDateFirst && getMarker(clause) !== 'notDue');
+  let dateClause = rowDates.find(hasFullDate) ?? rowDates[0];
+  if (!dateClause) return [];
 
-  const isToDoList =
-    clauses.every(({ title }) => title === '') &&
-    (dateClause.marker === 'due' || entry.body.length <= MAX_ITEM_COUNT);
-  const dueTitleClauses = new Set(
-    dated.filter((candidate) => getMarker(candidate.dateClause)).map(({ titleClause }) => titleClause),
-  );
-  const items: Candidate[] = [];
+  const isShortBody = entry.body.length <= MAX_TO_DO_COUNT && entry.body.every(({ column }) => !column);
+  const isToDoList = !clauses.some(hasTitle) && (dateClause.marker === 'due' || isShortBody);
+  const isTimetableRow = isDateLed(entry);
+  const candidates: Candidate[] = [];
   for (const clause of getMarker(dateClause) ? entry.body : [...clauses, ...entry.body]) {
     if (hasFullDate(clause) && clause.isDateFirst && !getMarker(clause)) dateClause = clause;
-    if (
-      hasDate(clause) ||
-      clause.title === '' ||
-      dueTitleClauses.has(clause) ||
-      hasUndecidedDate(clause.text)
-    )
-      continue;
-    if (isItem(clause) || (isToDoList && clause.marker !== 'notDue'))
-      items.push({ entry, titleClause: clause, dateClause });
+    if (hasDate(clause) || !hasTitle(clause) || !(isTimetableRow || getMarker(clause))) continue;
+    if (isWorkItem(clause) || (isToDoList && !clause.marker))
+      candidates.push({ entry, titleClause: clause, dateClause });
   }
+  return candidates;
+}
+
+export function findCandidates(entry: Entry): Candidate[] {
+  const pairsByTitle = groupBy(
+    pairDatedClauses(entry, findNameClause(entry)),
+    ({ titleClause }) => titleClause,
+  );
+  const dated = [...pairsByTitle.values()].flatMap(selectDueDates);
+  const settled = isDateLed(entry) ? dated.filter(({ dateClause }) => getMarker(dateClause)) : dated;
+  const settledTitles = new Set(settled.map(({ titleClause }) => titleClause));
+  const items = pairUndatedClauses(entry).filter(({ titleClause }) => !settledTitles.has(titleClause));
 
   // A row with work in it is not offered again under its topic.
-  const itemClauses = new Set(items.flatMap((item) => [item.dateClause, item.titleClause]));
-  const isDistinct = ({ dateClause: clause, titleClause }: Candidate): boolean =>
-    !itemClauses.has(clause) ||
-    (titleClause !== undefined && !itemClauses.has(titleClause) && isItem(titleClause));
+  const itemClauses = new Set(items.flatMap(({ dateClause, titleClause }) => [dateClause, titleClause]));
+  const isDistinct = ({ dateClause, titleClause }: Candidate): boolean =>
+    !itemClauses.has(dateClause) || (titleClause === dateClause && isWorkItem(dateClause));
   return [...dated.filter(isDistinct), ...items];
 }

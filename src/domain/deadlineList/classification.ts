@@ -1,7 +1,9 @@
 import { groupBy } from '../collections';
 import { type Candidate, getMarker } from './candidates';
-import { hasFullDate } from './rows';
+import type { Entry } from './entries';
+import { hasFullDate, hasTitle, isDateLed, listClauses } from './rows';
 import {
+  deniesWork,
   isGeneralRule,
   isProse,
   isWorkHeading,
@@ -9,82 +11,89 @@ import {
   namesExam,
   namesNumberedWork,
   namesWork,
+  startsWithSessionLabel,
 } from './vocabulary';
 
-/** What a candidate's own words say about it. */
+/** What a candidate's own row says about it. */
 type Kind = 'due' | 'exam' | 'work' | 'event' | 'unknown';
 
-/** With more full dates than this, the text is a syllabus, where "Friday" is not the coming Friday. */
-const MAX_MESSAGE_DATE_COUNT = 6;
-const WEEK_DATE = /\b(?:week (?:of|beginning|commencing|starting)|w\/[cb])\b/i;
-
-function getKind({ titleClause, dateClause, parentClause, entry }: Candidate): Kind {
-  const title = titleClause?.title ?? '';
-  if (namesEvent(title) && !titleClause?.marker) return 'event';
-  if (getMarker(dateClause) || (titleClause && getMarker(titleClause) === 'due')) return 'due';
-  if (namesExam(title)) return 'exam';
-  if (titleClause?.column?.role === 'topic' || titleClause?.marker === 'notDue') return 'unknown';
-  const isUnderWorkHeading = entry.columns
-    ? entry.columns.some(({ role }) => role === 'work') && !entry.columns.some(({ role }) => role === 'topic')
-    : isWorkHeading(entry.heading?.text ?? '');
-  const isWork = namesWork(`${title} ${parentClause?.title ?? ''}`) || titleClause?.column?.role === 'work';
-  return isWork || (isUnderWorkHeading && !isProse(title)) ? 'work' : 'unknown';
+interface ClassifiedCandidate {
+  candidate: Candidate;
+  kind: Kind;
+  /** Whether it has the date that leads its row, as in a timetable. */
+  hasRowDate: boolean;
 }
 
-/** Whether the date comes before the title, as in a timetable. */
-export function isDateFirst({ entry, dateClause, titleClause }: Candidate): boolean {
-  if (!titleClause || titleClause === dateClause) return dateClause.isDateFirst;
-  return (
-    titleClause.column?.role === 'topic' ||
-    !entry.cells
-      .slice(0, 2)
-      .some((cell, index) => cell[0] === titleClause && !entry.cells[index - 1]?.[0]?.group)
+/** With more full dates than this, the text is a syllabus, where "Friday" is not the coming Friday. */
+const MAX_MESSAGE_DATE_COUNT = 10;
+const WEEK_DATE = /\b(?:week (?:of|beginning|commencing|starting)|w\/[cb])\b/i;
+
+function isInWorkSection({ columns, heading }: Entry): boolean {
+  const roles = columns?.map(({ role }) => role) ?? [];
+  return !roles.includes('topic') && (roles.includes('work') || isWorkHeading(heading?.text ?? ''));
+}
+
+function getKind({ titleClause, dateClause, parentClause, entry }: Candidate, hasDueCell: boolean): Kind {
+  const { title = '', marker, column } = titleClause ?? {};
+  if (deniesWork(title) || (namesEvent(title) && !marker && !namesWork(title))) return 'event';
+  if (hasDueCell || getMarker(dateClause) || (titleClause && getMarker(titleClause) === 'due')) return 'due';
+  if (marker === 'notDue') return 'unknown';
+  if (namesExam(title)) return 'exam';
+  if (column?.role === 'topic') return 'unknown';
+  if (column?.role === 'work' || namesWork(title) || namesWork(parentClause?.title ?? '')) return 'work';
+  return isInWorkSection(entry) && !startsWithSessionLabel(title) ? 'work' : 'unknown';
+}
+
+function classifyEntry([entry, candidates]: [Entry, Candidate[]]): ClassifiedCandidate[] {
+  const hasDueCell = listClauses(entry).some(
+    (clause) => clause.marker === 'due' && !clause.group && !hasTitle(clause),
   );
+  const isEntryDateLed = isDateLed(entry);
+  return candidates.map((candidate) => ({
+    candidate,
+    kind: getKind(candidate, hasDueCell),
+    hasRowDate: isEntryDateLed && candidate.dateClause.isDateFirst && !getMarker(candidate.dateClause),
+  }));
 }
 
 /** A date for a whole week does not say on which day the work is due. */
-function isApproximate(candidate: Candidate): boolean {
-  const { group, column, text } = candidate.dateClause;
-  if (WEEK_DATE.test(text) || column?.role === 'week') return true;
-  return group?.isRange === true && !getMarker(candidate.dateClause) && isDateFirst(candidate);
+function hasExactDate({ candidate, kind, hasRowDate }: ClassifiedCandidate, isSyllabus: boolean): boolean {
+  const { dateClause, titleClause, referenceClause } = candidate;
+  const { group, column, text } = dateClause;
+  if (!hasFullDate(dateClause)) return referenceClause !== undefined || !(isSyllabus || isGeneralRule(text));
+  if (titleClause?.column?.weekday !== undefined) return true;
+  if (WEEK_DATE.test(text) || column?.role === 'week') return false;
+  return !(group?.isRange && (hasRowDate || kind === 'exam'));
 }
 
-function selectInSection(candidates: Candidate[]): Candidate[] {
-  const kinds = new Map(candidates.map((candidate) => [candidate, getKind(candidate)]));
-  const timetableKinds = candidates.filter(isDateFirst).map((candidate) => kinds.get(candidate));
-  const isTimetable =
-    timetableKinds.filter((kind) => kind === 'unknown' || kind === 'event').length * 2 >
-    timetableKinds.length;
-  const marksDeadlines = timetableKinds.includes('due');
-  const hasEvents = [...kinds.values()].includes('event');
+/** The other rows of a table or list show how to read a row that has no due word. */
+function selectDeadlines(section: ClassifiedCandidate[]): ClassifiedCandidate[] {
+  const days = section.filter(({ hasRowDate }) => hasRowDate);
+  const lessonCount = days.filter(({ kind }) => kind === 'unknown' || kind === 'event').length;
+  const hasTopics = section[0]?.candidate.entry.columns?.some(({ role }) => role === 'topic');
+  const isTimetable = hasTopics || lessonCount * 2 > days.length;
+  const marksDeadlines = section.some(({ kind }) => kind === 'due');
+  const hasEvents = section.some(({ kind }) => kind === 'event');
 
-  return candidates.filter((candidate) => {
-    const kind = kinds.get(candidate);
+  return section.filter(({ candidate, kind, hasRowDate }) => {
     const { title = '', column } = candidate.titleClause ?? {};
-    if (kind === 'event') return false;
     if (kind === 'due' || kind === 'exam') return true;
-    if (column?.role === 'topic' || isProse(title)) return false;
-    if (isDateFirst(candidate) && isTimetable) {
-      return kind === 'work' && !marksDeadlines && (namesNumberedWork(title) || column?.role === 'work');
-    }
-    return (
-      kind === 'work' ||
-      (title !== '' && !hasEvents && !isTimetable && !(marksDeadlines && isDateFirst(candidate)))
-    );
+    if (kind === 'event' || (isProse(title) && !namesNumberedWork(title))) return false;
+    if (kind === 'unknown')
+      return title !== '' && !isTimetable && !hasEvents && !(hasRowDate && marksDeadlines);
+    if (!hasRowDate || !isTimetable) return true;
+    // Where a timetable says what is due, its other work is only being set.
+    return !marksDeadlines && (namesNumberedWork(title) || (column?.role === 'work' && namesWork(title)));
   });
 }
 
-/** The candidates that are deadlines. The other rows of a table show how to read one whose own words do not. */
 export function selectDeadlineCandidates(candidates: Candidate[]): Set<Candidate> {
   const isSyllabus =
     candidates.filter(({ dateClause }) => hasFullDate(dateClause)).length > MAX_MESSAGE_DATE_COUNT;
-
-  function hasExactDate(candidate: Candidate): boolean {
-    const { dateClause, referenceClause } = candidate;
-    if (hasFullDate(dateClause)) return !isApproximate(candidate);
-    return referenceClause !== undefined || !(isSyllabus || isGeneralRule(dateClause.text));
-  }
-
-  const sections = groupBy(candidates, ({ entry }) => entry.columns);
-  return new Set([...sections.values()].flatMap(selectInSection).filter(hasExactDate));
+  const classified = [...groupBy(candidates, ({ entry }) => entry)].flatMap(classifyEntry);
+  const sections = [...groupBy(classified, ({ candidate }) => candidate.entry.columns).values()];
+  const deadlines = sections
+    .flatMap(selectDeadlines)
+    .filter((deadline) => hasExactDate(deadline, isSyllabus));
+  return new Set(deadlines.map(({ candidate }) => candidate));
 }

@@ -1,5 +1,5 @@
 import { findTimes, type TimeMatch } from '../parsing/findTimes';
-import type { Span } from '../parsing/spans';
+import { getSpanText, type Span } from '../parsing/spans';
 import type { DateGroup, DateGroupFinder } from './dateGroups';
 import { cleanRemark, cleanTitle } from './titles';
 import {
@@ -19,7 +19,7 @@ export interface Clause {
   title: string;
   remark: string;
   group: DateGroup | null;
-  time: TimeMatch | null;
+  time?: TimeMatch;
   marker: Marker | null;
   /** Whether the date introduces the clause, as in a timetable. */
   isDateFirst: boolean;
@@ -34,7 +34,7 @@ const REMARK = '\ue002';
 const STATUS = '(?:[Dd]ue|DUE|[Oo]ut|OUT|[Aa]ssigned|[Rr]eleased)';
 const SENTENCE_END = new RegExp(
   [
-    `(?<!\\b(?:[A-Z]|Dr|Mrs?|Ms|Prof|Ch|St|vs))[.!?] (?=[A-Z${DATE}])`,
+    `(?<!\\b(?:[A-Z]|Dr|Jr|Mrs?|Ms|Prof|Ch|St|vs))[.!?] (?=[A-Z${DATE}])`,
     '; ',
     ` (?=${STATUS}: ?[A-Za-z])`,
     `(?<=\\S ${STATUS})[,/& ](?=[^${DATE}]{2,40} ${STATUS}\\b)`,
@@ -53,6 +53,9 @@ const MARKER = new RegExp(
   'gi',
 );
 const DUE_WORD = new RegExp(`\\b(?:${DUE_WORDS})\\b`, 'i');
+const DEADLINE_WORD = new RegExp(`\\b(?:${DUE_WORDS}|${MOVED_WORDS})\\b`, 'i');
+/** After a date, "(Week 9)" and "on Canvas" name nothing. */
+const ONLY_REMARK = /^[ ,)]*(?:\([^()]*\)[ .:]*$|(?:on|in|at|by|to|via|through|before) )/;
 
 function fillSpans(text: string, spans: Span[], mask: string): string {
   const characters = text.split('');
@@ -64,7 +67,7 @@ function fillSpans(text: string, spans: Span[], mask: string): string {
 function maskDatedRemarks(masked: string, text: string): string {
   return masked.replace(BRACKETS_AFTER_DATE, (whole, before: string, brackets: string, start: number) => {
     const isRemark =
-      brackets.includes(DATE) && !DUE_WORD.test(text.slice(start + before.length, start + whole.length));
+      brackets.includes(DATE) && !DEADLINE_WORD.test(text.slice(start + before.length, start + whole.length));
     return isRemark ? before + REMARK.repeat(brackets.length) : whole;
   });
 }
@@ -85,42 +88,66 @@ function findLastMarker(masked: string): Marker | null {
   return notDueWords ? 'notDue' : 'due';
 }
 
+/** The title stands before the date, unless only the words after it name something. */
+function splitTitle(
+  before: string,
+  after: string,
+): Pick<Clause, 'title' | 'remark'> & { isTitleAfter: boolean } {
+  const titleBefore = cleanTitle(before);
+  const titleAfter = ONLY_REMARK.test(after) ? '' : cleanTitle(after);
+  const continuesSentence = /^,? [a-z]/.test(after) && !namesWork(titleBefore) && namesWork(titleAfter);
+  if (isTitle(titleAfter) && (!isTitle(titleBefore) || continuesSentence)) {
+    return { title: titleAfter, remark: titleBefore, isTitleAfter: true };
+  }
+  if (isTitle(titleBefore)) return { title: titleBefore, remark: cleanRemark(after), isTitleAfter: false };
+  return {
+    title: '',
+    remark: startsWithSessionLabel(titleBefore) ? titleBefore : cleanRemark(after),
+    isTitleAfter: false,
+  };
+}
+
+/** The finder's doubts about "noon" and "9:30" do not apply after a due word, or to a cell with nothing else in it. */
+function findListTimes(text: string, groups: DateGroup[]): TimeMatch[] {
+  const hasDueWord = DUE_WORD.test(text);
+  return findTimes(text, groups).filter(
+    ({ isCertain, kind, start, end }) =>
+      isCertain || end - start === text.length || (hasDueWord && kind === 'named'),
+  );
+}
+
 export function parseClauses(text: string, findDateGroups: DateGroupFinder): Clause[] {
   const groups = findDateGroups(text);
-  const times = findTimes(text, groups).filter(({ isCertain }) => isCertain);
+  const times = findListTimes(text, groups);
   const groupsByStart = new Map(groups.map((group) => [group.start, group]));
-  const timesByEnd = new Map(times.map((time) => [time.end, time]));
+  const timesByStart = new Map(times.map((time) => [time.start, time]));
   const masked = maskDatedRemarks(fillSpans(fillSpans(text, times, TIME), groups, DATE), text);
   const textWithoutTimes = fillSpans(text, times, ' ');
 
-  function toClause({ start, end }: Span): Clause {
-    const maskedClause = masked.slice(start, end);
-    const group =
-      (maskedClause.includes(DATE) && groupsByStart.get(start + maskedClause.indexOf(DATE))) || null;
-    const { start: dateStart, end: dateEnd } = group ?? { start: end, end };
-    const before = textWithoutTimes.slice(start, dateStart);
-    const after = textWithoutTimes.slice(dateEnd, end);
-    const [titleBefore, titleAfter] = [
-      cleanTitle(before),
-      /^\W*\([^()]*\)\W*$/.test(after.slice(0, 200)) ? '' : cleanTitle(after),
-    ];
-    const isTitleAfter =
-      isTitle(titleAfter) &&
-      (!isTitle(titleBefore) ||
-        (/^,? [a-z]/.test(after) && !namesWork(titleBefore) && namesWork(titleAfter)));
-    const title = isTitleAfter ? titleAfter : titleBefore;
-    const hasDueWord = DUE_WORD.test(text.slice(dateStart, dateEnd));
-    const marker = findLastMarker(masked.slice(start, isTitleAfter ? end : dateEnd));
+  function toClause(span: Span): Clause {
+    const maskedText = getSpanText(masked, span);
+    const findMask = (mask: string): number =>
+      maskedText.includes(mask) ? span.start + maskedText.indexOf(mask) : -1;
+    const group = groupsByStart.get(findMask(DATE)) ?? null;
+    const dateSpan = group ?? { start: span.end, end: span.end };
+    const { title, remark, isTitleAfter } = splitTitle(
+      textWithoutTimes.slice(span.start, dateSpan.start),
+      textWithoutTimes.slice(dateSpan.end, span.end),
+    );
+    // The masks hide a due word that is part of the date or the time.
+    const isDateDue = DUE_WORD.test(getSpanText(text, dateSpan));
+    const marker = isDateDue
+      ? null
+      : findLastMarker(masked.slice(span.start, isTitleAfter ? span.end : dateSpan.end));
+    const hasDueWord = group?.hasDueWord || DUE_WORD.test(getSpanText(text, span));
     return {
-      text: text.slice(start, end).trim(),
-      title: isTitle(title) ? title : '',
-      remark: cleanRemark(isTitleAfter ? before : after),
+      text: getSpanText(text, span).trim(),
+      title,
+      remark,
       group,
-      time: timesByEnd.get(start + maskedClause.lastIndexOf(TIME) + 1) ?? null,
-      marker: hasDueWord
-        ? 'due'
-        : (marker ?? (group?.hasDueWord || DUE_WORD.test(text.slice(start, end)) ? 'due' : null)),
-      isDateFirst: group !== null && (!isTitle(titleBefore) || startsWithSessionLabel(titleBefore)),
+      time: timesByStart.get(findMask(TIME)),
+      marker: marker ?? (hasDueWord ? 'due' : null),
+      isDateFirst: group !== null && (isTitleAfter || title === '' || startsWithSessionLabel(title)),
     };
   }
 

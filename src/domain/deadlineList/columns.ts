@@ -1,4 +1,5 @@
 import { findTimes, type TimeMatch } from '../parsing/findTimes';
+import { createWordPattern, parseWeekday, WEEKDAY } from '../parsing/vocabulary';
 import { isProse, isWorkHeading, namesWork } from './vocabulary';
 
 export type ColumnRole =
@@ -9,8 +10,13 @@ export interface Column {
   /** The header without words such as "due date": "Draft" for "Draft due". */
   name: string;
   /** The time in a header such as "Due (5pm)". */
-  time: TimeMatch | null;
+  time?: TimeMatch;
+  /** Set in a timetable with a column for each weekday. */
+  weekday?: number;
 }
+
+const WEEKDAY_LABEL = createWordPattern(WEEKDAY);
+const MAX_COLUMN_COUNT = 30;
 
 /** The first match wins, so "Date set" is not a due date and "Homework due" is. */
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
@@ -23,6 +29,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['week', /^(?:week|wk)\b/i],
   ['course', /^(?:course|subject|class|module)(?: name| code| title)?$/i],
   ['topic', /\b(?:topics?|lectures?|lessons?|themes?|content|agenda|events?)\b/i],
+  ['topic', WEEKDAY_LABEL],
   ['work', /^(?:work|to[- ]do)$/i],
   ['title', /\b(?:title|name|description|details?|item|activity|what)\b/i],
   [
@@ -34,8 +41,9 @@ const DATE_ROLES: ColumnRole[] = ['notDue', 'due', 'date'];
 const DATE_WORDS = /\(.*|\b(?:due|deadlines?|dates?|number|no)\b\.?|#/gi;
 
 export function findColumnRole(label: string): ColumnRole {
-  // A number makes it an item, such as "Homework 1 due".
-  if (isProse(label) || /^[^(]*\d(?![\d:.]* ?[ap]\.?m)/i.test(label)) return 'unknown';
+  // A number makes it an item, such as "Homework 1 due" or Canvas's "due by 5pm".
+  if (isProse(label) || /^[^(]*\d(?![\d:.]* ?[ap]\.?m)/i.test(label) || /^due by \d/.test(label))
+    return 'unknown';
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
   return role ?? (namesWork(label) || isWorkHeading(label) ? 'work' : 'unknown');
 }
@@ -44,17 +52,23 @@ export function isDateColumn({ role }: Column): boolean {
   return DATE_ROLES.includes(role);
 }
 
+export function hasTwoDateRoles(columns: Column[] | null): boolean {
+  const roles = new Set(columns?.map(({ role }) => role));
+  return [...DATE_ROLES, 'week' as const].filter((role) => roles.has(role)).length >= 2;
+}
+
 export function toColumn(label: string): Column {
   return {
     role: findColumnRole(label),
     name: label.replace(DATE_WORDS, '').trim(),
-    time: findTimes(label, [])[0] ?? null,
+    time: findTimes(label, [])[0],
+    weekday: WEEKDAY_LABEL.test(label) ? parseWeekday(label) : undefined,
   };
 }
 
 /** The columns that `labels` name, or null if they are not the header of a table with dates. */
 export function parseHeader(labels: string[]): Column[] | null {
-  if (labels.length < 2) return null;
+  if (labels.length < 2 || labels.length > MAX_COLUMN_COUNT) return null;
   const columns = labels.map(toColumn);
   const knownCount = columns.filter(({ role }) => role !== 'unknown').length;
   const hasDates = columns.some((column) => isDateColumn(column) || column.role === 'week');

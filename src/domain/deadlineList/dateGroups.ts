@@ -1,5 +1,5 @@
 import { padTwoDigits } from '../dates';
-import { type DateMatch, findDates } from '../parsing/findDates';
+import { type DateMatch, type DateOptions, findDates } from '../parsing/findDates';
 import type { Span } from '../parsing/spans';
 
 export interface ListDate {
@@ -18,6 +18,7 @@ export interface DateGroup extends Span {
   dates: ListDate[];
   isRange: boolean;
   hasDueWord: boolean;
+  kind: DateMatch['kind'];
 }
 
 export type DateGroupFinder = (text: string) => DateGroup[];
@@ -25,11 +26,11 @@ export type DateGroupFinder = (text: string) => DateGroup[];
 const LIST_CONNECTOR = /^ ?(?:[,&/+]|,? ?and|or) ?$/i;
 const RANGE_CONNECTOR = /^ ?(?:[-–—→]|->|to|through) ?$/i;
 const WEEKDAY_CONNECTOR = /^[ ,(:-]*$/;
-const FURTHER_DAY = /(?: ?[,&/]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[,&;)(–-]|and |: )))/giy;
+const FURTHER_DAY = /( ?[,&/–-]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[,&;)(]|and |: )))/giy;
 const MAX_FURTHER_DAYS_LENGTH = 60;
 const LEAP_YEAR = 2000;
 
-function isFullDate({ kind }: DateMatch): boolean {
+function isFullDate({ kind }: DateMatch | DateGroup): boolean {
   return kind === 'calendar' || kind === 'numeric';
 }
 
@@ -82,23 +83,38 @@ function toGroup(match: DateMatch, textAfter: string, dayFirst: boolean): DateGr
   const furtherDays = kind === 'calendar' && !rangeEndDate ? [...textAfter.matchAll(FURTHER_DAY)] : [];
   const days = rangeEndDate
     ? [rangeEndDate.slice(-2)]
-    : furtherDays.map(([, day]) => padTwoDigits(Number(day)));
+    : furtherDays.map(([, , day]) => padTwoDigits(Number(day)));
   return {
     start,
     end: furtherDays.reduce((index, [phrase]) => index + phrase.length, end),
     dates: [first, ...days.map((day) => ({ ...first, date: first.date.slice(0, -2) + day, weekday: null }))],
-    isRange: rangeEndDate !== null,
+    isRange: rangeEndDate !== null || RANGE_CONNECTOR.test(furtherDays[0]?.[1] ?? ''),
     hasDueWord,
+    kind,
   };
+}
+
+/** In "18th & 25th April" the first day is in the month of the second. */
+function borrowMonth(group: DateGroup, source: ListDate): void {
+  group.dates = group.dates.map(({ date, weekday }) => ({
+    ...source,
+    date: source.date.slice(0, -2) + date.slice(-2),
+    weekday,
+  }));
+  group.kind = 'calendar';
 }
 
 /** Adds `next` to `group` if `gap`, the text between them, connects them. */
 function mergeGroup(group: DateGroup, gap: string, next: DateGroup): boolean {
-  const [isWeekday, isNextWeekday] = [group, next].map(({ dates }) => dates[0]?.isRelative);
   if (next.hasDueWord) return false;
-  if (isWeekday !== isNextWeekday && WEEKDAY_CONNECTOR.test(gap)) {
-    if (isWeekday) group.dates = next.dates;
-  } else if (RANGE_CONNECTOR.test(gap) || LIST_CONNECTOR.test(gap)) {
+  const isConnected = RANGE_CONNECTOR.test(gap) || LIST_CONNECTOR.test(gap);
+  if (isConnected && group.kind === 'ordinal' && next.kind === 'calendar' && next.dates[0])
+    borrowMonth(group, next.dates[0]);
+
+  if (isFullDate(group) !== isFullDate(next) && WEEKDAY_CONNECTOR.test(gap)) {
+    // "Friday (3/19)" and "3/19, Friday" are one date.
+    if (isFullDate(next)) Object.assign(group, { dates: next.dates, kind: next.kind });
+  } else if (isConnected) {
     group.dates.push(...next.dates);
     group.isRange = RANGE_CONNECTOR.test(gap);
   } else {
@@ -108,35 +124,39 @@ function mergeGroup(group: DateGroup, gap: string, next: DateGroup): boolean {
   return true;
 }
 
-/** Returns a finder for the cells of one list, which reads each date in the style of the whole list. */
-export function createDateGroupFinder(
-  cells: string[],
-  { now, dayFirst: defaultDayFirst }: { now: Date; dayFirst: boolean },
-): DateGroupFinder {
-  const fullDates = cells
-    .flatMap((cell) => findDates(cell, { now, dayFirst: defaultDayFirst }))
-    .filter(isFullDate);
-  const dayFirst = inferDayFirst(fullDates, defaultDayFirst);
-  const isNumericStyle = fullDates.filter(isShortNumeric).length * 2 >= fullDates.length;
-
-  // Leaves out the fraction in "Questions 1/2" and the ordinal in "3rd draft".
-  function isPlausible(match: DateMatch): boolean {
-    if (match.isCertain || match.hasDueWord) return true;
-    return isShortNumeric(match) ? isNumericStyle : match.kind !== 'ordinal';
+function groupMatches(text: string, matches: DateMatch[], dayFirst: boolean): DateGroup[] {
+  const groups: DateGroup[] = [];
+  for (const [index, match] of matches.entries()) {
+    const previous = groups.at(-1);
+    if (previous && match.start < previous.end) continue;
+    const next = matches[index + 1];
+    const limit = next && isFullDate(next) ? next.start : match.end + MAX_FURTHER_DAYS_LENGTH;
+    const group = toGroup(match, text.slice(match.end, limit), dayFirst);
+    if (!previous || !mergeGroup(previous, text.slice(previous.end, group.start), group)) groups.push(group);
   }
+  return groups;
+}
+
+/** Returns a finder for the cells of one list, which reads each date in the style of the whole list. */
+export function createDateGroupFinder(cells: string[], options: DateOptions): DateGroupFinder {
+  const matchesByCell = new Map([...new Set(cells)].map((cell) => [cell, findDates(cell, options)]));
+  const fullDates = [...matchesByCell.values()].flat().filter(isFullDate);
+  const isNumericStyle = fullDates.filter(isShortNumeric).length * 2 > fullDates.length;
+  // Among named months, "Questions 1/2" is no date.
+  const isPlausible = (match: DateMatch): boolean =>
+    isNumericStyle ||
+    !isShortNumeric(match) ||
+    match.isCertain ||
+    match.hasDueWord ||
+    match.written.weekday !== null;
+  const dayFirst = inferDayFirst(fullDates.filter(isPlausible), options.dayFirst);
 
   return (text) => {
-    const groups: DateGroup[] = [];
-    const matches = findDates(text, { now, dayFirst }).filter(isPlausible);
-    for (const [index, match] of matches.entries()) {
-      const previous = groups.at(-1);
-      if (previous && match.start < previous.end) continue;
-      const next = matches[index + 1];
-      const limit = next && isFullDate(next) ? next.start : match.end + MAX_FURTHER_DAYS_LENGTH;
-      const group = toGroup(match, text.slice(match.end, limit), dayFirst);
-      if (!previous || !mergeGroup(previous, text.slice(previous.end, group.start), group))
-        groups.push(group);
-    }
-    return groups;
+    const matches = (matchesByCell.get(text) ?? findDates(text, options)).filter(isPlausible);
+    // Among full dates, a doubtful "Sun", "today" or "3rd" is part of a title.
+    return groupMatches(text, matches, dayFirst).filter(
+      (group) =>
+        fullDates.length === 0 || isFullDate(group) || group.hasDueWord || !group.dates[0]?.isDoubtful,
+    );
   };
 }

@@ -1,19 +1,20 @@
 import { groupBy } from '../collections';
 import type { Candidate } from './candidates';
-import { hasDate, type RowClause } from './rows';
+import type { Entry } from './entries';
+import { hasDate, hasTitle, isCourse, listClauses, type RowClause } from './rows';
 import { isProse, startsWithSessionLabel } from './vocabulary';
 
 export interface Description {
   candidate: Candidate;
   title: string;
   notes: string;
-  /** The other cells of a row that has no other candidate. */
+  course: string | null;
+  /** The other clauses that went into the description. */
   details: RowClause[];
-  /** Set if the title includes it. */
-  heading?: RowClause;
 }
 
 const MAX_DETAIL_COUNT = 10;
+const LEADING_NAME = /^(.{3,60}?)(?: [-–—]|:) (.+)/;
 const ITEM_NUMBER = /^#?\d{1,2}[a-z]?$/;
 
 function joinTitles(...titles: (string | undefined)[]): string {
@@ -23,45 +24,56 @@ function joinTitles(...titles: (string | undefined)[]): string {
 /** A row such as "3, Mar 16" under the header "Essay, Due" is "Essay 3". */
 function getNumberedTitle({ entry }: Candidate, details: RowClause[]): string {
   const number = details.find(({ text }) => ITEM_NUMBER.test(text));
-  const name = number?.column?.name || entry.columns?.find(({ role }) => role === 'work')?.name;
+  const name =
+    (number?.column?.role === 'unknown' && number.column.name) ||
+    entry.columns?.find(({ role }) => role === 'work')?.name;
   return [name || entry.heading?.title, number?.text].filter(Boolean).join(' ');
 }
 
-function describeEntry(candidates: Candidate[]): Description[] {
+/** A name that is followed by its instructions: "Essay - Compare two of the poems that…". */
+function splitInstructions(text: string): string[] {
+  const [, name = '', instructions = ''] = LEADING_NAME.exec(text) ?? [];
+  return isProse(instructions) ? [name, instructions] : [text];
+}
+
+function isNote(clause: RowClause): boolean {
+  const isOtherField = clause.marker !== null || isCourse(clause) || clause.column?.role === 'notDue';
+  return !isOtherField && (hasTitle(clause) || clause.text.includes('%'));
+}
+
+function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[] {
   const usedClauses = new Set(
     candidates.flatMap(({ titleClause, parentClause }) => [titleClause, parentClause]),
   );
-  const siblingsByTitle = groupBy(candidates, ({ titleClause }) => titleClause);
-  const details = (candidates[0]?.entry.cells.flat() ?? [])
+  const candidatesByTitle = groupBy(candidates, ({ titleClause }) => titleClause);
+  const details = listClauses(entry)
     .filter((clause) => !usedClauses.has(clause) && !hasDate(clause))
     .slice(0, MAX_DETAIL_COUNT);
-  const detailNotes = details
-    .filter(
-      ({ text, title, column, marker }) =>
-        (title !== '' || text.includes('%')) &&
-        !marker &&
-        column?.role !== 'course' &&
-        column?.role !== 'notDue',
-    )
-    .map(({ text }) => text);
+  const detailNotes = details.filter(isNote).map(({ text }) => text);
+  const course = listClauses(entry).find(isCourse)?.text ?? null;
 
   return candidates.map((candidate) => {
     const { titleClause, dateClause, parentClause } = candidate;
-    const name = joinTitles(parentClause?.title, titleClause?.title ?? getNumberedTitle(candidate, details));
-    const remark =
-      dateClause === titleClause || dateClause.title === '' ? dateClause.remark : dateClause.title;
-    const hasSiblings = (siblingsByTitle.get(titleClause)?.length ?? 0) > 1;
-    if (hasSiblings && startsWithSessionLabel(remark)) {
-      return { candidate, details, title: `${name} (${remark})`, notes: detailNotes.join('\n') };
-    }
-    const title = hasSiblings ? joinTitles(name, dateClause.column?.name) : name;
-    return { candidate, details, title, notes: [remark, ...detailNotes].filter(Boolean).join('\n') };
+    const [name, instructions] = splitInstructions(
+      titleClause?.title ?? getNumberedTitle(candidate, details),
+    );
+    const remark = dateClause !== titleClause && hasTitle(dateClause) ? dateClause.title : dateClause.remark;
+    // The column or the week tells the dates of one title apart.
+    const hasSeveralDates = candidatesByTitle.get(titleClause)?.length !== 1;
+    const isWeekInTitle = hasSeveralDates && startsWithSessionLabel(remark);
+    const title = joinTitles(
+      parentClause?.title,
+      name,
+      hasSeveralDates ? dateClause.column?.name : undefined,
+    );
+    const notes = [instructions, !isWeekInTitle && remark, ...detailNotes].filter(Boolean).join('\n');
+    return { candidate, title: isWeekInTitle ? `${title} (${remark})` : title, notes, course, details };
   });
 }
 
 /** The title and notes of each candidate. A title that occurs under several headings starts with its own. */
 export function describeCandidates(candidates: Candidate[]): Description[] {
-  const descriptions = [...groupBy(candidates, ({ entry }) => entry).values()].flatMap(describeEntry);
+  const descriptions = [...groupBy(candidates, ({ entry }) => entry)].flatMap(describeEntry);
   const ambiguousTitles = new Set(
     [...groupBy(descriptions, ({ title }) => title)]
       .filter(([, group]) => new Set(group.map(({ candidate }) => candidate.entry.heading)).size > 1)
@@ -73,7 +85,11 @@ export function describeCandidates(candidates: Candidate[]): Description[] {
       !isProse(heading.title) &&
       ambiguousTitles.has(description.title) &&
       !/\d/.test(description.title)
-      ? { ...description, heading, title: joinTitles(heading.title, description.title) }
+      ? {
+          ...description,
+          details: [...description.details, heading],
+          title: joinTitles(heading.title, description.title),
+        }
       : description;
   });
 }

@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '../dates';
+import { addDays, countDaysBetween, getWeekday } from '../dates';
 import { dateSchema } from '../schema';
 import type { Candidate } from './candidates';
 import type { ListDate } from './dateGroups';
@@ -10,8 +10,12 @@ interface DueDate {
   isDoubtful: boolean;
 }
 
-function resolveDate({ date, isYearMissing }: ListDate, yearStart: string): string {
-  return isYearMissing ? placeInYear(date, yearStart) : date;
+/** An older date is that of a source or of a historical event. */
+const MAX_PAST_DAYS = 366;
+
+/** The date with its year, or undefined if there is no such day. */
+function completeDate({ date, isYearMissing }: ListDate, yearStart: string): string | undefined {
+  return dateSchema.safeParse(isYearMissing ? placeInYear(date, yearStart) : date).data;
 }
 
 /** Work is due at the end of a range, but an exam can be on its first day. */
@@ -20,18 +24,28 @@ function selectDates({ dateClause: { group }, titleClause }: Candidate): ListDat
   return namesExam(titleClause?.title ?? '') ? group.dates.slice(0, 1) : group.dates.slice(-1);
 }
 
+/** In a timetable, "due Friday" and a column headed "Friday" count from the date of their row. */
+function findDateByWeekday(
+  { referenceClause, dateClause, titleClause }: Candidate,
+  yearStart: string,
+): string | undefined {
+  const weekday = referenceClause ? dateClause.group?.dates[0]?.weekday : titleClause?.column?.weekday;
+  const rowDate = (referenceClause ?? dateClause).group?.dates[0];
+  const startDate = rowDate && completeDate(rowDate, yearStart);
+  if (!startDate || typeof weekday !== 'number') return undefined;
+  return addDays(startDate, (weekday - getWeekday(startDate) + 7) % 7);
+}
+
 /** The days that a candidate is due on, without any that do not exist. */
-export function listDueDates(candidate: Candidate, yearStart: string): DueDate[] {
-  const reference = candidate.referenceClause?.group?.dates[0];
-  const referenceDate = reference && resolveDate(reference, yearStart);
+export function listDueDates(candidate: Candidate, yearStart: string, today: string): DueDate[] {
+  const weekdayDate = findDateByWeekday(candidate, yearStart);
+  if (weekdayDate) return [{ dueDate: weekdayDate, isDoubtful: false }];
 
   return selectDates(candidate).flatMap((listDate) => {
-    const { weekday, isDoubtful } = listDate;
-    const dueDate =
-      referenceDate && weekday !== null
-        ? addDays(referenceDate, (weekday - getWeekday(referenceDate) + 7) % 7)
-        : resolveDate(listDate, yearStart);
-    if (!dateSchema.safeParse(dueDate).success) return [];
-    return { dueDate, isDoubtful: isDoubtful || (weekday !== null && weekday !== getWeekday(dueDate)) };
+    const dueDate = completeDate(listDate, yearStart);
+    if (!dueDate) return [];
+    const hasWrongWeekday = listDate.weekday !== null && listDate.weekday !== getWeekday(dueDate);
+    const isOld = countDaysBetween(dueDate, today) > MAX_PAST_DAYS;
+    return { dueDate, isDoubtful: listDate.isDoubtful || hasWrongWeekday || isOld };
   });
 }

@@ -1,47 +1,49 @@
 import type { Due } from '../assignments/due';
 import { convertFromZone } from '../parsing/convertFromZone';
 import type { TimeMatch } from '../parsing/findTimes';
-import type { Candidate } from './candidates';
+import type { Description } from './descriptions';
 import type { Line } from './lines';
-import { hasFullDate, listClauses, type Row, type RowClause } from './rows';
+import { hasFullDate, hasTitle, type RowClause } from './rows';
 import { isGeneralRule, isWorkHeading, namesExam } from './vocabulary';
 
-/** "Everything is due at 2pm." */
+/** Whether the clause sets the time of other work, as "Everything is due at 2pm" does. */
 export function isTimeRule(clause: RowClause): boolean {
-  const { time, marker, text } = clause;
+  const { time, marker, text, title } = clause;
   return (
-    time !== null &&
+    time !== undefined &&
     marker === 'due' &&
     !hasFullDate(clause) &&
-    (isGeneralRule(text) || isWorkHeading(clause.title))
+    (isGeneralRule(text) || isWorkHeading(title))
   );
 }
 
 /** The default time of each line: that of the rule above it, or else of the first rule below. */
-export function mapDefaultTimes(rows: Row[]): Map<Line, TimeMatch | null> {
-  const clauses = rows.flatMap(listClauses);
+export function mapDefaultTimes(clauses: RowClause[]): Map<Line, TimeMatch | undefined> {
   let rule = clauses.find(isTimeRule);
   return new Map(
     clauses.map((clause) => {
       if (isTimeRule(clause)) rule = clause;
-      return [clause.line, rule?.time ?? null];
+      return [clause.line, rule?.time];
     }),
   );
 }
 
 export function findDueTime(
-  { titleClause, dateClause }: Candidate,
-  details: RowClause[],
-  defaultTime: TimeMatch | null,
-): TimeMatch | null {
-  const ownTime = titleClause?.group ? null : titleClause?.time;
-  const cellTime = details.find(({ title, time }) => title === '' && time)?.time;
-  const statedTime = ownTime ?? dateClause.time ?? cellTime;
-  if (statedTime || namesExam(titleClause?.title ?? '')) return statedTime ?? dateClause.column?.time ?? null;
-  return titleClause?.column?.time ?? dateClause.column?.time ?? defaultTime;
+  { candidate, details, title }: Description,
+  defaultTime?: TimeMatch,
+): TimeMatch | undefined {
+  const { titleClause, dateClause } = candidate;
+  return (
+    (titleClause?.group ? undefined : titleClause?.time) ??
+    dateClause.time ??
+    details.find((clause) => clause.time && !hasTitle(clause))?.time ??
+    titleClause?.column?.time ??
+    dateClause.column?.time ??
+    (namesExam(title) ? undefined : defaultTime)
+  );
 }
 
-export function toLocalDue(dueDate: string, match: TimeMatch | null): Due {
+export function toLocalDue(dueDate: string, match: TimeMatch | undefined): Due {
   if (!match?.zone) return { dueDate, dueTime: match?.time ?? null };
   const { date, time } = convertFromZone({ date: dueDate, time: match.time }, match.zone);
   return { dueDate: date, dueTime: time };

@@ -11,9 +11,12 @@ export interface Line {
 }
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u2028\u2029]/;
+const QUOTED_CELL = /(?<=^|\t)"[^"\t]*"(?=\t|$)/gm;
+const ISO_TIME_SEPARATOR = /(?<=\d-\d\d)T(?=\d\d:)/g;
+const ORDINAL_AMPERSAND = /(?<=\d(?:st|nd|rd|th)) & /g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const HAS_CONTENT = /[\p{L}\p{N}]/u;
-const BULLET = /^(?:[-–—*+>•◦▪■●○·‣☐□✓✔\uf0b7] ?|#{1,6} |\[[ x]\] |\(?\d{1,2}\) |o )+/;
+const BULLET = /^(?:\[[ x]\] |\(?\d{1,2}\) |o |#+ |[^\p{L}\p{N}"“'‘([#¿¡$£€])+/u;
 const LIST_NUMBER = /^\d{1,2}\. (?=.*\d)/;
 const MARKDOWN_LINK = /\[([^[\]]*)\]\([^()]*\)/g;
 /** Bold and code marks, and struck-out text, which is a date that no longer applies. */
@@ -22,6 +25,15 @@ const MARKDOWN_STYLE = /\*+|__|`|~~[^~]*~~/g;
 const COLUMN_GAP = /(?<![.,:;!?\s])\s{2,}|\s{3,}/;
 const CSV_DELIMITERS = [',', ';'];
 const MAX_HEADER_LENGTH = 200;
+
+/** Spells dates as the finder expects them, and keeps a spreadsheet's quoted cell on one line. */
+function normalizeText(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(ISO_TIME_SEPARATOR, ' ')
+    .replace(ORDINAL_AMPERSAND, ' and ')
+    .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));
+}
 
 function cleanCell(cell: string): string {
   const text = cell
@@ -65,7 +77,7 @@ export function splitLines(text: string): Line[] {
   let csvDelimiter: string | undefined;
   let followsBlankLine = false;
 
-  for (const line of text.replace(INVISIBLE_CHARACTERS, '').split(LINE_BREAK)) {
+  for (const line of normalizeText(text).split(LINE_BREAK)) {
     if (HAS_CONTENT.test(line)) {
       csvDelimiter ??= findCsvDelimiter(line);
       const cells = splitCells(line, csvDelimiter).map(cleanCell);

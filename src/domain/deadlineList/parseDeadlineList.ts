@@ -1,21 +1,23 @@
-import { groupBy } from '../collections';
 import { toDateString } from '../dates';
 import { InputError } from '../inputError';
 import { matchSubject } from '../parsing/matchSubject';
-import type { Subject } from '../schema';
+import { MAX_TITLE_LENGTH, type Subject } from '../schema';
 import { listActiveSubjects } from '../subjects';
-import { foldText } from '../text';
+
 import { findCandidates } from './candidates';
 import { selectDeadlineCandidates } from './classification';
 import { createDateGroupFinder } from './dateGroups';
-import { describeCandidates } from './descriptions';
+import { describeCandidates, type Description } from './descriptions';
 import { listDueDates } from './dueDates';
 import { findDueTime, isTimeRule, mapDefaultTimes, toLocalDue } from './dueTimes';
 import { groupEntries } from './entries';
-import { type Line, splitLines } from './lines';
-import { hasDate, listClauses, toRow } from './rows';
+import { addSourceKeys, type ListedDeadline, mergeDuplicates, type UnkeyedDeadline } from './identity';
+import { splitLines } from './lines';
+import { listClauses, type Row, type RowClause, toRow } from './rows';
 import { readTables } from './tables';
 import { inferYearStart } from './years';
+
+export type { ListedDeadline };
 
 export const MAX_LIST_LENGTH = 50_000;
 
@@ -25,100 +27,86 @@ interface ListOptions {
   dayFirst: boolean;
 }
 
-export interface ListedDeadline {
-  /** Empty if the row has only a date. */
-  title: string;
-  dueDate: string;
-  dueTime: string | null;
-  /** False for an event or a doubtful row. A past deadline is still a deadline. */
-  isDeadline: boolean;
-  subjectId: string | null;
-  /** The text of a course column, whether or not a subject matches it. */
-  course: string | null;
-  notes: string;
-  /** Unique in the list, and the same after the date has moved. */
-  sourceKey: string;
-}
-
 interface DeadlineList {
   deadlines: ListedDeadline[];
   /** The lines that nothing was taken from, in order. */
   unreadLines: string[];
 }
 
-type UnkeyedDeadline = Omit<ListedDeadline, 'sourceKey'>;
-
-/** A syllabus often lists a deadline twice: in its timetable and in a summary. */
-function removeDuplicates(deadlines: UnkeyedDeadline[]): UnkeyedDeadline[] {
-  const groups = groupBy(deadlines, ({ subjectId, course, title, dueDate }) =>
-    [subjectId, course, foldText(title), dueDate].join('\n'),
-  );
-  return [...groups.values()].flatMap(
-    (group) => group.find(({ isDeadline }) => isDeadline) ?? group.slice(0, 1),
+/** An unknown course gives no subject, whatever the title says. */
+function findSubject({ candidate, title, course }: Description, subjects: Subject[]): Subject | undefined {
+  const { subjectHeading, heading } = candidate.entry;
+  const statedName = course ?? subjectHeading?.text;
+  if (statedName) return matchSubject(statedName, subjects);
+  return (
+    matchSubject(title.slice(0, MAX_TITLE_LENGTH), subjects) ?? matchSubject(heading?.title ?? '', subjects)
   );
 }
 
-function addSourceKeys(deadlines: UnkeyedDeadline[]): ListedDeadline[] {
-  const counts = new Map<string, number>();
-  return deadlines.map((deadline) => {
-    const name = foldText(`${deadline.course ?? ''}:${deadline.title}`);
-    const count = (counts.get(name) ?? 0) + 1;
-    counts.set(name, count);
-    return { ...deadline, sourceKey: `${name}:${count}` };
+function readRows(text: string, options: ListOptions): Row[] {
+  const lines = splitLines(text);
+  const cells = lines.flatMap((line) => line.cells);
+  const findDateGroups = createDateGroupFinder(cells, options);
+  return readTables(lines.map((line) => toRow(line, findDateGroups, options.subjects)));
+}
+
+function listUnreadLines(clauses: RowClause[], descriptions: Description[]): string[] {
+  const readClauses = descriptions.flatMap(({ candidate, details }) => {
+    const { titleClause, dateClause, parentClause, entry } = candidate;
+    return [titleClause, dateClause, parentClause, entry.subjectHeading, ...details];
   });
+  const unreadLines = new Set(clauses.map(({ line }) => line));
+  for (const clause of [...readClauses, ...clauses.filter(isTimeRule)]) {
+    if (clause) unreadLines.delete(clause.line);
+  }
+  return [...unreadLines].map(({ text }) => text);
 }
 
-/** The dated rows of pasted text, and the lines left over. Throws an `InputError` for text that is too long or has no date. */
+/**
+ * Reads pasted text in stages: lines, table rows, entries with their headings, then pairs of a title and a date.
+ * Throws an `InputError` if `text` is too long or has no date.
+ */
 export function readDeadlineList(text: string, options: ListOptions): DeadlineList {
   if (text.length > MAX_LIST_LENGTH)
     throw new InputError('listTooLong', MAX_LIST_LENGTH.toLocaleString('en'));
-  const lines = splitLines(text);
-  const findDateGroups = createDateGroupFinder(
-    lines.flatMap(({ cells }) => cells),
-    options,
-  );
-  const rows = readTables(lines.map((line) => toRow(line, findDateGroups)));
+  const subjects = listActiveSubjects(options.subjects);
+  const rows = readRows(text, { ...options, subjects });
   const clauses = rows.flatMap(listClauses);
-  if (!clauses.some(hasDate)) throw new InputError('noDates');
+  const dates = clauses.flatMap(({ group }) => group?.dates ?? []);
+  if (dates.length === 0) throw new InputError('noDates');
 
+  const today = toDateString(options.now);
+  const yearStart = inferYearStart(dates, today);
+  const defaultTimes = mapDefaultTimes(clauses);
   const candidates = groupEntries(rows).flatMap(findCandidates);
   const deadlineCandidates = selectDeadlineCandidates(candidates);
-  const yearStart = inferYearStart(
-    clauses.flatMap(({ group }) => group?.dates ?? []),
-    toDateString(options.now),
-  );
-  const defaultTimes = mapDefaultTimes(rows);
-  const subjects = listActiveSubjects(options.subjects);
-  const readLines = new Set<Line | undefined>(clauses.filter(isTimeRule).map(({ line }) => line));
+  const descriptions = describeCandidates(candidates)
+    .map((description) => ({
+      ...description,
+      dueDates: listDueDates(description.candidate, yearStart, today),
+    }))
+    .filter(({ dueDates }) => dueDates.length > 0);
 
-  const deadlines = describeCandidates(candidates).flatMap(
-    ({ candidate, title, notes, details, heading }) => {
-      const { titleClause, dateClause, parentClause, entry } = candidate;
-      const dueDates = listDueDates(candidate, yearStart);
-      if (dueDates.length === 0) return [];
-      for (const clause of [titleClause, dateClause, parentClause, heading]) readLines.add(clause?.line);
-
-      const isDeadline = deadlineCandidates.has(candidate);
-      const time = findDueTime(candidate, details, (isDeadline && defaultTimes.get(dateClause.line)) || null);
-      const course = details.find(({ column }) => column?.role === 'course')?.title || null;
-      const subject = course
-        ? matchSubject(course, subjects)
-        : (matchSubject(entry.heading?.title ?? '', subjects) ?? matchSubject(title, subjects));
-      return dueDates.map(({ dueDate, isDoubtful }) => ({
-        title,
-        ...toLocalDue(dueDate, time),
-        isDeadline: isDeadline && !isDoubtful,
-        subjectId: subject?.id ?? null,
-        course,
-        notes,
-      }));
-    },
-  );
-
-  const unreadLines = [...new Set(clauses.map(({ line }) => line))].filter((line) => !readLines.has(line));
+  const deadlines = descriptions.flatMap((description): UnkeyedDeadline[] => {
+    const { candidate, title, notes, course, dueDates } = description;
+    const isDeadline = deadlineCandidates.has(candidate);
+    const time = findDueTime(
+      description,
+      isDeadline ? defaultTimes.get(candidate.dateClause.line) : undefined,
+    );
+    const subjectId = findSubject(description, subjects)?.id ?? null;
+    return dueDates.map(({ dueDate, isDoubtful }) => ({
+      ...toLocalDue(dueDate, time),
+      title,
+      isDeadline: isDeadline && !isDoubtful,
+      subjectId,
+      course,
+      notes,
+    }));
+  });
   return {
-    deadlines: addSourceKeys(removeDuplicates(deadlines)),
-    unreadLines: unreadLines.map((line) => line.text),
+    deadlines: addSourceKeys(mergeDuplicates(deadlines)),
+    unreadLines: listUnreadLines(clauses, descriptions),
   };
 }
 

@@ -1,111 +1,87 @@
-import { type Column, isDateColumn } from './columns';
-import { findHeader, joinStackedCells } from './headers';
-import { hasDate, hasFullDate, isDateCell, listClauses, type Row } from './rows';
+import { type Column, hasTwoDateRoles, isDateColumn, parseHeader } from './columns';
+import { getCellText, hasFullDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
+import { joinStackedTables } from './stackedTables';
+import { joinWrappedCells } from './wrappedCells';
 
 interface Table {
-  columns?: Column[];
-  isStacked: boolean;
+  columns: Column[] | null;
   rows: Row[];
 }
 
-const MAX_CELL_CLAUSES = 12;
+const SPACED_LABEL = /(?:due|release|start|issue|submission) date|date (?:due|set|assigned)|hand in|\S+/gi;
+
+function readHeader(row: Row): Column[] | null {
+  if (listClauses(row).some(hasFullDate)) return null;
+  if (row.cells.length > 1) return parseHeader(row.cells.map(getCellText));
+  // With one date label, the line "Project proposal due" would pass for a header.
+  const columns = /[.,:;]/.test(row.line.text) ? null : parseHeader(row.line.text.match(SPACED_LABEL) ?? []);
+  return hasTwoDateRoles(columns) ? columns : null;
+}
 
 function splitAtHeaders(rows: Row[]): Table[] {
-  const firstDateIndex = rows.findIndex((row) => listClauses(row).some(hasFullDate));
-  let table: Table = { isStacked: false, rows: [] };
-  const tables = [table];
-  let headerEnd = 0;
-  for (const [index, row] of rows.entries()) {
-    if (index < headerEnd) continue;
-    const header = findHeader(rows, index, index < firstDateIndex);
-    if (header) {
-      table = { columns: header.columns, isStacked: header.rowCount > 1, rows: [] };
-      tables.push(table);
-      headerEnd = index + header.rowCount;
-    } else {
-      table.rows.push(row);
-    }
+  const tables: Table[] = [{ columns: null, rows: [] }];
+  for (const row of rows) {
+    const columns = readHeader(row);
+    if (columns) tables.push({ columns, rows: [] });
+    else tables.at(-1)?.rows.push(row);
   }
   return tables;
 }
 
-/** Whether `next` begins inside the last cell of `row`. A browser copies a line break in a cell as it is. */
-function continuesRow(row: Row, next: Row, columnCount: number): boolean {
-  const lastCell = row.cells.at(-1) ?? [];
-  if (row.cells.length + next.cells.length - 1 > columnCount || lastCell.length > MAX_CELL_CLAUSES)
-    return false;
-  if (row.cells.length === 1)
-    return next.line.hasTabs && isDateCell(lastCell) && !next.cells.some(isDateCell);
-  if (row.cells.some(isDateCell) && next.cells.some(isDateCell)) {
-    return (
-      !next.line.followsBlankLine &&
-      lastCell.some(hasDate) &&
-      next.cells[0]?.[0]?.title === '' &&
-      !isDateCell(row.cells[0] ?? [])
-    );
-  }
-  if (next.line.hasTabs) return true;
-  return row.cells.length < columnCount || (lastCell.length > 0 && !next.line.followsBlankLine);
-}
-
-function joinWrappedCells(rows: Row[], columnCount: number): Row[] {
-  const joinedRows: Row[] = [];
-  for (const row of rows) {
-    const previous = joinedRows.at(-1);
-    if (previous && (previous.line.hasTabs || row.line.hasTabs) && continuesRow(previous, row, columnCount)) {
-      const [firstCell = [], ...otherCells] = row.cells;
-      previous.cells = [
-        ...previous.cells.slice(0, -1),
-        [...(previous.cells.at(-1) ?? []), ...firstCell],
-        ...otherCells,
-      ];
-    } else {
-      joinedRows.push({ ...row });
-    }
-  }
-  return joinedRows;
+/** Repeats a date whose cell is merged over several rows, or left empty in all but the first. */
+function fillDownDates(rows: Row[], columns: Column[]): Row[] {
+  const dateIndex = columns.findIndex(({ role }) => role === 'date');
+  const laterCellCount = columns.length - dateIndex - 1;
+  let datedRow: Row | undefined;
+  return rows.map((row) => {
+    if (row.cells.some(isDateCell)) datedRow = isDateCell(row.cells[dateIndex] ?? []) ? row : undefined;
+    const laterCells = row.cells.slice(-laterCellCount);
+    const isMerged = row.cells.length === laterCellCount && laterCells.at(-1)?.length !== 0;
+    const isEmpty =
+      row.cells.length === columns.length && row.cells.slice(0, dateIndex + 1).flat().length === 0;
+    return datedRow && row.cells.length > 1 && (isMerged || isEmpty)
+      ? { ...row, cells: [...datedRow.cells.slice(0, dateIndex + 1), ...laterCells] }
+      : row;
+  });
 }
 
 /** The column of each cell. Where cells are missing, the dates show which columns are left. */
-function alignColumns({ cells }: Row, columns: Column[]): (Column | undefined)[] {
-  if (cells.length === columns.length) return columns;
+function alignColumns({ cells }: Pick<Row, 'cells'>, columns: Column[]): (Column | undefined)[] {
   const dateColumns = columns.filter(isDateColumn);
   const dateCells = cells.filter(isDateCell);
-  if (dateCells.length > 1 && dateCells.length === dateColumns.length) {
-    return cells.map((cell) => dateColumns[dateCells.indexOf(cell)]);
-  }
+  if (cells.length === columns.length) return columns;
   if (dateCells.length === 0 || cells.length === 1) return [];
-  const dateColumnIndex = columns.findIndex(({ role }) => role === 'date' || role === 'due');
-  const offset = dateColumnIndex - cells.findIndex(isDateCell);
+  if (dateCells.length > 1) {
+    if (dateCells.length % dateColumns.length !== 0) return [];
+    const columnsByCell = new Map(
+      dateCells.map((cell, index) => [cell, dateColumns[index % dateColumns.length]]),
+    );
+    return cells.map((cell) => columnsByCell.get(cell));
+  }
+  const offset =
+    columns.findIndex(({ role }) => role === 'date' || role === 'due') - cells.findIndex(isDateCell);
   return cells.map((_, index) => columns[index + offset]);
 }
 
-function assignColumns(row: Row, columns: Column[]): Row {
-  const cellColumns = alignColumns(row, columns);
+export function assignColumns<T extends Pick<Row, 'cells' | 'columns'>>(row: T): T {
+  if (!row.columns) return row;
+  const cellColumns = alignColumns(row, row.columns);
   const cells = row.cells.map((cell, index) =>
-    cell.map((clause) => ({ ...clause, column: cellColumns[index] })),
+    cell.map((clause) => ({ ...clause, column: cellColumns[index] ?? clause.column })),
   );
-  return { ...row, cells, columns };
-}
-
-function readStackedTable(rows: Row[], labels: Column[]): Row[] {
-  // The first label may be the table's caption.
-  for (const columns of [labels, labels.slice(1)]) {
-    const joinedRows = joinStackedCells(rows, columns);
-    if (joinedRows && columns.length > 1) return joinedRows.map((row) => assignColumns(row, columns));
-  }
-  return rows.map((row) => ({ ...row, columns: labels }));
+  return { ...row, cells };
 }
 
 /** Turns lines into table rows whose clauses know their column. Headers are left out. */
 export function readTables(lineRows: Row[]): Row[] {
-  return splitAtHeaders(lineRows).flatMap(({ columns, isStacked, rows }) => {
-    if (!columns)
-      return joinWrappedCells(
-        rows,
-        rows.reduce((count, row) => Math.max(count, row.cells.length), 0),
-      );
-    if (isStacked) return readStackedTable(rows, columns);
-    return joinWrappedCells(rows, columns.length).map((row) => assignColumns(row, columns));
+  return splitAtHeaders(joinStackedTables(lineRows)).flatMap(({ columns, rows }) => {
+    const columnCount =
+      columns?.length ?? rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+    const joinedRows = joinWrappedCells(rows, columnCount);
+    if (!columns) return joinedRows;
+    return fillDownDates(joinedRows, columns).map((row) => {
+      const isPlainText = row.cells.length === 1 && listClauses(row).some(hasTitle);
+      return isPlainText ? row : assignColumns({ ...row, columns });
+    });
   });
 }

@@ -13,24 +13,30 @@ const TRAILING_FILLER = new RegExp(
   `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before) class|scheduled|held))$`,
   'i',
 );
+const EMPTY_BRACKETS = /\( *\)/g;
 /** Filler is looked for in this many characters at the end, which keeps the time linear. */
 const TAIL_LENGTH = 30;
 
-/** Removes the words and punctuation that join a title to its date: "Your essay is due on" gives "essay". */
+function removeTrailingFiller(text: string): string {
+  const matchFiller = (end: number): string | undefined =>
+    TRAILING_FILLER.exec(text.slice(Math.max(0, end - TAIL_LENGTH), end))?.[0];
+  let end = text.length;
+  for (let filler = matchFiller(end); filler; filler = matchFiller(end)) end -= filler.length;
+  return text.slice(0, end);
+}
+
+/** Removes the words and punctuation that join a title to its date: "Your essay is due on" gives "Essay". */
 export function cleanTitle(text: string): string {
-  const title = collapseWhitespace(text).replace(LEADING_FILLER, '');
-  let end = title.length;
-  for (;;) {
-    const filler = TRAILING_FILLER.exec(title.slice(Math.max(0, end - TAIL_LENGTH), end));
-    if (!filler) return title.slice(0, end);
-    end -= filler[0].length;
-  }
+  const words = collapseWhitespace(text.replace(EMPTY_BRACKETS, ''));
+  const filler = LEADING_FILLER.exec(words)?.[0] ?? '';
+  const title = removeTrailingFiller(words.slice(filler.length));
+  return /[a-z] $/i.test(filler) ? title.charAt(0).toUpperCase() + title.slice(1) : title;
 }
 
 /** Removes the punctuation and brackets around a remark. */
 export function cleanRemark(text: string): string {
   const remark = collapseWhitespace(text)
-    .replace(/\( ?\)/g, '')
+    .replace(EMPTY_BRACKETS, '')
     .replace(/^[ ,.:;!)\]–—-]+/, '')
     .trim();
   return /^\(?([^()]*)\)\.?$/.exec(remark)?.[1] ?? remark;

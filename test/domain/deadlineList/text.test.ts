@@ -1,0 +1,102 @@
+import { summarizeList } from '../../support/deadlineLists';
+
+describe('the same list', () => {
+  it.each([
+    ['with bullets', '• Sheet 1 – Mar 16⏎⏎• Castle poster – Mar 23'],
+    ['with numbers', '1. Sheet 1 (16 March)⏎2) Castle poster (23 March)'],
+    ['with checkboxes and emoji', '- [ ] Sheet 1 3/16⏎📌 Castle poster 3/23'],
+    ['with the dates first', 'Tue 16 Mar: Sheet 1⏎Tue 23 Mar: Castle poster'],
+    ['with weekdays after the dates', 'Sheet 1: 3/16, Tuesday⏎Castle poster: 3/23 (Tue)'],
+    ['on one line', 'Sheet 1 due Mar 16, Castle poster due Mar 23'],
+    ['with set dates', 'Sheet 1: assigned 3/9, due 3/16⏎Castle poster (due 3/23, out 3/16)'],
+    [
+      'with a moved date',
+      'Sheet 1 due Mar 12. Extended to Mar 16⏎Castle poster due Mar 19 (moved to Mar 23)',
+    ],
+    ['with dates below the titles', 'Sheet 1⏎Mar 16⏎Castle poster⏎Mar 23'],
+    ['with dates above the titles', 'Coming up⏎Mar 16⏎Sheet 1⏎Mar 23⏎Castle poster'],
+    [
+      'with due dates as headings',
+      'Year 8⏎Due Tuesday 16 March:⏎- Sheet 1⏎Due Tuesday 23 March:⏎- Castle poster',
+    ],
+    [
+      'with fields',
+      'Sheet 1⏎Weight: 5%⏎Released: Mar 9⏎Due: Mar 16⏎⏎Castle poster⏎Work in pairs.⏎Deadline: Mar 23',
+    ],
+    [
+      'from Canvas',
+      'Upcoming Assignments⏎Assignment⏎Sheet 1⏎Available until Mar 20⏎Due Mar 16⏎-/10 pts⏎Assignment⏎Castle poster⏎Due Mar 23⏎8/10 pts',
+    ],
+    ['from Classroom', 'assignment⏎Sheet 1⏎Maths⏎Due Mar 16⏎assignment⏎Castle poster⏎History⏎Due Mar 23'],
+  ])('%s', (_, text) => {
+    expect(summarizeList(text)).toEqual(['Sheet 1 @ 03-16', 'Castle poster @ 03-23']);
+  });
+});
+
+describe('headings', () => {
+  it.each([
+    [
+      'give their title to the dates below',
+      'Lab reports⏎Friday 19th March (Week 9)⏎Friday 26th March (Week 10)',
+      ['Lab reports (Week 9) @ 03-19', 'Lab reports (Week 10) @ 03-26'],
+    ],
+    [
+      'tell equal titles apart',
+      'Essay⏎Draft: Mar 16⏎⏎Project⏎Draft: Mar 23',
+      ['Essay: Draft @ 03-16', 'Project: Draft @ 03-23'],
+    ],
+    [
+      'mark the rows below as work',
+      'Homework⏎Mar 16 Fractions⏎Mar 18 Ratios',
+      ['Fractions @ 03-16', 'Ratios @ 03-18'],
+    ],
+    [
+      'give their date to the work below',
+      'Week 9: Castles (Tuesday, March 16)⏎Moats⏎Due: Source notes⏎Week 10: Towns (Tuesday, March 23)⏎Guilds',
+      ['Source notes @ 03-16', '? Week 10: Towns @ 03-23'],
+    ],
+    [
+      'separate due work from reading',
+      'March 16⏎Readings:⏎Moats⏎Keeps⏎Walls⏎Due:⏎Castle map⏎Sheet 1',
+      ['Castle map @ 03-16', 'Sheet 1 @ 03-16'],
+    ],
+    [
+      'can be weekdays',
+      'Thursday⏎Sheet 1⏎Friday⏎Spelling test',
+      ['Sheet 1 @ 03-11', 'Spelling test @ 03-12'],
+    ],
+  ])('%s', (_, text, expected) => {
+    expect(summarizeList(text)).toEqual(expected);
+  });
+});
+
+describe('a message', () => {
+  it.each([
+    [
+      'gives a title for each sentence',
+      'Hi all,⏎Please remember that your castle poster is due on Friday 19th March. We will have a vocab quiz on March 23.⏎Thanks',
+      ['Castle poster @ 03-19', 'Vocab quiz @ 03-23'],
+    ],
+    [
+      'can have two deadlines in a sentence',
+      'Sheet 1 is due tomorrow and Sheet 2 is due on Monday.',
+      ['Sheet 1 @ 03-11', 'Sheet 2 @ 03-15'],
+    ],
+    ['can name the work after the date', 'On March 23 we will have a unit test.', ['Unit test @ 03-23']],
+    ['can refer back to the work', 'Castle poster. It is due on March 23.', ['Castle poster @ 03-23']],
+  ])('%s', (_, text, expected) => {
+    expect(summarizeList(text)).toEqual(expected);
+  });
+});
+
+describe('a doubtful row is offered unticked', () => {
+  it.each([
+    ['Essay due Monday 16 March', '? Essay @ 03-16'],
+    ['Spring break: March 29', '? Spring break @ 03-29'],
+    ['No homework due March 16', '? No homework @ 03-16'],
+    ['Late work accepted until March 30', '? Late work accepted @ 03-30'],
+    ['Beveridge Report, 1 December 2012', '? Beveridge Report @ 2012-12-01'],
+  ])('%s', (text, expected) => {
+    expect(summarizeList(text)).toEqual([expected]);
+  });
+});
