@@ -1,25 +1,7 @@
 // The expected reminders, written from the rules alone. It imports nothing from src/.
 
-const HOUR_MS = 3_600_000;
-
-export function shiftDate(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * 24 * HOUR_MS).toISOString().slice(0, 10);
-}
-
-function getLocalTimestamp(date, time) {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(year, month - 1, day, hour, minute).getTime();
-}
-
-export function getLocalParts(timestamp) {
-  const localIso = new Date(timestamp - new Date(timestamp).getTimezoneOffset() * 60_000).toISOString();
-  return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
-}
-
-function getDeadline({ instant, date, time }) {
-  return instant ?? getLocalTimestamp(date, time ?? '23:59');
-}
+import { getDeadline, getLocalTimestamp, HOUR_MS, shiftDate } from './calendar';
+import { listExpectedSummaries } from './expectedSummaries';
 
 function listItemTimestamps({ date, time, instant, offsets, extras = [], snoozedUntil }, defaultTime) {
   const baseTimestamp = instant ?? getLocalTimestamp(date, time ?? defaultTime);
@@ -38,24 +20,24 @@ function listItemTimestamps({ date, time, instant, offsets, extras = [], snoozed
 export class ReminderModel {
   items = [];
   defaultTime = '08:00';
+  homeworkTime = '17:00';
   deletedItems = [];
   undoDeadline = 0;
   isPermitted = true;
   backup = null;
 
   /** Soonest first. */
-  listRemindersAfter(now) {
-    return this.items
-      .filter((item) => !item.isDone)
-      .flatMap((item) =>
-        listItemTimestamps(item, this.defaultTime)
-          .filter((timestamp) => timestamp > now)
-          .map((timestamp) => ({
-            assignmentId: item.id,
-            title: `${timestamp > getDeadline(item) ? 'Still to do' : 'Due soon'}: ${item.title}`,
-            fireAt: new Date(timestamp).toISOString(),
-          })),
-      )
+  listNotificationsAfter(now) {
+    const openItems = this.items.filter((item) => !item.isDone);
+    const reminders = openItems.flatMap((item) =>
+      listItemTimestamps(item, this.defaultTime).map((timestamp) => ({
+        assignmentId: item.id,
+        title: `${timestamp > getDeadline(item) ? 'Still to do' : 'Due soon'}: ${item.title}`,
+        fireAt: new Date(timestamp).toISOString(),
+      })),
+    );
+    return [...reminders, ...listExpectedSummaries(openItems, this.homeworkTime)]
+      .filter(({ fireAt }) => Date.parse(fireAt) > now)
       .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt));
   }
 
@@ -67,6 +49,7 @@ export class ReminderModel {
   }
 
   setDue(item, date, time) {
+    if (item.stepDate > date) item.stepDate = date;
     if (date !== item.date || time !== item.time)
       Object.assign(item, { date, time, instant: null, snoozedUntil: null });
   }

@@ -3,7 +3,7 @@ import { parseQuickAdd } from '@/domain/quickAdd/parseQuickAdd';
 
 import { buildCalendar } from '../../support/builders';
 import { confirmReview, reviewCalendar } from '../../support/imports';
-import { getLocalParts, shiftDate } from './ReminderModel';
+import { getLocalParts, shiftDate } from './calendar';
 
 // Each command applies one event to both the app and the model. `input` holds random values to draw on.
 
@@ -15,6 +15,12 @@ function getDate({ phone, input }) {
 
 function getNewestIds(phone, count) {
   return phone.tables.assignments.slice(-count).map(({ id }) => id);
+}
+
+/** Inferring the type from a title is not part of the model. */
+function getNewestIdAndType(phone) {
+  const { id, type } = phone.tables.assignments.at(-1);
+  return { id, type };
 }
 
 /** Wraps a command that needs an existing item. It does nothing when there is none. */
@@ -29,7 +35,7 @@ function createItems(context, weekCount) {
   const {
     phone,
     model,
-    input: { title, time, offsets },
+    input: { title, time, offsets, type, priority },
   } = context;
   const dueDate = getDate(context);
   const repeat =
@@ -41,7 +47,16 @@ function createItems(context, weekCount) {
         }
       : null;
   phone.actions.addAssignment(
-    createDraft({ subjectId: 'maths', title, dueDate, dueTime: time, reminderOffsets: offsets, repeat }),
+    createDraft({
+      subjectId: 'maths',
+      title,
+      type,
+      priority,
+      dueDate,
+      dueTime: time,
+      reminderOffsets: offsets,
+      repeat,
+    }),
   );
   const ids = getNewestIds(phone, weekCount);
   model.items.push(
@@ -50,6 +65,8 @@ function createItems(context, weekCount) {
       title,
       time,
       offsets,
+      type,
+      priority,
       date: shiftDate(dueDate, week * 7),
       seriesKey: repeat && ids[0],
       week,
@@ -91,7 +108,7 @@ export const CHANGE_COMMANDS = {
     );
     const date = shiftDate(getLocalParts(phone.clock.timestamp).date, 1);
     model.items.push({
-      id: getNewestIds(phone, 1)[0],
+      ...getNewestIdAndType(phone),
       title: `Maths ${input.title}`,
       date,
       time: '17:00',
@@ -100,23 +117,26 @@ export const CHANGE_COMMANDS = {
   },
 
   edit: withItem((context, item) => {
-    const { title, time, offsets } = context.input;
+    const { title, time, offsets, type, priority } = context.input;
     context.phone.actions.updateAssignment(
       item.id,
-      { title, dueDate: getDate(context), dueTime: time, reminderOffsets: offsets },
+      { title, type, priority, dueDate: getDate(context), dueTime: time, reminderOffsets: offsets },
       'single',
     );
     context.model.expireUndo();
-    context.model.setDue(Object.assign(item, { title, offsets }), getDate(context), time);
+    context.model.setDue(Object.assign(item, { title, offsets, type, priority }), getDate(context), time);
   }),
 
-  editSteps: withItem(({ phone, model, input }, item) => {
+  planStep: withItem(({ phone, model, input }, item) => {
+    const date = shiftDate(item.date, -(input.index % 10));
+    const done = input.minutes % 4 === 0;
     phone.actions.updateAssignment(
       item.id,
-      { steps: [{ id: 'step', title: input.title, done: true }] },
+      { steps: [{ id: 'step', title: 'outline', done, date }] },
       'single',
     );
     model.expireUndo();
+    item.stepDate = done ? null : date;
   }),
 
   renameWithFollowing: withItem(({ phone, model, input: { title } }, item) => {
@@ -175,14 +195,30 @@ export const CHANGE_COMMANDS = {
 
   tapSnooze: (context) => respondToNotification(context, 'snooze'),
 
+  removeSnooze: withItem(({ phone, model }, item) => {
+    phone.actions.removeSnooze(item.id);
+    model.expireUndo();
+    item.snoozedUntil = null;
+  }),
+
   setDefaultTime({ phone, model, input }) {
     model.defaultTime = input.time ?? '08:00';
     phone.actions.updateSettings({ defaultReminderTime: model.defaultTime });
   },
 
+  setHomeworkTime({ phone, model, input }) {
+    model.homeworkTime = input.time;
+    phone.actions.updateSettings({ homeworkTime: input.time });
+  },
+
   async exportBackup({ phone, model }) {
     await phone.actions.exportBackup('directory');
-    model.backup = JSON.stringify({ items: model.items, defaultTime: model.defaultTime, undoDeadline: 0 });
+    model.backup = JSON.stringify({
+      items: model.items,
+      defaultTime: model.defaultTime,
+      homeworkTime: model.homeworkTime,
+      undoDeadline: 0,
+    });
   },
 
   async importBackup({ phone, model }) {
@@ -208,7 +244,7 @@ export const CHANGE_COMMANDS = {
     const item = model.items.find((other) => other.uid === uid);
     if (!item) {
       model.items.push({
-        id: getNewestIds(phone, 1)[0],
+        ...getNewestIdAndType(phone),
         uid,
         title: uid,
         date,

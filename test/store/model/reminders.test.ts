@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { launchPhone } from '../../support/FakePhone';
+import { getLocalParts, shiftDate } from './calendar';
 import { CHANGE_COMMANDS, TIME_COMMANDS } from './commands';
 import { ReminderModel } from './ReminderModel';
 
@@ -28,29 +29,44 @@ const inputArbitrary = fc.record({
   ),
   index: fc.nat(100),
   title: fc.constantFrom('essay', 'poster', 'worksheet'),
-  daysAhead: fc.integer({ min: -1, max: 6 }),
+  type: fc.constantFrom('homework', 'assignment', 'assessment', 'exam'),
+  priority: fc.constantFrom('normal', 'high', 'low'),
+  daysAhead: fc.integer({ min: -2, max: 8 }),
   time: fc.constantFrom(null, '00:00', '00:30', '01:30', '02:30', '08:00', '17:00', '23:30'),
   offsets: fc.subarray([0, 60, 1440, 4320]),
   minutes: fc.integer({ min: 1, max: 3 * 24 * 60 }),
 });
 
-const toSortedKeys = (reminders) =>
-  reminders.map(({ fireAt, assignmentId, title }) => `${fireAt} ${assignmentId} ${title}`).sort();
-const omitNotices = (notifications) => notifications.filter(({ assignmentId }) => assignmentId);
+const toKey = ({ fireAt, assignmentId, title, body }) => `${fireAt} ${title} ${assignmentId ?? body}`;
+const toSortedKeys = (notifications) => notifications.map(toKey).sort();
+const toMinutes = (notifications) => notifications.map(({ fireAt }) => fireAt.slice(0, 16));
+
+function expectOverflowToMatch(pending, expected, now) {
+  const pendingKeys = new Set(pending.map(toKey));
+  const omitted = expected.filter((notification) => !pendingKeys.has(toKey(notification)));
+  const notice = pending.find(({ title }) => title.startsWith('Open Termlark'));
+  expect(omitted).toHaveLength(expected.length - (pending.length - 1));
+  expect(notice.fireAt).toBe(omitted[0].fireAt);
+
+  // Four weeks of summaries are never omitted, and nothing else is kept past the notice. Ties can go either way.
+  const lastReservedDate = shiftDate(getLocalParts(now).date, 28);
+  const isReserved = ({ assignmentId, fireAt }) =>
+    assignmentId === null && getLocalParts(Date.parse(fireAt)).date <= lastReservedDate;
+  expect(omitted.filter(isReserved)).toEqual([]);
+  expect(
+    pending.filter((notification) => notification.fireAt > notice.fireAt && !isReserved(notification)),
+  ).toEqual([]);
+}
 
 function expectPendingToMatch(phone, model) {
-  const expected = model.listRemindersAfter(phone.clock.timestamp);
-  const { capacity } = phone.scheduler;
+  const now = phone.clock.timestamp;
+  const expected = model.listNotificationsAfter(now);
   // A force-stop can leave a past entry in the list. It has no alarm, and looks the same as a late one.
-  const pending = phone.pending.filter(({ fireAt }) => Date.parse(fireAt) > phone.clock.timestamp);
-  if (expected.length <= capacity) return expect(toSortedKeys(pending)).toEqual(toSortedKeys(expected));
-
-  // Over capacity, the notice takes the time of the first reminder left out. Ties can go either way.
-  expect(pending.map(({ fireAt }) => fireAt)).toEqual(
-    expected.slice(0, capacity).map(({ fireAt }) => fireAt),
-  );
-  const pendingKeys = new Set(toSortedKeys(omitNotices(pending)));
-  expect(toSortedKeys(expected).filter((key) => pendingKeys.has(key))).toHaveLength(capacity - 1);
+  const pending = phone.pending.filter(({ fireAt }) => Date.parse(fireAt) > now);
+  expect(pending).toHaveLength(Math.min(expected.length, phone.scheduler.capacity));
+  expect(toMinutes(pending.filter(({ isSilent }) => !isSilent))).toEqual([...new Set(toMinutes(pending))]);
+  if (expected.length > pending.length) expectOverflowToMatch(pending, expected, now);
+  else expect(toSortedKeys(pending)).toEqual(toSortedKeys(expected));
 }
 
 async function runWithSchedulerFailure(phone, callName, runCommand) {
@@ -70,7 +86,7 @@ async function runWithSchedulerFailure(phone, callName, runCommand) {
 }
 
 async function runStep(phone, model, input) {
-  const upcoming = model.isPermitted ? model.listRemindersAfter(phone.clock.timestamp) : [];
+  const upcoming = model.isPermitted ? model.listNotificationsAfter(phone.clock.timestamp) : [];
   const earlierDeliveries = new Set(phone.delivered);
   const runCommand = async () => {
     await COMMANDS[input.command]({ phone, model, input });
@@ -88,7 +104,7 @@ async function runStep(phone, model, input) {
 }
 
 test(
-  `no reminder is missed, doubled or stale in ${SEQUENCE_COUNT} random sequences`,
+  `no reminder or summary is missed, doubled or stale in ${SEQUENCE_COUNT} random sequences`,
   async () => {
     const inputsArbitrary = fc.array(inputArbitrary, { maxLength: 40, size: 'max' });
     await fc.assert(
@@ -98,7 +114,7 @@ test(
         inputsArbitrary,
         async ({ timeZone, now }, platform, inputs) => {
           setTimeZone(timeZone);
-          const phone = await launchPhone({}, { now, platform });
+          const phone = await launchPhone({ settings: { homeworkTime: '17:00' } }, { now, platform });
           const model = new ReminderModel();
           for (const input of inputs) await runStep(phone, model, input);
         },
