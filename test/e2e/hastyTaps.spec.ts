@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { MINUTE_MS } from '@/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
 
 import { buildAssignments, buildSubjects } from '../support/builders';
 import { expect, test } from './support/fixtures';
 import { getTapPoint } from './support/taps';
 
+const ASSIGNMENTS = buildAssignments(5, (index) => ({ reminderOffsets: index < 2 ? [1440] : [] }));
+
 test.beforeEach(({ app }) =>
-  app.launchWithTables({ subjects: buildSubjects('Maths', 'Art'), assignments: buildAssignments(5) }),
+  app.launchWithTables({ subjects: buildSubjects('Maths', 'Art'), assignments: ASSIGNMENTS }),
 );
 
 async function finishSession(app) {
@@ -112,5 +114,40 @@ test.describe('deliberate fast input', () => {
     await app.getByRole('button', 'Start').press('Enter');
     await page.keyboard.press('Enter');
     await expect(app.getByRole('button', 'Resume')).toBeVisible();
+  });
+});
+
+test.describe('tapping the notifications of two assignments', () => {
+  const getNotes = (app) => app.getByRole('textbox', 'Notes');
+
+  async function tapNotification(app, title) {
+    await app.tapButton(new RegExp(`^Due soon: ${title}`));
+  }
+
+  test.beforeEach(async ({ app }) => {
+    await app.tapLocator(app.getRow('Item 0'));
+    await app.fillField('Notes', 'Bring a ruler');
+    await app.advanceClock(22 * HOUR_MS);
+    await tapNotification(app, 'Item 1');
+    await expect(app.getByRole('textbox', 'Title')).toHaveValue('Item 1');
+  });
+
+  test('returns to the open form, with its typed note', async ({ app }) => {
+    await tapNotification(app, 'Item 0');
+    await expect(getNotes(app)).toHaveValue('Bring a ruler');
+  });
+
+  test('leaves no second form to overwrite the saved note', async ({ app }) => {
+    await tapNotification(app, 'Item 0');
+    await app.tapButton('Save');
+    await app.tapLocator(app.getRow('Item 0'));
+    await expect(getNotes(app)).toHaveValue('Bring a ruler');
+  });
+
+  test('asks before discarding the other form’s typed note', async ({ app }) => {
+    await app.fillField('Notes', 'Page 12');
+    await tapNotification(app, 'Item 0');
+    await app.tapButton('Keep editing');
+    await expect(getNotes(app)).toHaveValue('Page 12');
   });
 });

@@ -12,6 +12,7 @@ import { SubjectSheet } from '@/components/subjects/SubjectSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { ToastExclusion } from '@/components/ui/ToastExclusion';
 import { countSessionsOn, findCurrentSession, getFocusPhase, TIMER_PRESETS } from '@/domain/focus/sessions';
 import { useToday } from '@/hooks/useClock';
 import { useActions, usePlannerState, useTable } from '@/hooks/usePlanner';
@@ -70,7 +71,7 @@ export function FocusScreen({ route: { params } }: { route: RouteProp<TabParams,
           </Text>
           <FocusControls phase={phase} onStart={() => startSession(lengths, nextSubjectId)} />
         </View>
-        <View className="flex-row flex-wrap justify-center gap-2">
+        <ToastExclusion className="flex-row flex-wrap justify-center gap-2">
           {isIdle && (
             <Button
               variant="glass"
@@ -85,7 +86,7 @@ export function FocusScreen({ route: { params } }: { route: RouteProp<TabParams,
             label={t('backgrounds.title')}
             onPress={() => navigation.navigate('Backgrounds', { pageAspectRatio: pageAspectRatio.current })}
           />
-        </View>
+        </ToastExclusion>
       </Screen>
       {isChoosingSubject && (
         <SubjectSheet

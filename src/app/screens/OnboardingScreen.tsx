@@ -9,6 +9,7 @@ import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { ToastExclusion } from '@/components/ui/ToastExclusion';
 import { useActions } from '@/hooks/usePlanner';
 
 export function OnboardingScreen(): ReactNode {
@@ -35,13 +36,15 @@ export function OnboardingScreen(): ReactNode {
       </View>
       <HomeworkTimeRow />
       <ThemePicker />
-      <Button label={t('onboarding.addSubject')} onPress={addFirstSubject} />
-      <View className="flex-row flex-wrap justify-between">
-        <RestoreBackupTrigger>
-          {(pickFile) => <Button variant="plain" label={t('backup.restore')} onPress={pickFile} />}
-        </RestoreBackupTrigger>
-        <Button variant="plain" label={t('onboarding.skip')} onPress={finishOnboarding} />
-      </View>
+      <ToastExclusion className="gap-4">
+        <Button label={t('onboarding.addSubject')} onPress={addFirstSubject} />
+        <View className="flex-row flex-wrap justify-between">
+          <RestoreBackupTrigger>
+            {(pickFile) => <Button variant="plain" label={t('backup.restore')} onPress={pickFile} />}
+          </RestoreBackupTrigger>
+          <Button variant="plain" label={t('onboarding.skip')} onPress={finishOnboarding} />
+        </View>
+      </ToastExclusion>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
+import { ToastExclusion } from '../ui/ToastExclusion';
 
 /** What can be recovered from a damaged store, and the confirmation of what cannot. */
 export function RecoveryOffer({ recovery: { tables, copySavedAt } }: { recovery: Recovery }): ReactNode {
@@ -29,7 +30,9 @@ export function RecoveryOffer({ recovery: { tables, copySavedAt } }: { recovery:
       <Text variant="detail" weight="semibold" className="mb-2">
         {describeTables(tables)}
       </Text>
-      <Button variant="secondary" label={t('recovery.accept')} onPress={() => setIsConfirming(true)} />
+      <ToastExclusion>
+        <Button variant="secondary" label={t('recovery.accept')} onPress={() => setIsConfirming(true)} />
+      </ToastExclusion>
       {isConfirming && (
         <Dialog
           title={t('recovery.confirmTitle')}

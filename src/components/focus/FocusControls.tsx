@@ -8,6 +8,7 @@ import { useActions } from '@/hooks/usePlanner';
 import { IconButton } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { ToastExclusion } from '../ui/ToastExclusion';
 
 interface Control {
   label: string;
@@ -32,7 +33,7 @@ export function FocusControls({ phase, onStart }: { phase: FocusPhase; onStart: 
   };
 
   return (
-    <View className="flex-row flex-wrap justify-center gap-8">
+    <ToastExclusion className="flex-row flex-wrap justify-center gap-8">
       {controlsByPhase[phase].map((control, index) => (
         // Keyed by position, so a screen reader stays on the button when Pause becomes Resume.
         <View key={index} className="items-center gap-2">
@@ -42,6 +43,6 @@ export function FocusControls({ phase, onStart }: { phase: FocusPhase; onStart: 
           </Text>
         </View>
       ))}
-    </View>
+    </ToastExclusion>
   );
 }

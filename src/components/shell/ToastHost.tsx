@@ -1,10 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, usePlannerState, useServices } from '@/hooks/usePlanner';
@@ -14,16 +12,19 @@ import { TRANSITION } from '@/theme/motion';
 
 import { UnlockBanner } from '../achievements/UnlockBanner';
 import { Button } from '../ui/Button';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingAddButton';
 import { Text, type Tone } from '../ui/Text';
+import { ToastPositioner } from './ToastPositioner';
 
 function ToastMessage({
   message,
   tone,
+  isCompact = false,
   children,
 }: {
   message: string;
   tone?: Tone;
+  /** Limits the message to two lines, with `children` beside it instead of below. */
+  isCompact?: boolean;
   children?: ReactNode;
 }): ReactNode {
   useAnnouncement(message);
@@ -31,10 +32,15 @@ function ToastMessage({
     <View
       role="alert"
       pointerEvents={children ? 'auto' : 'none'}
-      className="flex-row items-center rounded-row border border-controlOutline bg-raised"
+      className={`rounded-row border border-controlOutline bg-raised ${isCompact ? 'flex-row items-center' : ''}`}
       style={FLOATING_SHADOW}
     >
-      <Text variant="detail" tone={tone} className="flex-1 px-4 py-3">
+      <Text
+        variant="detail"
+        tone={tone}
+        numberOfLines={isCompact ? 2 : undefined}
+        className="mx-4 my-3 shrink grow"
+      >
         {message}
       </Text>
       {children}
@@ -52,7 +58,7 @@ function UndoMessage({ entry: { label, changes } }: { entry: UndoEntry }): React
       : t(count > 0 ? 'undo.deletedSeveral' : 'undo.deleted', { name: label.deletedName, count });
 
   return (
-    <ToastMessage message={message}>
+    <ToastMessage message={message} isCompact>
       <Button variant="plain" label={t('common.undo')} onPress={undoLastAction} />
     </ToastMessage>
   );
@@ -69,7 +75,7 @@ function NoticeMessage({ message }: { message: string }): ReactNode {
           variant="plain"
           label={t('permission.openSettings')}
           onPress={system.openSettings}
-          className="max-w-[50%]"
+          className="-mt-3 ml-auto"
         />
       )}
     </ToastMessage>
@@ -77,29 +83,32 @@ function NoticeMessage({ message }: { message: string }): ReactNode {
 }
 
 /** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
-function ToastStack(): ReactNode {
+function ToastStack({ onResize }: { onResize: (height: number) => void }): ReactNode {
   const { t } = useTranslation();
   const notice = usePlannerState((state) => state.notice);
   const hasSaveFailed = usePlannerState((state) => state.hasSaveFailed);
   const unlockedKey = usePlannerState((state) => state.pendingUnlocks[0]);
   const undoEntry = usePlannerState((state) => state.undoStack.at(-1));
+  const undoCount = usePlannerState((state) => state.undoStack.length);
 
   return (
-    <View pointerEvents="box-none" className="w-full max-w-md gap-2 px-4">
+    <View
+      pointerEvents="box-none"
+      className="w-full max-w-md gap-2 px-4"
+      onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}
+    >
       {unlockedKey && <UnlockBanner key={unlockedKey} achievementKey={unlockedKey} />}
       {hasSaveFailed && <ToastMessage tone="danger" message={t('notice.saveFailed')} />}
       {notice !== null && <NoticeMessage message={notice} />}
-      {undoEntry && <UndoMessage entry={undoEntry} />}
+      {/* A new key mounts a new alert, so a second action with the same text is announced too. */}
+      {undoEntry && <UndoMessage key={`${undoCount}:${undoEntry.expiresAt}`} entry={undoEntry} />}
     </View>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { stack: () => <ToastStack /> };
-
 /** The store decides what shows and for how long. The library slides it in. */
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const [stackHeight, setStackHeight] = useState(0);
   const duration = useReducedMotion() ? 0 : TRANSITION.duration;
   const isVisible = usePlannerState(
     (state) =>
@@ -115,16 +124,18 @@ export function ToastHost(): ReactNode {
   }, [isVisible]);
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="stack"
-      position="bottom"
-      autoHide={false}
-      swipeable={false}
-      animationConfig={{ type: 'timing', duration }}
-      // The library avoids the keyboard on iOS only.
-      avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + FLOATING_BUTTON_CLEARANCE}
-    />
+    <ToastPositioner toastHeight={stackHeight}>
+      <Toast
+        config={{ stack: () => <ToastStack onResize={setStackHeight} /> }}
+        type="stack"
+        position="bottom"
+        autoHide={false}
+        swipeable={false}
+        animationConfig={{ type: 'timing', duration }}
+        // The library avoids the keyboard on iOS only, and reads its offset only in `show`.
+        avoidKeyboard={false}
+        bottomOffset={0}
+      />
+    </ToastPositioner>
   );
 }

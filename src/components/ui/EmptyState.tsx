@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import { ToastExclusion } from './ToastExclusion';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -23,7 +24,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text variant="detail" tone="muted" className="mb-2 px-4 text-center">
         {message}
       </Text>
-      {children}
+      {children && <ToastExclusion className="items-center gap-2 self-stretch">{children}</ToastExclusion>}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { ToastExclusion } from './ToastExclusion';
 
 /** Keeps a focused input and its error clear of the footer, which sits on the keyboard. */
 export const KEYBOARD_CLEARANCE = 120;
@@ -64,7 +65,9 @@ export function Screen({
       )}
       {footer !== undefined && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="gap-2 border-t border-raised bg-page px-4 py-3">{footer}</View>
+          <ToastExclusion isKeyboardSticky className="gap-2 border-t border-raised bg-page px-4 py-3">
+            {footer}
+          </ToastExclusion>
         </KeyboardStickyView>
       )}
     </View>
