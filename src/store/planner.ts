@@ -6,7 +6,9 @@ import { type AssignmentActions, createAssignmentActions } from './actions/assig
 import { type BackupActions, createBackupActions } from './actions/backupActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
 import { type ImportActions, createImportActions } from './actions/importActions';
+import { createLessonActions, type LessonActions } from './actions/lessonActions';
 import { createMarkActions, type MarkActions } from './actions/markActions';
+import { createQuickAddActions, type QuickAddActions } from './actions/quickAddActions';
 import { createReminderActions, type ReminderActions } from './actions/reminderActions';
 import { createSeriesActions, type SeriesActions } from './actions/seriesActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
@@ -27,7 +29,9 @@ export type PlannerActions = AssignmentActions &
   BackupActions &
   ImportActions &
   FocusActions &
+  LessonActions &
   MarkActions &
+  QuickAddActions &
   ReminderActions &
   SeriesActions &
   SettingsActions &
@@ -79,7 +83,9 @@ export function startPlanner(services: Services): Planner {
       ...createBackupActions(context, persistence, reminderSync),
       ...createImportActions(context, persistence),
       ...createFocusActions(context),
+      ...createLessonActions(context),
       ...createMarkActions(context),
+      ...createQuickAddActions(context),
       ...reminderActions,
       ...createSeriesActions(context),
       ...createSettingsActions(context),

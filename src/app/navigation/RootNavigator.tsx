@@ -24,6 +24,7 @@ import { CalendarImportScreen } from '../screens/CalendarImportScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
 import { FinalsCalculatorScreen } from '../screens/FinalsCalculatorScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
+import { LessonDaysScreen } from '../screens/LessonDaysScreen';
 import { MarkEditScreen } from '../screens/MarkEditScreen';
 import { PasteListScreen } from '../screens/PasteListScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
@@ -95,6 +96,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="ImportReview" getComponent={() => ImportReviewScreen} />
         <Stack.Screen name="Subjects" getComponent={() => SubjectsScreen} />
         <Stack.Screen name="SubjectEdit" getComponent={() => SubjectEditScreen} />
+        <Stack.Screen name="LessonDays" getComponent={() => LessonDaysScreen} />
         <Stack.Screen name="SubjectMarks" getComponent={() => SubjectMarksScreen} />
         <Stack.Screen name="MarkEdit" getComponent={() => MarkEditScreen} />
         <Stack.Screen name="FinalsCalculator" getComponent={() => FinalsCalculatorScreen} />

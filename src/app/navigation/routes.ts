@@ -33,6 +33,7 @@ export type StackParams = {
   PasteList: { text?: string } | undefined;
   Subjects: undefined;
   SubjectEdit: { subjectId?: string };
+  LessonDays: undefined;
   SubjectMarks: { subjectId: string };
   /** Without `markId`, opens the mark of `assignmentId` if it has one. Otherwise the params prefill a new mark. */
   MarkEdit: { markId?: string; subjectId?: string; assignmentId?: string };

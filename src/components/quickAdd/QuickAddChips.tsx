@@ -1,29 +1,50 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ChoiceKind } from '@/domain/quickAdd/entry';
 import type { QuickAddField, QuickAddResult } from '@/domain/quickAdd/parseQuickAdd';
+import { getThisEvening } from '@/domain/reminders/reminderTimes';
+import { useCurrentMinute, useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
 import type { QuickAddModel } from '@/hooks/useQuickAdd';
 import { useSubject } from '@/hooks/useSubjects';
+import { describeLesson } from '@/locales/lessonDescriptions';
 
-import { Chip, ChipGroup } from '../ui/Chip';
-import { Text } from '../ui/Text';
-import { ReminderChips } from './ReminderChips';
+import { Chip, ChipScroller } from '../ui/Chip';
 
-/** Shows what was understood from the line. A tap on a chip rejects it. */
-export function QuickAddChips({
-  model,
-  result,
-}: {
+export interface QuickAddViewProps {
   model: QuickAddModel;
   result: QuickAddResult;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
-  const subject = useSubject(result.subjectId);
-  const { title, dueDate, dueTime, type, priority, alternativeDate } = result;
+}
 
-  function renderFieldChip(field: QuickAddField, text: string, dotColor?: string): ReactNode {
+function EveningReminderChip({ model }: { model: QuickAddModel }): ReactNode {
+  const { t } = useTranslation();
+  const thisEvening = getThisEvening(useCurrentMinute());
+  const isSelected = model.entry.extraReminders.length > 0;
+  if (!thisEvening && !isSelected) return null;
+  return (
+    <Chip
+      role="checkbox"
+      icon="moon-outline"
+      text={t('quickActions.remindThisEvening')}
+      isSelected={isSelected}
+      onPress={() => model.setExtraReminders(thisEvening && !isSelected ? [thisEvening] : [])}
+    />
+  );
+}
+
+/** Two rows at most. A filled chip will be saved, and a tap rejects it. A plain chip is another reading. */
+export function QuickAddChips({ model, result }: QuickAddViewProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const subject = useSubject(result.subjectId);
+  const { formatDate, formatTime, formatWeekday } = formatter;
+  const { dueDate, dueTime, type, priority, repeat, lesson } = result;
+  const { alternativeDate, alternativeTime, suggestedDate, suggestedTime } = result;
+  const isAsking = model.missingField !== undefined;
+
+  function renderField(field: QuickAddField, text: string, dotColor?: string): ReactNode {
     return (
       <Chip
         isSelected
@@ -31,38 +52,44 @@ export function QuickAddChips({
         label={t('common.remove', { name: text })}
         dotColor={dotColor}
         trailingIcon="close"
-        onPress={() => model.rejectField(field)}
+        onPress={() => model.chooseReading(field, 'reject')}
       />
     );
   }
 
+  function renderOffer(field: QuickAddField, kind: Exclude<ChoiceKind, 'reject'>, value: string): ReactNode {
+    return <Chip text={t(`quickAdd.${kind}`, { value })} onPress={() => model.chooseReading(field, kind)} />;
+  }
+
+  function describeRepeat({ frequency, weekdays, endDate }: NonNullable<typeof repeat>): string {
+    const days = weekdays.map((weekday) => formatWeekday(weekday, 'weekday')).join(', ');
+    const rule = t(`quickAdd.repeat.${frequency}`, { days });
+    return endDate ? t('quickAdd.repeat.until', { rule, date: formatDate(endDate) }) : rule;
+  }
+
   return (
     <>
-      {title !== model.text.trim() && (
-        <Text variant="caption" tone="muted" numberOfLines={1} className="px-1 pt-1">
-          {t('quickAdd.title', { title })}
-        </Text>
-      )}
-      <ChipGroup>
-        {subject && renderFieldChip('subjectId', subject.name, subject.color)}
-        {dueDate !== null && renderFieldChip('dueDate', formatDate(dueDate))}
-        {alternativeDate !== null && (
-          <Chip
-            text={t('quickAdd.alternativeDate', { date: formatDate(alternativeDate) })}
-            onPress={model.switchToAlternativeDate}
-          />
-        )}
-        {dueTime !== null && renderFieldChip('dueTime', formatTime(dueTime))}
-        {type && renderFieldChip('type', t(`type.${type}`))}
-        {priority && renderFieldChip('priority', t('priorityLabel.high'))}
-        {dueDate !== null && (
-          <ReminderChips
-            due={{ dueDate, dueTime }}
-            oneOffReminder={model.oneOffReminder}
-            onChange={model.setOneOffReminder}
-          />
-        )}
-      </ChipGroup>
+      <ChipScroller>
+        {dueDate !== null &&
+          renderField(
+            'dueDate',
+            lesson ? describeLesson(lesson, dueDate, today, formatter) : formatDate(dueDate),
+          )}
+        {dueTime !== null && renderField('dueTime', formatTime(dueTime))}
+        {subject && renderField('subjectId', subject.name, subject.color)}
+      </ChipScroller>
+      <ChipScroller>
+        {repeat && renderField('dueDate', describeRepeat(repeat))}
+        {type && renderField('type', t(`type.${type}`))}
+        {priority && renderField('priority', t('priorityLabel.high'))}
+        {alternativeTime !== null && renderOffer('dueTime', 'useAlternative', formatTime(alternativeTime))}
+        {alternativeDate !== null && renderOffer('dueDate', 'useAlternative', formatDate(alternativeDate))}
+        {suggestedDate !== null &&
+          !isAsking &&
+          renderOffer('dueDate', 'acceptSuggestion', formatDate(suggestedDate))}
+        {suggestedTime !== null && renderOffer('dueTime', 'acceptSuggestion', formatTime(suggestedTime))}
+        {dueDate !== null && !isAsking && <EveningReminderChip model={model} />}
+      </ChipScroller>
     </>
   );
 }

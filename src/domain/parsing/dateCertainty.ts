@@ -4,7 +4,7 @@ import type { DateKind } from './datePatterns';
 import { getNextWord, getPreviousWord, isWorkWord } from './neighbors';
 import { matchesWrittenWeekday, RECENT_PAST_DAYS, type ResolvedDate } from './resolveDate';
 import type { SpanContext } from './spans';
-import { createWordPattern, FUNCTION_WORD, MERIDIEM, NUMBER_LABEL, PART_OF_DAY } from './vocabulary';
+import { createWordPattern, FUNCTION_WORD, MERIDIEM, MONTH, NUMBER_LABEL, PART_OF_DAY } from './vocabulary';
 
 /** About a term. A date with little else to mark it is a deadline only this far ahead. */
 const NEAR_DAYS = 100;
@@ -20,11 +20,20 @@ const SEPARATOR_PRECEDES = /(?:^|[,;:|([>→–—-]) ?$/;
 const SEPARATOR_FOLLOWS = /^ ?(?:$|[,;:|()\].!#>→–—-])/;
 const TITLE_CASE = /^[A-Z][a-z]+$/;
 
+/** Text after a day's name that changes which day is meant, or what it refers to. */
+const QUALIFIERS = [
+  /^['’]s/,
+  /^,? (?:of |in )?(?:week|wk) ?\w\w?\b/i,
+  /^ (?:after|before) (?!(?:the )?(?:school|class|lesson|lecture|lab|seminar|period|lunch|noon|midnight|\d))/i,
+  /^ (?:or two|and \w+ days?)\b/i,
+  new RegExp(`^ (?:of|in) (?:next month|${MONTH})\\b`, 'i'),
+];
+
 const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const LABEL_WORD = createWordPattern(NUMBER_LABEL);
 /** These words make a date part of a longer phrase: "the Sun", "cities of tomorrow", "mon to fri". */
 const BINDING_WORD = createWordPattern(
-  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|w/c|beginning|commencing',
+  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|not|next|following|first|w/c|beginning|commencing',
 );
 /** Weekday abbreviations that are also words. */
 const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
@@ -53,6 +62,10 @@ export function isPlausibleDeadline(date: string, today: string): boolean {
 
 export function isNearDate(date: string, today: string): boolean {
   return date >= today && countDaysBetween(today, date) <= NEAR_DAYS;
+}
+
+export function isSimpleFraction(phrase: string): boolean {
+  return /(?:^| )\d\/\d$/.test(phrase);
 }
 
 /** "3.12" and "10-12" are far more often a section or a page range than a date. */
@@ -101,9 +114,8 @@ function isCertainNumericDate(candidate: DateCandidate, daysAhead: number): bool
   if (written.year !== null) return true;
   if (daysAhead > NEAR_DAYS) return false;
   if (TIME_PRECEDES.test(before) || (TIME_FOLLOWS.test(after) && !/^ by \d+\b(?!:)/.test(after))) return true;
-  const isSimpleFraction = /^\d\/\d$/.test(phrase);
   const isDelimited = endsClause(candidate) || isWorkWord(getNextWord(after), subjects);
-  return !isSimpleFraction && isDelimited && (preposition !== '' || SEPARATOR_PRECEDES.test(before));
+  return !isSimpleFraction(phrase) && isDelimited && (preposition !== '' || SEPARATOR_PRECEDES.test(before));
 }
 
 /** "Black Friday", "Sunday Times", "The Day After Tomorrow". A line's first word is capitalised anyway. */
@@ -153,12 +165,7 @@ function isCertainAfterDueWord(candidate: DateCandidate): boolean {
 function isSingleDay(candidate: DateCandidate): boolean {
   const { after, written, rangeEndDate } = candidate;
   if (written.weekday !== null && !matchesWrittenWeekday(candidate)) return false;
-  // "today's sheet", "friday of week 7", "monday after half term"
-  const isQualified =
-    written.day === null &&
-    /^(?:['’]s|,? (?:of |in )?(?:week|wk) ?\w\w?\b| (?:after|before) (?!(?:the )?(?:school|class|lesson|lecture|lab|seminar|period|lunch|noon|midnight|\d)))/i.test(
-      after,
-    );
+  const isQualified = written.month === null && QUALIFIERS.some((pattern) => pattern.test(after));
   return rangeEndDate === null && !isUnslashedPair(candidate) && !isQualified;
 }
 

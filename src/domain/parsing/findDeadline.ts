@@ -1,9 +1,10 @@
 import { END_OF_DAY } from '../assignments/due';
-import { addDays, getWeekday, toWallClock, type WallClock } from '../dates';
+import { addDays, toWallClock, type WallClock } from '../dates';
 import { convertFromZone } from './convertFromZone';
-import { isNearDate, isPlausibleDeadline } from './dateCertainty';
+import { isNearDate } from './dateCertainty';
 import { type DateMatch, type DateOptions, findDates } from './findDates';
 import { findTimes, type TimeMatch } from './findTimes';
+import { selectDates, selectDoubtfulDate } from './selectDates';
 import { getMatchSpan, getSpanText, type Span } from './spans';
 
 /** Until this time, "tonight" and "friday night" run on into the next day. */
@@ -35,32 +36,6 @@ export interface Deadline extends DueReading {
   timeSuggestion: Suggestion | null;
   /** Whether anything looks like a date, even an impossible one. */
   mentionsDate: boolean;
-}
-
-/** The matches that state the deadline, the most exact first. Empty if none is certain, or if they conflict. */
-function selectDates(line: string, dates: DateMatch[]): DateMatch[] {
-  const certainDates = dates.filter(({ isCertain }) => isCertain);
-  const markedDates = certainDates.filter(({ hasDueWord }) => hasDueWord);
-  const [first, second] = dates;
-
-  if (first && second && dates.length === 2 && certainDates.length > 0) {
-    const [exact, named] = first.written.day === null ? [second, first] : [first, second];
-    const gap = line.slice(first.end, second.start);
-    const isOnePhrase =
-      /^[ ,:(]+$/.test(gap) &&
-      named.isCertain &&
-      (exact.isCertain || (exact === second && exact.written.day !== null));
-    // "Friday (3/19)", "19 March, Friday", "tomorrow (Thursday)"
-    if (isOnePhrase && exact.date && named.date && named.written.day === null) {
-      if (getWeekday(exact.date) === getWeekday(named.date)) return [exact, named];
-    }
-    // "Poem for March 20 fri": the title ends in a date of its own.
-    const isTitleDate = first.kind === 'calendar' && /^(?:for|on) /i.test(getSpanText(line, first));
-    if (isTitleDate && gap === ' ' && second.isCertain) return [second];
-  }
-
-  const candidates = markedDates.length > 0 ? markedDates : certainDates;
-  return new Set(candidates.map(({ date }) => date)).size === 1 ? candidates : [];
 }
 
 /** The match that states the time, then any "morning" or "night" that qualifies it. */
@@ -112,11 +87,10 @@ function applyZone(reading: DueReading, zone?: string | null): DueReading {
 }
 
 function suggestDate(dates: DateMatch[], today: string): Suggestion | null {
-  const plausibleDates = dates.filter(({ date }) => date !== null && isPlausibleDeadline(date, today));
-  const match = plausibleDates.find(({ hasDueWord }) => hasDueWord) ?? plausibleDates.at(-1);
+  const match = selectDoubtfulDate(dates, today);
   if (!match?.date) return null;
   // A doubtful word may belong to the title even when it is also the deadline: "Revise for friday's test".
-  return { value: match.date, spans: match.written.day === null ? [] : [match] };
+  return { value: match.date, spans: match.isCertain || match.written.day !== null ? [match] : [] };
 }
 
 /**
@@ -127,7 +101,7 @@ export function findDeadline(line: string, options: DateOptions, knownDateSpans:
   const now = toWallClock(options.now);
   const allDates = findDates(line, options);
   const allTimes = findTimes(line, [...allDates, ...knownDateSpans]);
-  const dates = selectDates(line, allDates);
+  const dates = selectDates(line, allDates, now.date);
   const times = selectTimes(line, allTimes, dates.length + knownDateSpans.length > 0);
   const [date] = dates;
   const [time] = times;

@@ -16,7 +16,7 @@ const LEVEL_WORD = createWordPattern(
 );
 /** These name a subject wherever they stand. Any other abbreviation has to stand where a subject would. */
 const SUBJECT_WORD = createWordPattern(
-  'bio(?:logy)?|chem(?:istry)?|phys(?:ics)?|math(?:s|ematics)?|calc(?:ulus)?|stat(?:s|istics)|algebra|eng(?:lish)?|lit(?:erature)?|hist(?:ory)?|geo(?:g|graphy)?|sci(?:ence)?|psych(?:ology)?|econ(?:omics)?|gov',
+  'bio(?:logy)?|chem(?:istry)?|phys(?:ics)?|math(?:s|ematics)?|calc(?:ulus)?|stat(?:s|istics)|algebra|eng(?:lish)?|lit(?:erature)?|hist(?:ory)?|geo(?:g|graphy)?|sci(?:ence)?|psych(?:ology)?|econ(?:omics)?|business|gov',
 );
 
 interface Word {
@@ -65,7 +65,8 @@ function rateRun(run: Word[], nameKeys: string[], isInPosition: boolean): number
   // IT and RE are also words.
   const isCommonWord = ANY_FUNCTION_WORD.test(phrase) && run[0]?.text !== phrase.toUpperCase();
   if (isCommonWord && !isInPosition) return null;
-  if (phrase === nameKeys.join(' ')) return isCommonWord ? STRENGTH.positional : STRENGTH.fullName;
+  if (phrase === nameKeys.join(' '))
+    return isCommonWord || WORK_WORD.test(phrase) ? STRENGTH.positional : STRENGTH.fullName;
   const fieldKeys = nameKeys.filter((key) => !LEVEL_WORD.test(key));
   if (phrase === fieldKeys.join(' ')) return STRENGTH.field;
   if (phrase === getInitials(nameKeys)) return isCommonWord ? STRENGTH.positional : STRENGTH.abbreviation;

@@ -6,8 +6,8 @@ const WEEKDAYS = [
   'mon(?:day)?',
   'tues?|t[ue]{1,2}se?day',
   'weds?|we[dn][a-z]{1,4}day',
-  'thu(?:rs?)?|th[ur]{1,2}e?s?day',
-  'fri|f[ri]{1,2}day',
+  'thu(?:rs?)?|thrs|th[ur]{1,2}e?s?day',
+  'frid?|f[ri]{1,2}day',
   'sat(?:[uea]r?day)?',
 ];
 const WEEKDAY_PATTERNS = WEEKDAYS.map(createWordPattern);
@@ -17,11 +17,11 @@ const WORD_CHARACTERS = '\\w\\u00c0-\\u024f';
 export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-export const TOMORROW = '(?:(?:to|2)m{1,2}[oar]{1,4}[ow]w?|tmrw?|tmw|tmro|tomo|to?moz)';
+export const TOMORROW = '(?:(?:to?|2)m{1,2}[oar]{1,4}[ow]w?|tmr|tmw|tom[om]|to?moz)';
 export const PART_OF_DAY = '(?:morning|afternoon|evening|night)';
 export const MERIDIEM = '[ap]\\.?m\\b\\.?';
 export const DUE_WORD =
-  '(?:(?:(?:is|are) )?due(?: date)?(?: in(?: class)?)?(?: on| by| for| before)?|deadline(?: is)?|closes(?: on)?|by|before|until|till?)';
+  '(?:(?:(?:is|are|was) )?due(?: date)?(?: in(?: class)?)?(?: on| by| for| before)?|deadline(?: is)?|closes(?: on)?|by|before|(?:not due )?(?:until|till?))';
 
 /** Words that a number follows: "chapter 5". */
 export const NUMBER_LABEL =

@@ -13,7 +13,7 @@ const LESSON_PHRASE = createPhrasePattern(
 );
 /** Words that speak of a deadline which the finder could not read: "due after half term". */
 const UNREAD_DEADLINE = new RegExp(
-  `\\b(?:due|deadline|until|till|before|after|next|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+day|days|(?:week|wk|month|hour)s?|weekend|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
+  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
   'i',
 );
 
@@ -72,19 +72,27 @@ export function applyLessonDays(
   subject: Subject | undefined,
   now: Date,
 ): Schedule {
-  if (schedule.dueDate !== null) return schedule;
   const [match] = line.matchAll(LESSON_PHRASE);
   const mentionsDeadline = schedule.mentionsDate || schedule.dueTime !== null || UNREAD_DEADLINE.test(line);
-  if (!match && mentionsDeadline) return schedule;
+  if (schedule.repeat || (!match && mentionsDeadline)) return schedule;
 
-  const [nextDate, secondDate] = listLessonDates(subject, toDateString(now), 2);
-  if (!nextDate || !secondDate) return schedule;
-  const isSecond = match?.groups?.isSecond !== undefined;
+  const lesson = match?.groups?.isSecond ? 'lessonAfter' : 'nextLesson';
+  const dueDate = listLessonDates(subject, toDateString(now), lesson === 'nextLesson' ? 1 : 2).at(-1);
+  if (!dueDate) return schedule;
+  const lessonSpans = match ? [getMatchSpan(match)] : [];
+  if (dueDate === schedule.dueDate)
+    return { ...schedule, dateSpans: [...schedule.dateSpans, ...lessonSpans] };
+
+  // A written date overrides the timetable, unless it is the start: "begin tonight, due next lesson".
+  const endsWithLesson =
+    match && /^due/i.test(match[0]) && schedule.dateSpans.every(({ end }) => end <= match.index);
+  if (schedule.dueDate !== null && !endsWithLesson) return schedule;
   return {
     ...schedule,
-    dueDate: isSecond ? secondDate : nextDate,
-    lesson: isSecond ? 'lessonAfter' : 'nextLesson',
-    dateSpans: match ? [getMatchSpan(match)] : [],
+    dueDate,
+    lesson,
+    dateSpans: lessonSpans,
     dateSuggestion: null,
+    alternativeDate: null,
   };
 }
