@@ -28,3 +28,15 @@ export function toggleNumber(values: number[], value: number): number[] {
 export function isJsonEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
+
+/** Keeps each result for the life of the returned function. */
+export function memoize<Key, Value extends string | object>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? computeValue(key);
+    values.set(key, value);
+    return value;
+  };
+}

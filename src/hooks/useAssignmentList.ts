@@ -1,62 +1,63 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { type AssignmentFilter, filterAssignments } from '@/domain/assignments/filtering';
-import { getGroupingTimestamp, groupAssignments, listGroupBoundaries } from '@/domain/assignments/grouping';
+import { type AssignmentFilter, filterAssignments, isFilterActive } from '@/domain/assignments/filtering';
+import { groupAssignments } from '@/domain/assignments/grouping';
 import { buildListItems, type ListItem } from '@/domain/assignments/listItems';
+import { searchAssignments } from '@/domain/assignments/search';
 import { toggleItem } from '@/domain/collections';
+import { getMinuteTick } from '@/domain/dates';
+import { createRowLabels } from '@/locales/listDescriptions';
+import { getListedAssignments } from '@/store/tickHold';
 
 import { useToday } from './useClock';
-import { usePlannerState, useTable } from './usePlanner';
+import { useGroupingTimestamp } from './useGroupingTimestamp';
+import { useFormatter, usePlannerState, useTable } from './usePlanner';
+
+export type EmptyReason = 'nothingYet' | 'noFilterMatches' | 'noSearchMatches' | 'nothingUpNext' | 'allDone';
 
 interface AssignmentListModel {
   items: ListItem[];
-  emptyReason: 'nothingYet' | 'noMatches' | 'allDone' | null;
-  /** Expands or collapses the Completed header or a series toggle. */
-  toggleExpanded(item: ListItem): void;
+  emptyReason: EmptyReason | null;
+  toggleExpanded(key: string): void;
 }
 
-export function useAssignmentList(filter: AssignmentFilter): AssignmentListModel {
-  const latestAssignments = useTable('assignments');
-  const deferredAssignments = useDeferredValue(latestAssignments);
-  // A tick is painted before the list regroups. An added or deleted row is its own feedback, so it does not wait.
-  const assignments =
-    deferredAssignments.length === latestAssignments.length ? deferredAssignments : latestAssignments;
-  const subjects = useTable('subjects');
-  const today = useToday();
-  const boundaries = useMemo(() => listGroupBoundaries(assignments, today), [assignments, today]);
-  const groupingTimestamp = usePlannerState((state) => getGroupingTimestamp(boundaries, state.now));
-  const [expandedSeriesIds, setExpandedSeriesIds] = useState<string[]>([]);
-  // A search shows all its matches, so Completed starts expanded there.
-  const [completedExpansion, setCompletedExpansion] = useState({ browse: false, search: true });
-  const mode = filter.query.trim() === '' ? 'browse' : 'search';
-  const isCompletedExpanded = completedExpansion[mode];
+/** A search shows all its matches, so Completed starts expanded there. */
+const INITIAL_EXPANDED_KEYS: Record<'browse' | 'search', string[]> = { browse: [], search: ['completed'] };
 
+export function useAssignmentList(filter: AssignmentFilter, query: string): AssignmentListModel {
+  const assignments = usePlannerState(getListedAssignments);
+  const subjects = useTable('subjects');
+  const formatter = useFormatter();
+  const today = useToday();
+  const groupingTimestamp = useGroupingTimestamp(assignments);
+  // Late work can leave Up next in any minute, not only when the groups change.
+  const now = usePlannerState((state) => (filter.isUpNext ? getMinuteTick(state.now) : groupingTimestamp));
+  const isSearch = query.trim() !== '';
+  const mode = isSearch ? 'search' : 'browse';
+  const [expandedKeysByMode, setExpandedKeysByMode] = useState(INITIAL_EXPANDED_KEYS);
+  const expandedKeys = expandedKeysByMode[mode];
+
+  const labels = useMemo(() => createRowLabels(subjects, today, formatter), [subjects, today, formatter]);
   const matches = useMemo(
-    () => filterAssignments(assignments, subjects, filter),
-    [assignments, subjects, filter],
+    () => searchAssignments(filterAssignments(assignments, filter, now), query, labels),
+    [assignments, filter, now, query, labels],
   );
-  const groups = useMemo(() => groupAssignments(matches, groupingTimestamp), [matches, groupingTimestamp]);
+  const groups = useMemo(() => groupAssignments(matches, now), [matches, now]);
   const items = useMemo(
-    () =>
-      buildListItems(groups, {
-        isCompletedExpanded,
-        expandedSeriesIds: mode === 'search' ? 'all' : expandedSeriesIds,
-      }),
-    [groups, isCompletedExpanded, mode, expandedSeriesIds],
+    () => buildListItems(groups, { expandedKeys, isSearch }),
+    [groups, expandedKeys, isSearch],
   );
 
   const toggleExpanded = useCallback(
-    (item: ListItem) => {
-      if (item.kind === 'seriesToggle') setExpandedSeriesIds((ids) => toggleItem(ids, item.seriesId));
-      else setCompletedExpansion((expansion) => ({ ...expansion, [mode]: !expansion[mode] }));
-    },
+    (key: string) => setExpandedKeysByMode((keys) => ({ ...keys, [mode]: toggleItem(keys[mode], key) })),
     [mode],
   );
 
-  function getEmptyReason(): AssignmentListModel['emptyReason'] {
+  function getEmptyReason(): EmptyReason | null {
     if (assignments.length === 0) return 'nothingYet';
-    if (matches.length === 0) return 'noMatches';
-    return mode === 'browse' && groups.completed.length === matches.length ? 'allDone' : null;
+    if (matches.length > 0) return !isSearch && groups.completed.length === matches.length ? 'allDone' : null;
+    if (filter.isUpNext && !isSearch) return 'nothingUpNext';
+    return isFilterActive(filter) ? 'noFilterMatches' : 'noSearchMatches';
   }
 
   return { items, emptyReason: getEmptyReason(), toggleExpanded };

@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 import { trackAchievements } from './achievementTracker';
 import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
 import { type BackupActions, createBackupActions } from './actions/backupActions';
+import { type BulkActions, createBulkActions } from './actions/bulkActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
 import { type ImportActions, createImportActions } from './actions/importActions';
 import { createLessonActions, type LessonActions } from './actions/lessonActions';
@@ -13,6 +14,7 @@ import { createReminderActions, type ReminderActions } from './actions/reminderA
 import { createSeriesActions, type SeriesActions } from './actions/seriesActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
 import { createSubjectActions, type SubjectActions } from './actions/subjectActions';
+import { createTickActions, type TickActions } from './actions/tickActions';
 import { createUiActions, type UiActions } from './actions/uiActions';
 import { createUndoActions, type UndoActions } from './actions/undoActions';
 import { createStoreContext } from './context';
@@ -27,6 +29,7 @@ import { reloadOnTimeZoneChange } from './timeZoneReload';
 
 export type PlannerActions = AssignmentActions &
   BackupActions &
+  BulkActions &
   ImportActions &
   FocusActions &
   LessonActions &
@@ -36,6 +39,7 @@ export type PlannerActions = AssignmentActions &
   SeriesActions &
   SettingsActions &
   SubjectActions &
+  TickActions &
   UiActions &
   UndoActions;
 
@@ -69,6 +73,7 @@ export function startPlanner(services: Services): Planner {
     store.setState({ isForeground, formatter });
   }
 
+  const assignmentActions = createAssignmentActions(context);
   const reminderActions = createReminderActions(context, reminderSync);
   subscribeToResponses(context, reminderActions);
   subscribeToIncomingFiles(context);
@@ -79,8 +84,9 @@ export function startPlanner(services: Services): Planner {
     store,
     services,
     actions: {
-      ...createAssignmentActions(context),
+      ...assignmentActions,
       ...createBackupActions(context, persistence, reminderSync),
+      ...createBulkActions(context),
       ...createImportActions(context, persistence),
       ...createFocusActions(context),
       ...createLessonActions(context),
@@ -90,6 +96,7 @@ export function startPlanner(services: Services): Planner {
       ...createSeriesActions(context),
       ...createSettingsActions(context),
       ...createSubjectActions(context),
+      ...createTickActions(context, assignmentActions),
       ...createUiActions(context),
       ...createUndoActions(context),
     },

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AchievementKey } from '@/domain/achievements';
 import type { ImportSource } from '@/domain/deadlineImport/source';
 import type { NotificationChannel } from '@/domain/reminders/notificationKinds';
-import type { DeviceState, Tables } from '@/domain/schema';
+import type { Assignment, DeviceState, Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
 import { createFormatter, type Formatter } from '@/locales/formatter';
 import type { Services } from '@/services';
@@ -26,6 +26,17 @@ export type NavigationRequest =
   | { target: 'calendarError'; errorReason: string }
   | { target: 'list' | 'upNext' | 'focus' | 'newSubject' };
 
+/** Keeps ticked rows in place in the lists for a moment after the tables have changed. */
+export interface TickHold {
+  /** The table as it was before the ticks. */
+  listedAssignments: Assignment[];
+  /** The table that the latest tick produced. */
+  storedAssignments: Assignment[];
+  toggledIds: string[];
+  /** True while the rows animate out. */
+  isExiting: boolean;
+}
+
 export interface PlannerState {
   /** Nothing is saved or scheduled unless this is `ready`. */
   status: 'loading' | 'ready' | 'damaged' | 'newerVersion';
@@ -47,6 +58,7 @@ export interface PlannerState {
   isSchedulingFailing: boolean;
   /** Oldest first. The last entry can always be reverted. */
   undoStack: UndoEntry[];
+  tickHold: TickHold | null;
   notice: string | null;
   /** A button beside `notice`. */
   noticeLink: 'systemSettings' | null;
@@ -73,6 +85,7 @@ export function createInitialState({ clock, system }: Services): PlannerState {
     nextNotificationAt: null,
     isSchedulingFailing: false,
     undoStack: [],
+    tickHold: null,
     notice: null,
     noticeLink: null,
     hasSaveFailed: false,

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/domain/dates';
 
-import { buildAssignment, buildAssignments, buildSubjects } from '../support/builders';
+import { buildAssignment, buildAssignments, buildMark, buildSubjects } from '../support/builders';
 import { DATASETS } from './support/datasets';
 import { expect, test } from './support/fixtures';
 
@@ -78,14 +78,6 @@ test('the page follows the finger', async ({ app }) => {
   });
 });
 
-test('subject and type chips combine', async ({ app }) => {
-  await app.launchWithTables(TWO_SUBJECTS);
-  await app.tapCheckbox('Exam');
-  await expect(app.getByRole('heading', 'This week, 1')).toBeVisible();
-  await app.tapCheckbox('Maths');
-  await expect(app.getText('Nothing matches')).toBeVisible();
-});
-
 test('search finds completed work, ignoring case and accents', async ({ app }) => {
   await app.launchWithTables(TWO_SUBJECTS);
   await app.tapButton('Search');
@@ -119,4 +111,95 @@ test('a long list stays virtualised after a save from the form', async ({ app, p
   await app.tapButton('Save');
   await expect(app.getRow('A first item')).toBeVisible();
   expect(await page.locator('[aria-label^="Done: "]').count()).toBeLessThan(40);
+});
+
+test.describe('a ticked row', () => {
+  /** Ticks Item 0, and returns the distinct positions that Item 1 takes while the ticked row is mounted. */
+  async function listPositionsAfterTick(app) {
+    await app.launchWithTables({ assignments: buildAssignments(3) });
+    await app.getRow('Item 1').waitFor();
+    await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 30_000));
+    await app.tapCheckbox('Done: Item 0');
+    const checkbox = app.getByRole('checkbox', 'Done: Item 0');
+    await expect(checkbox).toBeChecked();
+
+    const positions = new Set();
+    while (await checkbox.count()) {
+      positions.add(Math.round((await app.getRow('Item 1').boundingBox()).y));
+      await app.page.clock.runFor(50);
+    }
+    return [...positions];
+  }
+
+  test.beforeEach(({ page }) => page.clock.install());
+
+  test('stays ticked, then leaves gradually', async ({ app }) => {
+    expect((await listPositionsAfterTick(app)).length).toBeGreaterThan(2);
+  });
+
+  test('leaves in one step under reduced motion', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    expect(await listPositionsAfterTick(app)).toHaveLength(2);
+  });
+});
+
+test('Undo straight after a tick leaves the row open', async ({ app }) => {
+  await app.launchWithTables(TWO_SUBJECTS);
+  await app.tapCheckbox('Done: Oral');
+  await app.tapButton('Undo');
+  await app.dismissToasts();
+  await expect(app.getByRole('checkbox', 'Done: Oral')).not.toBeChecked();
+});
+
+test.describe('Move to…', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchWithTables({ assignments: [buildAssignment()] });
+    await app.openQuickActions('Algebra sheet');
+    await app.tapButton('Move to…');
+  });
+
+  test('takes a date shortcut', async ({ app }) => {
+    await app.tapButton('Tomorrow, Thu 11 Mar');
+    await expect(app.getText('Moved Algebra sheet to Thu 11 Mar')).toBeVisible();
+  });
+
+  test('takes a picked day', async ({ app, page }) => {
+    await app.tapButton('Pick a day');
+    await page.locator('input.picker').fill('2027-03-23');
+    await app.tapButton('Done');
+    await app.expectPendingTimes(['2027-03-22 08:00']);
+  });
+});
+
+test('the quick actions open the mark that the work already has', async ({ app }) => {
+  await app.launchWithTables({
+    assignments: [buildAssignment()],
+    marks: [buildMark({ assignmentId: 'algebra' })],
+  });
+  await app.openQuickActions('Algebra sheet');
+  await app.tapButton('Open mark');
+  await expect(app.getByRole('textbox', 'Title')).toHaveValue('Quiz');
+});
+
+test('a row names a step once its day has come', async ({ app }) => {
+  const steps = [{ id: 'outline', title: 'Outline', done: false, date: '2027-03-11' }];
+  await app.launchWithTables({ assignments: [buildAssignment({ steps })] }, '2027-03-10T23:50:00+02:00');
+  await expect(app.getRow('Algebra sheet')).not.toContainText('Outline');
+  await app.advanceClock(11 * MINUTE_MS);
+  await expect(app.getRow('Algebra sheet')).toContainText('Today: Outline');
+});
+
+test('the gesture hint is in view above a long list, and goes for good after a swipe', async ({ app }) => {
+  await app.launchWithTables({ assignments: buildAssignments(30) });
+  await expect(app.getText(/^Swipe a row/)).toBeInViewport();
+  await app.drag(app.getRow('Item 0'), 150);
+  await app.restart();
+  await expect(app.getRow('Item 1')).toBeVisible();
+  await expect(app.getText(/^Swipe a row/)).toBeHidden();
+});
+
+test('the empty list shows a line that quick add takes as it is', async ({ app }) => {
+  await app.launchWithTables({ subjects: buildSubjects('Art History', 'French') });
+  await app.quickAdd(await app.getText(/^Art History /).textContent());
+  await expect(app.getRow('Art History worksheet')).toContainText('Art History · Homework · Fri 12 Mar');
 });

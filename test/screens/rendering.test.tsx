@@ -17,11 +17,19 @@ async function listRenderedTexts(runChange) {
   return Text.mock.calls.map(([props]) => String(props.children));
 }
 
-test('a tick renders no other row', async () => {
+test('a tick renders no row', async () => {
   await renderApp({ assignments: buildAssignments(6) });
   const texts = await listRenderedTexts(() => pressControl('Done: Item 2', 'checkbox'));
-  expect(screen.queryByText('Item 2')).toBeNull();
+  expect(screen.getByRole('checkbox', { name: 'Done: Item 2' })).toBeChecked();
   expect(texts.filter((text) => text.startsWith('Item'))).toEqual([]);
+});
+
+test('a ticked row leaves without rendering another row', async () => {
+  const phone = await renderApp({ assignments: buildAssignments(6) });
+  await pressControl('Done: Item 2', 'checkbox');
+  const texts = await listRenderedTexts(() => act(() => phone.clock.advance(1000)));
+  expect(screen.queryByText('Item 2')).toBeNull();
+  expect(texts.filter((text) => /^Item [^2]/.test(text))).toEqual([]);
 });
 
 test('a minute renders only the countdowns', async () => {

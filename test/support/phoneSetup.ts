@@ -15,14 +15,6 @@ jest.mock('@shopify/react-native-skia', () => ({
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 
-// Jest has no layout, so FlashList is told the size of the screen and of a row.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
-}));
-
 // Hermes lacks these, so neither the app nor its libraries may rely on them.
 for (const name of ['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Locale', 'Segmenter'])
   delete Intl[name];

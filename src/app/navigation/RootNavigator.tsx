@@ -12,6 +12,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { closeOverlays } from '@/components/ui/Overlay';
+import { EMPTY_FILTER } from '@/domain/assignments/filtering';
 import { usePlanner, usePlannerState } from '@/hooks/usePlanner';
 import { useTheme } from '@/hooks/useTheme';
 import type { NavigationRequest } from '@/store/state';
@@ -21,6 +22,7 @@ import { AchievementsScreen } from '../screens/AchievementsScreen';
 import { AssignmentEditScreen } from '../screens/AssignmentEditScreen';
 import { BackgroundsScreen } from '../screens/BackgroundsScreen';
 import { CalendarImportScreen } from '../screens/CalendarImportScreen';
+import { CatchUpScreen } from '../screens/CatchUpScreen';
 import { CropPhotoScreen } from '../screens/CropPhotoScreen';
 import { FinalsCalculatorScreen } from '../screens/FinalsCalculatorScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
@@ -55,6 +57,10 @@ function followRequest(navigation: NavigationContainerRef<StackParams>, request:
     return navigation.dispatch(StackActions.push('CalendarImport', { errorReason: request.errorReason }));
   }
   if (request.target === 'newSubject') return navigation.navigate('SubjectEdit', {});
+  if (request.target === 'upNext') {
+    const params = { filter: { ...EMPTY_FILTER, isUpNext: true } };
+    return navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assignments', params }));
+  }
   if (request.target !== 'assignment') {
     return navigation.dispatch(
       StackActions.popTo('Tabs', { screen: request.target === 'focus' ? 'Focus' : 'Assignments' }),
@@ -91,6 +97,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AssignmentEdit" getComponent={() => AssignmentEditScreen} />
+        <Stack.Screen name="CatchUp" getComponent={() => CatchUpScreen} />
         <Stack.Screen name="CalendarImport" getComponent={() => CalendarImportScreen} />
         <Stack.Screen name="PasteList" getComponent={() => PasteListScreen} />
         <Stack.Screen name="ImportReview" getComponent={() => ImportReviewScreen} />

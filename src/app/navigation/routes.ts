@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AssignmentFilter } from '@/domain/assignments/filtering';
 import type { ImportSource } from '@/domain/deadlineImport/source';
 import type { AssignmentType } from '@/domain/schema';
 import type { PickedPhoto } from '@/services/photos/PhotoService';
@@ -9,7 +10,8 @@ export const TAB_NAMES = ['Assignments', 'Calendar', 'Marks', 'Focus', 'More'] a
 
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabParams = {
-  Assignments: undefined;
+  /** `filter` replaces the list's filter and closes its search. */
+  Assignments: { filter: AssignmentFilter } | undefined;
   Calendar: undefined;
   Marks: undefined;
   /** `subjectId` tags the next session. */
@@ -27,6 +29,8 @@ export type StackParams = {
     dueDate?: string;
   };
   /** `errorReason` says why a file from another app could not be read. */
+  /** Lists the overdue work that passes `filter`. */
+  CatchUp: { filter: AssignmentFilter };
   CalendarImport: { errorReason: string } | undefined;
   ImportReview: { source: ImportSource };
   /** With `text`, the review opens at once. */

@@ -1,7 +1,9 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActiveFilterNote } from '@/components/assignments/ActiveFilterNote';
 import { FilterChips } from '@/components/assignments/FilterChips';
 import { GroupedAssignments } from '@/components/assignments/GroupedAssignments';
 import { SearchBar } from '@/components/assignments/SearchBar';
@@ -9,56 +11,56 @@ import { QuickAddBar } from '@/components/quickAdd/QuickAddBar';
 import { PermissionBanner } from '@/components/reminders/PermissionBanner';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
-import { type AssignmentFilter, EMPTY_FILTER } from '@/domain/assignments/filtering';
+import { EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
+import { useAssignmentFilter } from '@/hooks/useAssignmentFilter';
 import { usePlannerState } from '@/hooks/usePlanner';
-import { useSubject } from '@/hooks/useSubjects';
 
-export function AssignmentsScreen(): ReactNode {
+import type { TabParams } from '../navigation/routes';
+
+export function AssignmentsScreen({ route }: BottomTabScreenProps<TabParams, 'Assignments'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasAssignments = usePlannerState((state) => state.tables.assignments.length > 0);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [filter, updateFilter] = useAssignmentFilter();
+  // Null while the search bar is closed.
+  const [query, setQuery] = useState<string | null>(null);
 
-  const isFilterSubjectDeleted = useSubject(filter.subjectId) === undefined && filter.subjectId !== null;
-  if (isFilterSubjectDeleted) setFilter({ ...filter, subjectId: null });
-
-  function updateFilter(changes: Partial<AssignmentFilter>): void {
-    setFilter((current) => ({ ...current, ...changes }));
+  // Each navigation brings a new params object, so the same request applies again.
+  const [appliedParams, setAppliedParams] = useState<typeof route.params>();
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    updateFilter(route.params.filter);
+    setQuery(null);
   }
 
-  function closeSearch(): void {
-    setIsSearchOpen(false);
-    updateFilter({ query: '' });
-  }
+  const clearFilter = (): void => updateFilter(EMPTY_FILTER);
+  const addAssignment = (): void =>
+    navigation.navigate('AssignmentEdit', { subjectId: filter.subjectId, type: filter.type });
 
-  const addAssignment = (): void => navigation.navigate('AssignmentEdit', { subjectId: filter.subjectId });
-
-  const filterChips = hasAssignments && (
-    <FilterChips subjectId={filter.subjectId} type={filter.type} onChange={updateFilter} />
-  );
+  const filterChips = hasAssignments && <FilterChips filter={filter} onChange={updateFilter} />;
 
   return (
     <Screen isTab isScrollable={false}>
-      {isSearchOpen ? (
+      {query === null ? (
+        <QuickAddBar defaultSubjectId={filter.subjectId} onOpenSearch={() => setQuery('')}>
+          {filterChips}
+        </QuickAddBar>
+      ) : (
         <>
-          <SearchBar
-            query={filter.query}
-            onChange={(query) => updateFilter({ query })}
-            onClose={closeSearch}
-          />
+          <SearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
           {filterChips}
         </>
-      ) : (
-        <QuickAddBar onOpenSearch={() => setIsSearchOpen(true)}>{filterChips}</QuickAddBar>
       )}
+      {isFilterActive(filter) && <ActiveFilterNote filter={filter} onClear={clearFilter} />}
       <PermissionBanner />
       <GroupedAssignments
         filter={filter}
+        query={query ?? ''}
         onAdd={addAssignment}
-        onClearFilter={() => setFilter(EMPTY_FILTER)}
+        onClearFilter={clearFilter}
+        onClearQuery={() => setQuery('')}
       />
-      <FloatingAddButton label={t('assignments.add')} onPress={addAssignment} />
+      {hasAssignments && <FloatingAddButton label={t('assignments.add')} onPress={addAssignment} />}
     </Screen>
   );
 }

@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AssignmentList } from '@/components/assignments/AssignmentList';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { MonthLegend } from '@/components/calendar/MonthLegend';
 import { MonthSwitcher } from '@/components/calendar/MonthSwitcher';
 import { Chip } from '@/components/ui/Chip';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { summarizeDays } from '@/domain/assignments/daySummary';
 import { compareByDue } from '@/domain/assignments/grouping';
 import { toListItem } from '@/domain/assignments/listItems';
-import { groupBy } from '@/domain/collections';
 import { useToday } from '@/hooks/useClock';
-import { useFormatter, useTable } from '@/hooks/usePlanner';
+import { useGroupingTimestamp } from '@/hooks/useGroupingTimestamp';
+import { useFormatter, usePlannerState } from '@/hooks/usePlanner';
+import { useSubjects } from '@/hooks/useSubjects';
+import { getListedAssignments } from '@/store/tickHold';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,15 +29,21 @@ export function CalendarScreen(): ReactNode {
   const selectedDate = pickedDate ?? today;
 
   const yearAndMonth = selectedDate.slice(0, 7);
-  const assignments = useTable('assignments');
-  const assignmentsByDate = useMemo(() => {
-    const monthAssignments = assignments.filter(({ dueDate }) => dueDate.startsWith(yearAndMonth));
-    return groupBy(monthAssignments, ({ dueDate }) => dueDate);
-  }, [assignments, yearAndMonth]);
-
-  // The grid is painted first, so a busy day opens as quickly as an empty one.
-  const dayAssignments = useDeferredValue(assignmentsByDate.get(selectedDate) ?? null, null);
-  const items = [...(dayAssignments ?? [])].sort(compareByDue).map(toListItem);
+  const assignments = usePlannerState(getListedAssignments);
+  const monthAssignments = useMemo(
+    () => assignments.filter(({ dueDate }) => dueDate.startsWith(yearAndMonth)),
+    [assignments, yearAndMonth],
+  );
+  const subjects = useSubjects();
+  const now = useGroupingTimestamp(monthAssignments);
+  const summaries = useMemo(
+    () => summarizeDays(monthAssignments, subjects, now),
+    [monthAssignments, subjects, now],
+  );
+  const items = monthAssignments
+    .filter(({ dueDate }) => dueDate === selectedDate)
+    .sort(compareByDue)
+    .map(toListItem);
 
   return (
     <Screen isTab isScrollable={false}>
@@ -42,19 +52,17 @@ export function CalendarScreen(): ReactNode {
         header={
           <>
             <MonthSwitcher date={selectedDate} onChange={setPickedDate} />
-            <MonthGrid
-              selectedDate={selectedDate}
-              assignmentsByDate={assignmentsByDate}
-              onSelect={setPickedDate}
-            />
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2">
-              <Text role="heading" variant="heading">
-                {formatDate(selectedDate, 'longDay')}
-              </Text>
+            <MonthGrid selectedDate={selectedDate} summaries={summaries} onSelect={setPickedDate} />
+            {/* Today is on the left, where the floating button cannot cover it. */}
+            <View className="flex-row items-center gap-2">
               <Chip text={t('common.today')} onPress={() => setPickedDate(null)} />
+              <MonthLegend summaries={summaries} />
             </View>
-            {!assignmentsByDate.has(selectedDate) && (
-              <Text variant="detail" tone="muted">
+            <Text role="heading" variant="heading" className="py-2">
+              {formatDate(selectedDate, 'longDay')}
+            </Text>
+            {items.length === 0 && (
+              <Text variant="detail" tone="muted" className="pr-16">
                 {t('calendar.emptyDay')}
               </Text>
             )}

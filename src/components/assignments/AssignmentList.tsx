@@ -1,71 +1,67 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode, type Ref, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
+import { type FlatList, Keyboard } from 'react-native';
 
-import type { ListItem } from '@/domain/assignments/listItems';
-import type { Assignment } from '@/domain/schema';
+import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
+import { useActions } from '@/hooks/usePlanner';
+import { useRowSource } from '@/hooks/useRowSource';
 
-import { Disclosure } from '../ui/Disclosure';
 import { playHapticFeedback } from '../ui/haptics';
 import { List } from '../ui/List';
-import { AssignmentRow } from './AssignmentRow';
-import { GroupHeader } from './GroupHeader';
-import { QuickActionsSheet } from './QuickActionsSheet';
+import { AssignmentRow, type RowHandlers } from './AssignmentRow';
+import { QuickActions, type QuickActionsTarget } from './QuickActions';
 
 interface AssignmentListProps {
   items: ListItem[];
+  /** The assignments whose rows are about to be removed from `items`. */
+  exitingIds?: string[];
   header?: ReactElement | null;
-  footer?: ReactElement | null;
-  onToggleExpanded?: (item: ListItem) => void;
-  ref?: Ref<FlashListRef<ListItem>>;
+  renderSectionItem?: (item: SectionItem) => ReactElement;
+  ref?: Ref<FlatList<ListItem>>;
 }
 
-const getItemKey = (item: ListItem): string => item.key;
-const getItemKind = (item: ListItem): string => item.kind;
-
-export const AssignmentList = memo(function AssignmentList({
+export function AssignmentList({
   items,
+  exitingIds,
   header,
-  footer,
-  onToggleExpanded,
+  renderSectionItem,
   ref,
 }: AssignmentListProps): ReactNode {
-  const { t } = useTranslation();
-  const [actionTarget, setActionTarget] = useState<Assignment | null>(null);
+  const navigation = useNavigation();
+  const actions = useActions();
+  const getRowSource = useRowSource();
+  const [actionsTarget, setActionsTarget] = useState<QuickActionsTarget | null>(null);
 
-  const showActions = useCallback((assignment: Assignment) => {
-    playHapticFeedback();
-    setActionTarget(assignment);
-  }, []);
-
-  const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) => {
-      if (item.kind === 'assignment')
-        return <AssignmentRow assignment={item.assignment} onShowActions={showActions} />;
-      const { count, isExpanded } = item;
-      const onToggle = (): void => onToggleExpanded?.(item);
-      if (item.kind === 'seriesToggle') {
-        return (
-          <Disclosure
-            text={t('series.more', { count })}
-            owner={item.title}
-            isExpanded={isExpanded}
-            onToggle={onToggle}
-          />
-        );
-      }
-      return (
-        <GroupHeader
-          name={item.key}
-          count={count}
-          isExpanded={isExpanded}
-          onToggle={item.key === 'completed' ? onToggle : undefined}
-        />
-      );
-    },
-    [onToggleExpanded, showActions, t],
+  const handlers = useMemo<RowHandlers>(
+    () => ({
+      onOpen: (assignmentId) => navigation.navigate('AssignmentEdit', { assignmentId }),
+      onShowActions(assignmentId) {
+        playHapticFeedback();
+        setActionsTarget({ assignmentId, sheet: 'actions' });
+        actions.dismissGestureHint();
+      },
+      onToggle(assignmentId) {
+        actions.tickAssignment(assignmentId);
+        actions.dismissGestureHint();
+      },
+      onDelete(assignmentId) {
+        actions.deleteAssignment(assignmentId, 'single');
+        actions.dismissGestureHint();
+      },
+    }),
+    [actions, navigation],
   );
+
+  function renderItem({ item }: { item: ListItem }): ReactElement | null {
+    if (item.kind !== 'assignment') return renderSectionItem?.(item) ?? null;
+    return (
+      <AssignmentRow
+        {...getRowSource(item.assignment)}
+        isExiting={exitingIds?.includes(item.assignment.id) ?? false}
+        handlers={handlers}
+      />
+    );
+  }
 
   return (
     <>
@@ -73,13 +69,15 @@ export const AssignmentList = memo(function AssignmentList({
         ref={ref}
         data={items}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemKind}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
         onScrollBeginDrag={Keyboard.dismiss}
       />
-      {actionTarget && <QuickActionsSheet assignment={actionTarget} onClose={() => setActionTarget(null)} />}
+      {actionsTarget && (
+        <QuickActions
+          {...actionsTarget}
+          onSheetChange={(sheet) => setActionsTarget({ ...actionsTarget, sheet })}
+        />
+      )}
     </>
   );
-});
+}

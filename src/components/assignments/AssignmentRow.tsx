@@ -1,119 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getDueTimestamp } from '@/domain/assignments/due';
-import { listLastOccurrenceIds } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
-import { useActions, useFormatter, usePlannerState } from '@/hooks/usePlanner';
-import { useSubject } from '@/hooks/useSubjects';
-import { joinDetails } from '@/locales/descriptions';
+import { t } from '@/locales/i18n';
+import { describeRow, type RowSource } from '@/locales/listDescriptions';
 
-import { ColorDot } from '../ui/ColorDot';
-import { Icon } from '../ui/Icon';
 import { type SwipeAction, SwipeableRow } from '../ui/SwipeableRow';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Countdown } from './Countdown';
+import { AssignmentSummary } from './AssignmentSummary';
 import { TickCheckbox } from './TickCheckbox';
 
-interface AssignmentRowProps {
-  assignment: Assignment;
-  onShowActions: (assignment: Assignment) => void;
+/** Each takes the id of the row's assignment. */
+export type RowHandlers = Record<'onOpen' | 'onShowActions' | 'onToggle' | 'onDelete', (id: string) => void>;
+
+interface AssignmentRowProps extends RowSource {
+  isExiting: boolean;
+  handlers: RowHandlers;
 }
 
+function getSurfaceClass({ status, type }: Assignment): string {
+  if (status === 'open' && type === 'exam') return 'border-accentInk bg-raised';
+  if (status === 'open' && type === 'assessment') return 'border-accentInk bg-page';
+  return 'border-raised bg-page';
+}
+
+/** Calls no hook, not even for translation: rows mount by the dozen, so the list subscribes for all of them. */
 export const AssignmentRow = memo(function AssignmentRow({
-  assignment,
-  onShowActions,
+  isExiting,
+  handlers,
+  ...source
 }: AssignmentRowProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { toggleCompleted, deleteAssignment } = useActions();
-  const { formatDue } = useFormatter();
-  const subject = useSubject(assignment.subjectId);
-  const isLast = usePlannerState(
-    (state) =>
-      assignment.seriesId !== undefined && listLastOccurrenceIds(state.tables.assignments).has(assignment.id),
-  );
-
-  const dueTimestamp = getDueTimestamp(assignment);
-  const isPastDue = usePlannerState((state) => dueTimestamp < state.now);
-
-  const { id, title, priority, seriesId, steps = [] } = assignment;
+  const { assignment, subject } = source;
+  const { id, title } = assignment;
   const isCompleted = assignment.status === 'completed';
-  const stepProgress = steps.length > 0 && {
-    done: steps.filter((step) => step.done).length,
-    total: steps.length,
-  };
-  const details = joinDetails([
-    subject?.name,
-    t(`type.${assignment.type}`),
-    formatDue(assignment),
-    isLast && t('series.last'),
-  ]);
-  const spokenDetails = joinDetails([
-    details,
-    isPastDue && !isCompleted && t('group.overdue'),
-    priority !== 'normal' && t(`priorityLabel.${priority}`),
-    stepProgress && t('steps.spokenProgress', stepProgress),
-  ]);
+  const text = describeRow(source);
 
   const deleteAction: SwipeAction = {
     label: t('common.delete'),
     icon: 'trash-outline',
-    onCommit: () => deleteAssignment(id, 'single'),
+    onCommit: () => handlers.onDelete(id),
   };
   const toggleAction: SwipeAction = {
     label: t(isCompleted ? 'assignments.reopen' : 'common.done'),
     icon: isCompleted ? 'arrow-undo-outline' : 'checkmark',
-    onCommit: () => toggleCompleted(id),
+    onCommit: () => handlers.onToggle(id),
   };
 
   return (
-    <SwipeableRow leftSwipe={deleteAction} rightSwipe={toggleAction}>
-      <View className="flex-row rounded-row border border-raised bg-page">
-        <TickCheckbox assignment={assignment} />
+    <SwipeableRow leftSwipe={deleteAction} rightSwipe={toggleAction} isExiting={isExiting}>
+      <View className={`flex-row rounded-row border ${getSurfaceClass(assignment)}`}>
+        <TickCheckbox assignment={assignment} label={t('assignments.tick', { title })} />
         <Touchable
-          label={`${title}, ${spokenDetails}`}
-          onPress={() => navigation.navigate('AssignmentEdit', { assignmentId: id })}
-          onLongPress={() => onShowActions(assignment)}
+          label={text.spokenLabel}
+          onPress={() => handlers.onOpen(id)}
+          onLongPress={() => handlers.onShowActions(id)}
           accessibilityActions={[
             { name: 'quickActions', label: t('quickActions.open') },
             { name: 'delete', label: deleteAction.label },
           ]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? deleteAction.onCommit() : onShowActions(assignment)
+            nativeEvent.actionName === 'delete' ? handlers.onDelete(id) : handlers.onShowActions(id)
           }
           className="flex-1 gap-0.5 py-3 pr-3"
         >
-          <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-            <View className="grow basis-3/5 flex-row items-center gap-1.5">
-              <Text
-                weight="semibold"
-                tone={isCompleted ? 'muted' : 'ink'}
-                numberOfLines={3}
-                className={`shrink ${isCompleted ? 'line-through' : 'no-underline'}`}
-              >
-                {title}
-              </Text>
-              {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
-              {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
-              {seriesId && <Icon name="repeat" size={16} tone="muted" />}
-            </View>
-            {!isCompleted && <Countdown assignment={assignment} />}
-          </View>
-          <View className="flex-row gap-1.5">
-            <View className="pt-1">{subject && <ColorDot color={subject.color} />}</View>
-            <Text variant="caption" tone="muted" className="flex-1">
-              {details}
-            </Text>
-            {stepProgress && (
-              <Text variant="caption" weight="semibold" tone="accentInk">
-                {t('steps.progress', stepProgress)}
-              </Text>
-            )}
-          </View>
+          <AssignmentSummary assignment={assignment} subjectColor={subject?.color} text={text} />
         </Touchable>
       </View>
     </SwipeableRow>

@@ -1,62 +1,98 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
-import type { AssignmentFilter } from '@/domain/assignments/filtering';
-import { type Assignment, ASSIGNMENT_TYPES } from '@/domain/schema';
-import { usePlannerState } from '@/hooks/usePlanner';
-import { useSubjects } from '@/hooks/useSubjects';
+import { type AssignmentFilter, EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
+import { ASSIGNMENT_TYPES, type AssignmentType, type Subject } from '@/domain/schema';
+import { useFilterSubjects } from '@/hooks/useAssignmentFilter';
+import { describeSubject } from '@/locales/describeSubject';
 
-import { Chip, ChipScroller } from '../ui/Chip';
+import { Chip, ChipGroup, ChipScroller } from '../ui/Chip';
 
-interface FilterChipsProps extends Pick<AssignmentFilter, 'subjectId' | 'type'> {
+interface FilterChipsProps {
+  filter: AssignmentFilter;
   onChange: (changes: Partial<AssignmentFilter>) => void;
 }
 
-function hasOpenWork(assignments: Assignment[], subjectId: string): boolean {
-  return assignments.some((assignment) => assignment.subjectId === subjectId && assignment.status === 'open');
+interface SubjectFilterChipProps extends Pick<FilterChipsProps, 'onChange'> {
+  subject: Subject;
+  isSelected: boolean;
 }
 
-export function FilterChips({ subjectId, type, onChange }: FilterChipsProps): ReactNode {
-  const { t } = useTranslation();
-  const allSubjects = useSubjects();
-  const subjects = usePlannerState(
-    useShallow(({ tables }) =>
-      allSubjects.filter(
-        ({ id, archived }) => !archived || id === subjectId || hasOpenWork(tables.assignments, id),
-      ),
-    ),
+const SubjectFilterChip = memo(function SubjectFilterChip({
+  subject,
+  isSelected,
+  onChange,
+}: SubjectFilterChipProps): ReactNode {
+  return (
+    <Chip
+      role="checkbox"
+      text={describeSubject(subject)}
+      dotColor={subject.color}
+      isSelected={isSelected}
+      onPress={() => onChange({ subjectId: isSelected ? null : subject.id })}
+    />
   );
+});
+
+export const FilterChips = memo(function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isUpNext, subjectId, type } = filter;
+  const subjects = useFilterSubjects(subjectId);
+  const [areTypesShown, setAreTypesShown] = useState(false);
+
+  function toggleType(option: AssignmentType): void {
+    setAreTypesShown(false);
+    onChange({ type: option === type ? null : option });
+  }
 
   return (
-    <ChipScroller>
-      <Chip
-        role="checkbox"
-        text={t('assignments.allFilter')}
-        isSelected={!subjectId && !type}
-        onPress={() => onChange({ subjectId: null, type: null })}
-      />
-      {subjects.map(({ id, name, color }) => (
+    <>
+      <ChipScroller>
         <Chip
-          key={id}
           role="checkbox"
-          text={name}
-          dotColor={color}
-          isSelected={id === subjectId}
-          onPress={() => onChange({ subjectId: id === subjectId ? null : id })}
+          text={t('filter.all')}
+          isSelected={!isFilterActive(filter)}
+          onPress={() => onChange(EMPTY_FILTER)}
         />
-      ))}
-      <View className="h-6 w-px bg-controlOutline" />
-      {ASSIGNMENT_TYPES.map((option) => (
         <Chip
-          key={option}
           role="checkbox"
-          text={t(`type.${option}`)}
-          isSelected={option === type}
-          onPress={() => onChange({ type: option === type ? null : option })}
+          text={t('filter.upNext')}
+          isSelected={isUpNext}
+          onPress={() => onChange({ isUpNext: !isUpNext })}
         />
-      ))}
-    </ChipScroller>
+        <Chip
+          text={type ? t(`type.${type}`) : t('filter.type')}
+          label={type ? `${t('filter.byType')}: ${t(`type.${type}`)}` : t('filter.byType')}
+          isSelected={type !== null}
+          isExpanded={areTypesShown}
+          trailingIcon={areTypesShown ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setAreTypesShown(!areTypesShown)}
+        />
+        {subjects.map((subject) => (
+          <SubjectFilterChip
+            key={subject.id}
+            subject={subject}
+            isSelected={subject.id === subjectId}
+            onChange={onChange}
+          />
+        ))}
+      </ChipScroller>
+      {areTypesShown && (
+        <View className="px-4">
+          <ChipGroup>
+            {ASSIGNMENT_TYPES.map((option) => (
+              <Chip
+                key={option}
+                role="checkbox"
+                text={t(`type.${option}`)}
+                isSelected={option === type}
+                onPress={() => toggleType(option)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
+    </>
   );
-}
+});

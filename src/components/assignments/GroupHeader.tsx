@@ -14,15 +14,17 @@ interface GroupHeaderProps {
   name: GroupName;
   count: number;
   isExpanded: boolean;
-  /** Makes the group collapsible. */
-  onToggle?: () => void;
+  onToggle: (name: GroupName) => void;
+  onCatchUp: () => void;
 }
 
+/** Completed can be collapsed, and Overdue leads to Catch up. */
 export const GroupHeader = memo(function GroupHeader({
   name,
   count,
   isExpanded,
   onToggle,
+  onCatchUp,
 }: GroupHeaderProps): ReactNode {
   const { t } = useTranslation();
   const title = t(`group.${name}`);
@@ -38,16 +40,39 @@ export const GroupHeader = memo(function GroupHeader({
     </>
   );
 
-  if (!onToggle)
+  if (name === 'completed') {
     return (
-      <View accessible role="heading" aria-label={label} className={HEADER_CLASSES}>
+      <Touchable
+        label={label}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle(name)}
+        className={HEADER_CLASSES}
+      >
         {content}
-      </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Touchable>
     );
-  return (
-    <Touchable label={label} aria-expanded={isExpanded} onPress={onToggle} className={HEADER_CLASSES}>
+  }
+
+  const heading = (
+    <View accessible role="heading" aria-label={label} className={HEADER_CLASSES}>
       {content}
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />
-    </Touchable>
+    </View>
+  );
+  if (name !== 'overdue') return heading;
+  return (
+    <View className="flex-row flex-wrap items-center justify-between">
+      {heading}
+      <Touchable
+        label={t('catchUp.title')}
+        onPress={onCatchUp}
+        className="flex-row items-center gap-0.5 px-1"
+      >
+        <Text variant="detail" weight="semibold" tone="accentInk">
+          {t('catchUp.title')}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="accentInk" />
+      </Touchable>
+    </View>
   );
 });

@@ -1,53 +1,77 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
-import type { AssignmentFilter } from '@/domain/assignments/filtering';
-import type { ListItem } from '@/domain/assignments/listItems';
+import { type AssignmentFilter, isFilterActive } from '@/domain/assignments/filtering';
+import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
 import { useAssignmentList } from '@/hooks/useAssignmentList';
+import { usePlannerState } from '@/hooks/usePlanner';
+import { getExitingIds } from '@/store/tickHold';
 
-import { Text } from '../ui/Text';
+import { Disclosure } from '../ui/Disclosure';
 import { AssignmentList } from './AssignmentList';
-import { AssignmentsEmptyState } from './AssignmentsEmptyState';
+import { AssignmentsEmptyState, type EmptyStateHandlers } from './AssignmentsEmptyState';
+import { GestureHint } from './GestureHint';
+import { GroupHeader } from './GroupHeader';
 
-interface GroupedAssignmentsProps {
+interface GroupedAssignmentsProps extends EmptyStateHandlers {
   filter: AssignmentFilter;
-  onAdd: () => void;
-  onClearFilter: () => void;
+  query: string;
 }
 
-function GestureHint(): ReactNode {
+export function GroupedAssignments({
+  filter,
+  query,
+  ...emptyStateHandlers
+}: GroupedAssignmentsProps): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Text variant="caption" tone="muted" className="p-4 text-center">
-      {t('assignments.gestureHint')}
-    </Text>
-  );
-}
-
-/** One element for every render, so that the memoised list sees equal props. */
-const GESTURE_HINT = <GestureHint />;
-
-/** The only part of the Assignments screen that renders when an assignment changes. */
-export function GroupedAssignments({ filter, onAdd, onClearFilter }: GroupedAssignmentsProps): ReactNode {
-  const listRef = useRef<FlashListRef<ListItem>>(null);
-  const { items, emptyReason, toggleExpanded } = useAssignmentList(filter);
+  const navigation = useNavigation();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const { items, emptyReason, toggleExpanded } = useAssignmentList(filter, query);
+  const exitingIds = usePlannerState(getExitingIds);
+  const openCatchUp = useCallback(() => navigation.navigate('CatchUp', { filter }), [navigation, filter]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  }, [filter, query]);
+
+  function renderHeader(): ReactElement | null {
+    if (emptyReason) return <AssignmentsEmptyState reason={emptyReason} {...emptyStateHandlers} />;
+    return isFilterActive(filter) || query !== '' ? null : <GestureHint />;
+  }
+
+  function renderSectionItem(item: SectionItem): ReactElement {
+    const { count, isExpanded } = item;
+    if (item.kind === 'header') {
+      return (
+        <GroupHeader
+          name={item.key}
+          count={count}
+          isExpanded={isExpanded}
+          onToggle={toggleExpanded}
+          onCatchUp={openCatchUp}
+        />
+      );
+    }
+    const isSeries = item.kind === 'seriesToggle';
+    return (
+      <Disclosure
+        text={t(isSeries ? 'series.more' : 'assignments.earlier', { count })}
+        owner={isSeries ? item.title : t('group.overdue')}
+        isExpanded={isExpanded}
+        onToggle={() => toggleExpanded(item.key)}
+      />
+    );
+  }
 
   return (
     <AssignmentList
       ref={listRef}
       items={items}
-      onToggleExpanded={toggleExpanded}
-      header={
-        emptyReason && (
-          <AssignmentsEmptyState reason={emptyReason} onAdd={onAdd} onClearFilter={onClearFilter} />
-        )
-      }
-      footer={emptyReason ? null : GESTURE_HINT}
+      exitingIds={exitingIds}
+      header={renderHeader()}
+      renderSectionItem={renderSectionItem}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listLastOccurrenceIds } from '@/domain/assignments/series';
+import { findLinkedMark } from '@/domain/markLinks';
 import { getThisEvening } from '@/domain/reminders/reminderTimes';
 import type { Assignment } from '@/domain/schema';
 import { useNow } from '@/hooks/useClock';
@@ -11,13 +12,13 @@ import { useReminderProblem } from '@/hooks/useReminderProblem';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
-export function QuickActionsSheet({
-  assignment,
-  onClose,
-}: {
+interface QuickActionsSheetProps {
   assignment: Assignment;
+  onMove: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function QuickActionsSheet({ assignment, onMove, onClose }: QuickActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { duplicateAssignment, postponeAssignment, addExtraReminder, extendSeries } = useActions();
@@ -26,6 +27,7 @@ export function QuickActionsSheet({
   const problem = useReminderProblem();
   const isLast = listLastOccurrenceIds(useTable('assignments')).has(assignment.id);
   const { id } = assignment;
+  const mark = findLinkedMark(useTable('marks'), id);
 
   const actions: SheetAction[] = [
     {
@@ -35,8 +37,9 @@ export function QuickActionsSheet({
     },
     { label: t('quickActions.duplicate'), icon: 'copy-outline', onPress: () => duplicateAssignment(id) },
     { label: t('quickActions.postpone'), icon: 'arrow-redo-outline', onPress: () => postponeAssignment(id) },
+    { label: t('quickActions.move'), icon: 'calendar-outline', onPress: onMove },
     {
-      label: t('marks.add'),
+      label: t(mark ? 'quickActions.openMark' : 'marks.add'),
       icon: 'ribbon-outline',
       onPress: () => navigation.navigate('MarkEdit', { assignmentId: id }),
     },

@@ -1,30 +1,26 @@
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 
 import type { Assignment } from '@/domain/schema';
-import { useActions } from '@/hooks/usePlanner';
+import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { getActiveTickHold } from '@/store/tickHold';
 
 import { Checkbox } from '../ui/Checkbox';
 import { playHapticFeedback } from '../ui/haptics';
 
-/** Shows the new state at once, while the list is still regrouping and passes the old row. */
-export function TickCheckbox({ assignment }: { assignment: Assignment }): ReactNode {
-  const { t } = useTranslation();
-  const { toggleCompleted } = useActions();
-  const [toggledRow, setToggledRow] = useState<Assignment | null>(null);
+/** The only part of a list that renders on a tick. Its row keeps the earlier status until the hold ends. */
+export function TickCheckbox({ assignment, label }: { assignment: Assignment; label: string }): ReactNode {
+  const { tickAssignment } = useActions();
+  const isToggled = usePlannerState(
+    (state) => getActiveTickHold(state)?.toggledIds.includes(assignment.id) ?? false,
+  );
   const wasCompleted = assignment.status === 'completed';
 
   function handlePress(): void {
-    setToggledRow(assignment);
-    toggleCompleted(assignment.id);
+    tickAssignment(assignment.id);
     playHapticFeedback();
   }
 
   return (
-    <Checkbox
-      label={t('assignments.tick', { title: assignment.title })}
-      isChecked={toggledRow === assignment ? !wasCompleted : wasCompleted}
-      onPress={handlePress}
-    />
+    <Checkbox label={label} isChecked={isToggled ? !wasCompleted : wasCompleted} onPress={handlePress} />
   );
 }

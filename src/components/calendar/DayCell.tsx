@@ -1,60 +1,70 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Subject } from '@/domain/schema';
+import type { DaySummary } from '@/domain/assignments/daySummary';
+import type { Formatter } from '@/locales/formatter';
+import { describeDay } from '@/locales/listDescriptions';
 
-import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { DayStatusIcon } from './DayStatusIcon';
 
 const MAX_DOT_COUNT = 3;
 
 interface DayCellProps {
   date: string;
-  spokenDate: string;
-  /** The subjects that have work due on this day. */
-  subjects: Subject[];
+  /** Undefined on a day with no work. */
+  summary: DaySummary | undefined;
   isToday: boolean;
   isSelected: boolean;
+  formatter: Formatter;
   onSelect: (date: string) => void;
 }
 
-export function DayCell({
-  date,
-  spokenDate,
-  subjects,
-  isToday,
-  isSelected,
-  onSelect,
-}: DayCellProps): ReactNode {
-  const label = [spokenDate, ...subjects.map((subject) => subject.name)].join(', ');
-  const outlineClass = isToday ? 'border-accentInk' : 'border-page';
+function getNumberClass({ summary, isToday, isSelected }: DayCellProps): string {
+  const shapeClass = summary?.hasExam ? 'rounded-md' : 'rounded-row';
+  if (isSelected) return `${shapeClass} border-accent bg-accent`;
+  if (summary?.hasExam) return `${shapeClass} border-accentInk bg-raised`;
+  return `${shapeClass} bg-page ${isToday ? 'border-accentInk' : 'border-page'}`;
+}
+
+/** An exam squares the number, a badge marks a late or finished day, and a finished subject's dot is hollow. */
+export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
+  const { date, summary, isToday, isSelected, formatter, onSelect } = props;
   return (
     <Touchable
       role="radio"
-      label={label}
+      label={describeDay(date, summary, formatter)}
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
-      className="flex-1 items-center py-1"
+      className={`flex-1 items-center pt-1 ${summary ? 'pb-1' : 'pb-4'}`}
     >
-      <View
-        className={`min-h-8 min-w-8 items-center justify-center rounded-full border ${isSelected ? 'border-accent bg-accent' : outlineClass}`}
+      <Text
+        variant="detail"
+        weight={isToday || isSelected ? 'bold' : 'regular'}
+        tone={isSelected ? 'onAccent' : 'ink'}
+        className={`min-w-8 overflow-hidden border py-[4.5px] text-center ${getNumberClass(props)}`}
       >
-        <Text
-          variant="detail"
-          weight={isToday || isSelected ? 'bold' : 'regular'}
-          tone={isSelected ? 'onAccent' : 'ink'}
-        >
-          {Number(date.slice(8))}
-        </Text>
-      </View>
-      <View className="h-3 flex-row items-center gap-0.5">
-        {subjects.slice(0, MAX_DOT_COUNT).map(({ id, color }) => (
-          <ColorDot key={id} color={color} size={6} />
-        ))}
-        {subjects.length > MAX_DOT_COUNT && <Icon name="add" size={11} />}
-      </View>
+        {Number(date.slice(8))}
+      </Text>
+      {summary && (
+        <View className="h-3 flex-row items-center gap-0.5 pt-0.5">
+          {summary.subjects.slice(0, MAX_DOT_COUNT).map(({ subject: { id, color }, hasOpenWork }) => (
+            <View
+              key={id}
+              className="h-2 w-2 rounded-full border-[1.5px]"
+              style={{ borderColor: color, backgroundColor: hasOpenWork ? color : undefined }}
+            />
+          ))}
+          {summary.subjects.length > MAX_DOT_COUNT && <Icon name="add" size={11} />}
+        </View>
+      )}
+      {summary && summary.status !== 'open' && (
+        <View className="absolute left-1/2 top-0.5 ml-1.5 rounded-full bg-page">
+          <DayStatusIcon status={summary.status} />
+        </View>
+      )}
     </Touchable>
   );
-}
+});

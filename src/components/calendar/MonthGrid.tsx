@@ -1,42 +1,40 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { DaySummary } from '@/domain/assignments/daySummary';
 import { getMonthStart, listWeekdays } from '@/domain/dates';
 import { buildMonthGrid } from '@/domain/monthGrid';
-import type { Assignment } from '@/domain/schema';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
-import { useSubjects } from '@/hooks/useSubjects';
 
 import { Text } from '../ui/Text';
 import { DayCell } from './DayCell';
 
 interface MonthGridProps {
   selectedDate: string;
-  assignmentsByDate: Map<string, Assignment[]>;
+  summaries: Map<string, DaySummary>;
   onSelect: (date: string) => void;
 }
 
 export const MonthGrid = memo(function MonthGrid({
   selectedDate,
-  assignmentsByDate,
+  summaries,
   onSelect,
 }: MonthGridProps): ReactNode {
-  const { formatDate, formatWeekday, locale } = useFormatter();
-  const subjects = useSubjects();
+  const formatter = useFormatter();
+  const { formatDate, formatWeekday, locale } = formatter;
   const today = useToday();
 
   function renderCell(date: string | null, columnIndex: number): ReactNode {
     if (!date) return <View key={columnIndex} className="flex-1" />;
-    const subjectIds = new Set(assignmentsByDate.get(date)?.map((assignment) => assignment.subjectId));
     return (
       <DayCell
         key={columnIndex}
         date={date}
-        spokenDate={formatDate(date, 'longDay')}
-        subjects={subjects.filter(({ id }) => subjectIds.has(id))}
+        summary={summaries.get(date)}
         isToday={date === today}
         isSelected={date === selectedDate}
+        formatter={formatter}
         onSelect={onSelect}
       />
     );

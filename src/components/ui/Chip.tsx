@@ -13,6 +13,8 @@ interface ChipProps {
   label?: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** Set on a chip that shows or hides other controls. */
+  isExpanded?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   dotColor?: string;
@@ -24,6 +26,7 @@ export function Chip({
   label = text,
   role = 'button',
   isSelected = false,
+  isExpanded,
   icon,
   trailingIcon,
   dotColor,
@@ -35,6 +38,7 @@ export function Chip({
       label={label}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
+      aria-expanded={isExpanded}
       onPress={onPress}
       className="max-w-full justify-center py-1"
     >

@@ -1,21 +1,23 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
-/** About two rows beyond each edge. Every mounted row adds to the cost of a tick or a filter. */
-const DRAW_DISTANCE = 160;
-// With anchoring on, a row added at the top would stay out of view.
-const SCROLL_ANCHORING = { disabled: true };
+/** In viewport heights: one beyond each edge. Every mounted row adds to the cost of a filter. */
+const WINDOW_SIZE = 3;
 
-/** A virtualised list with the app's gutters. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+/**
+ * A virtualised list with the app's gutters. It is not a FlashList, which throws outside any error
+ * boundary when its data shrinks between a render and a layout.
+ */
+export function List<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   return (
-    <FlashList
+    <FlatList
       contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
+      windowSize={WINDOW_SIZE}
+      // Android's default detaches off-screen views, which takes the focus from an input in a row.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,6 +13,9 @@ import { Text } from './Text';
 /** Smaller than the tab gesture's, so a swipe that starts on a row belongs to the row. */
 const ACTIVATION_DISTANCE = 10;
 const COMMIT_DISTANCE = 80;
+const ROW_GAP = 8;
+/** An exiting row has faded out by the time it has lost this much height. */
+const FADE_DISTANCE = 48;
 
 export interface SwipeAction {
   label: string;
@@ -23,6 +26,8 @@ export interface SwipeAction {
 interface SwipeableRowProps {
   leftSwipe: SwipeAction;
   rightSwipe?: SwipeAction;
+  /** Fades the row out while the rows below it move up. */
+  isExiting?: boolean;
   children: ReactNode;
 }
 
@@ -41,15 +46,21 @@ function SwipeUnderlay({ action, isRightSwipe }: { action: SwipeAction; isRightS
   );
 }
 
-/** Runs an action when the row is released past a threshold. It never stays open, so lists can recycle it. */
-export function SwipeableRow({ leftSwipe, rightSwipe, children }: SwipeableRowProps): ReactNode {
+/** Runs an action when the row is released past a threshold. It never stays open. */
+export function SwipeableRow({
+  leftSwipe,
+  rightSwipe,
+  isExiting = false,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const containerRef = useRef<View>(null);
   const offset = useSharedValue(0);
+  const collapsedHeight = useSharedValue(0);
   const [direction, setDirection] = useState(0);
   const revealedAction = direction > 0 ? rightSwipe : leftSwipe;
   const maxOffset = rightSwipe ? Infinity : 0;
 
   function commitSwipe(distance: number): void {
-    setDirection(0);
     playHapticFeedback();
     (distance > 0 ? rightSwipe : leftSwipe)?.onCommit();
   }
@@ -65,18 +76,26 @@ export function SwipeableRow({ leftSwipe, rightSwipe, children }: SwipeableRowPr
     .onEnd((_event, wasReleased) => {
       const distance = offset.get();
       if (wasReleased && Math.abs(distance) >= COMMIT_DISTANCE) {
-        offset.set(0);
         scheduleOnRN(commitSwipe, distance);
-      } else {
-        offset.set(withTiming(0, TRANSITION, (isFinished) => isFinished && scheduleOnRN(setDirection, 0)));
       }
+      offset.set(withTiming(0, TRANSITION, (isFinished) => isFinished && scheduleOnRN(setDirection, 0)));
     });
 
-  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useEffect(() => {
+    if (!isExiting) return undefined;
+    collapsedHeight.set(withTiming(containerRef.current?.offsetHeight ?? 0, TRANSITION));
+    return () => collapsedHeight.set(0);
+  }, [collapsedHeight, isExiting]);
+
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+    marginBottom: ROW_GAP - collapsedHeight.get(),
+    opacity: Math.max(0, 1 - collapsedHeight.get() / FADE_DISTANCE),
+  }));
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} className="mb-2">
+      <View ref={containerRef} collapsable={false}>
         {direction !== 0 && revealedAction && (
           <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
         )}

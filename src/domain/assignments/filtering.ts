@@ -1,34 +1,39 @@
-import type { Assignment, AssignmentType, Subject } from '../schema';
-import { foldText } from '../text';
+import type { Assignment, AssignmentType } from '../schema';
+import { getUpNextReason } from './upNext';
 
 export interface AssignmentFilter {
+  isUpNext: boolean;
   subjectId: string | null;
   type: AssignmentType | null;
-  query: string;
 }
 
-export const EMPTY_FILTER: AssignmentFilter = { subjectId: null, type: null, query: '' };
+export const EMPTY_FILTER: AssignmentFilter = { isUpNext: false, subjectId: null, type: null };
 
-function getSearchText({ title, notes, steps = [] }: Assignment): string {
-  return foldText([title, notes, ...steps.map((step) => step.title)].join('\n'));
+export function isFilterActive({ isUpNext, subjectId, type }: AssignmentFilter): boolean {
+  return isUpNext || subjectId !== null || type !== null;
 }
 
-/** Every word of the query must occur in the title, notes, steps or subject name. */
 export function filterAssignments(
   assignments: Assignment[],
-  subjects: Subject[],
-  { subjectId, type, query }: AssignmentFilter,
+  filter: AssignmentFilter,
+  now: number,
 ): Assignment[] {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
-  if (!subjectId && !type && terms.length === 0) return assignments;
-  const subjectNames = new Map(subjects.map((subject) => [subject.id, foldText(subject.name)]));
+  if (!isFilterActive(filter)) return assignments;
+  const { isUpNext, subjectId, type } = filter;
+  return assignments.filter(
+    (assignment) =>
+      (subjectId === null || assignment.subjectId === subjectId) &&
+      (type === null || assignment.type === type) &&
+      (!isUpNext || getUpNextReason(assignment, now) !== null),
+  );
+}
 
-  return assignments.filter((assignment) => {
-    if (subjectId && assignment.subjectId !== subjectId) return false;
-    if (type && assignment.type !== type) return false;
-    if (terms.length === 0) return true;
-    const searchText = getSearchText(assignment);
-    const subjectName = subjectNames.get(assignment.subjectId);
-    return terms.every((term) => searchText.includes(term) || subjectName?.includes(term));
-  });
+/** Drops the conditions that exclude `assignment`. Returns the same filter if none does. */
+export function widenFilter(filter: AssignmentFilter, assignment: Assignment, now: number): AssignmentFilter {
+  if (filterAssignments([assignment], filter, now).length > 0) return filter;
+  return {
+    isUpNext: filter.isUpNext && getUpNextReason(assignment, now) !== null,
+    subjectId: filter.subjectId === assignment.subjectId ? filter.subjectId : null,
+    type: filter.type === assignment.type ? filter.type : null,
+  };
 }

@@ -30,6 +30,10 @@ export function sortGroup(name: GroupName, assignments: Assignment[]): Assignmen
     .map(({ assignment }) => assignment);
 }
 
+export function isOverdue(assignment: Assignment, now: number): boolean {
+  return assignment.status === 'open' && getDueTimestamp(assignment) < now;
+}
+
 /** Groups are unsorted, because a collapsed group only needs its count. */
 export function groupAssignments(assignments: Assignment[], now: number): AssignmentGroups {
   const today = toDateString(now);
@@ -40,7 +44,7 @@ export function groupAssignments(assignments: Assignment[], now: number): Assign
     if (assignment.dueDate > lastDayOfWeek) return 'later';
     if (assignment.dueDate > today) return 'thisWeek';
     if (assignment.dueDate < today) return 'overdue';
-    return getDueTimestamp(assignment) < now ? 'overdue' : 'today';
+    return isOverdue(assignment, now) ? 'overdue' : 'today';
   }
 
   const groups: AssignmentGroups = { overdue: [], today: [], thisWeek: [], later: [], completed: [] };

@@ -2,22 +2,23 @@ import { groupBy } from '../collections';
 import type { Assignment } from '../schema';
 import { type AssignmentGroups, GROUP_NAMES, type GroupName, sortGroup } from './grouping';
 
-export type ListItem =
-  | { kind: 'header'; key: GroupName; count: number; isExpanded: boolean }
-  | { kind: 'assignment'; key: string; assignment: Assignment }
-  | {
-      kind: 'seriesToggle';
-      key: string;
-      seriesId: string;
-      title: string;
-      count: number;
-      isExpanded: boolean;
-    };
+const MAX_UNCOLLAPSED_OVERDUE_COUNT = 5;
+const COLLAPSED_OVERDUE_COUNT = 3;
+
+/** A group's header, or a toggle for some of its rows. */
+export type SectionItem = { count: number; isExpanded: boolean } & (
+  | { kind: 'header'; key: GroupName }
+  | { kind: 'overdueToggle'; key: string }
+  | { kind: 'seriesToggle'; key: string; title: string }
+);
+
+export type ListItem = SectionItem | { kind: 'assignment'; key: string; assignment: Assignment };
 
 interface Expansion {
-  isCompletedExpanded: boolean;
-  /** `all` lists every occurrence in date order, with no toggles. */
-  expandedSeriesIds: string[] | 'all';
+  /** The keys of the expanded toggles, and `completed` if that group is expanded. */
+  expandedKeys: string[];
+  /** Lists all open work in date order, with no toggles. */
+  isSearch: boolean;
 }
 
 export function toListItem(assignment: Assignment): ListItem {
@@ -25,42 +26,45 @@ export function toListItem(assignment: Assignment): ListItem {
 }
 
 /** Shows the next occurrence of each series, then a toggle, then the rest if the series is expanded. */
-function collapseSeries(assignments: Assignment[], expandedSeriesIds: string[]): ListItem[] {
+function collapseSeries(assignments: Assignment[], expandedKeys: string[]): ListItem[] {
   const items: ListItem[] = [];
   const groups = groupBy(assignments, (assignment) => assignment.seriesId ?? assignment);
   for (const [next, ...rest] of groups.values()) {
     if (!next) continue;
     items.push(toListItem(next));
-    if (!next.seriesId || rest.length === 0) continue;
-    const { seriesId } = next;
-    const isExpanded = expandedSeriesIds.includes(seriesId);
-    items.push({
-      kind: 'seriesToggle',
-      key: `series:${seriesId}`,
-      seriesId,
-      title: next.title,
-      count: rest.length,
-      isExpanded,
-    });
+    if (rest.length === 0) continue;
+    const key = `series:${next.seriesId}`;
+    const isExpanded = expandedKeys.includes(key);
+    items.push({ kind: 'seriesToggle', key, title: next.title, count: rest.length, isExpanded });
     if (isExpanded) items.push(...rest.map(toListItem));
   }
   return items;
 }
 
+/** A long Overdue group shows a toggle and its latest rows, so that Today stays in view. */
+function collapseOverdue(assignments: Assignment[], expandedKeys: string[]): ListItem[] {
+  if (assignments.length <= MAX_UNCOLLAPSED_OVERDUE_COUNT) return assignments.map(toListItem);
+  const key = 'earlierOverdue';
+  const isExpanded = expandedKeys.includes(key);
+  const count = assignments.length - COLLAPSED_OVERDUE_COUNT;
+  return [
+    { kind: 'overdueToggle', key, count, isExpanded },
+    ...assignments.slice(isExpanded ? 0 : count).map(toListItem),
+  ];
+}
+
 /** Flattens the groups into the rows of the assignment list. Empty groups are omitted. */
-export function buildListItems(
-  groups: AssignmentGroups,
-  { isCompletedExpanded, expandedSeriesIds }: Expansion,
-): ListItem[] {
-  return GROUP_NAMES.filter((name) => groups[name].length > 0).flatMap((name) => {
-    const isExpanded = name !== 'completed' || isCompletedExpanded;
-    const header: ListItem = { kind: 'header', key: name, count: groups[name].length, isExpanded };
-    if (!isExpanded) return [header];
+export function buildListItems(groups: AssignmentGroups, { expandedKeys, isSearch }: Expansion): ListItem[] {
+  function listRows(name: GroupName): ListItem[] {
     const sorted = sortGroup(name, groups[name]);
-    const collapsesSeries = name === 'later' && expandedSeriesIds !== 'all';
-    return [
-      header,
-      ...(collapsesSeries ? collapseSeries(sorted, expandedSeriesIds) : sorted.map(toListItem)),
-    ];
+    if (name === 'overdue' && !isSearch) return collapseOverdue(sorted, expandedKeys);
+    if (name === 'later' && !isSearch) return collapseSeries(sorted, expandedKeys);
+    return sorted.map(toListItem);
+  }
+
+  return GROUP_NAMES.filter((name) => groups[name].length > 0).flatMap((name) => {
+    const isExpanded = name !== 'completed' || expandedKeys.includes(name);
+    const header: ListItem = { kind: 'header', key: name, count: groups[name].length, isExpanded };
+    return isExpanded ? [header, ...listRows(name)] : [header];
   });
 }

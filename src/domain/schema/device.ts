@@ -9,6 +9,7 @@ export const deviceStateSchema = z.object({
   lastExportAt: instantSchema.optional(),
   /** When a backup was last written to a directory. */
   lastBackupSavedAt: instantSchema.optional(),
+  isGestureHintDismissed: z.boolean().optional(),
   testReminderAt: instantSchema.optional(),
   handledResponseKeys: z.array(z.string()).optional(),
 });

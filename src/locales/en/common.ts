@@ -77,7 +77,7 @@ export const commonStrings = {
     completed: 'Finished {{name}}',
     reopened: 'Reopened {{name}}',
     duplicated: 'Duplicated {{name}}',
-    postponed: 'Postponed {{name}}',
+    moved: 'Moved {{name}} to {{date}}',
     extended: 'Extended {{name}}',
     deleted: 'Deleted {{name}}',
     deletedSeveral: 'Deleted {{name}} and {{count}} more',

@@ -27,13 +27,13 @@ export interface AssignmentActions {
   toggleStep(assignmentId: string, stepId: string): void;
 }
 
-type UndoKey = 'completed' | 'reopened' | 'duplicated' | 'postponed';
+type UndoKey = 'completed' | 'reopened' | 'duplicated';
 
 function toggleStatus(assignment: Assignment, now: Date): Assignment {
   return setAssignmentStatus(assignment, assignment.status === 'open' ? 'completed' : 'open', now);
 }
 
-export function createAssignmentActions({ store, updateTables }: StoreContext): AssignmentActions {
+export function createAssignmentActions({ store, services, updateTables }: StoreContext): AssignmentActions {
   const findAssignment = (id: string): Assignment | undefined =>
     findById(store.getState().tables.assignments, id);
   const getToggleUndoKey = (id: string): UndoKey =>
@@ -97,8 +97,15 @@ export function createAssignmentActions({ store, updateTables }: StoreContext): 
     duplicateAssignment: (id) =>
       saveDerivedRows(id, 'duplicated', (assignment, write) => [copyAssignment(assignment, write)]),
 
-    postponeAssignment: (id) =>
-      saveDerivedRows(id, 'postponed', (assignment, { now }) => [postponeAssignment(assignment, now)]),
+    postponeAssignment(id) {
+      const assignment = findAssignment(id);
+      if (!assignment) return;
+      const postponed = postponeAssignment(assignment, services.clock.now());
+      const date = store.getState().formatter.formatDate(postponed.dueDate);
+      updateTables(({ assignments }) => ({ assignments: upsertRows(assignments, [postponed]) }), {
+        message: t('undo.moved', { name: assignment.title, date }),
+      });
+    },
 
     toggleStep: (assignmentId, stepId) =>
       saveDerivedRows(assignmentId, null, (assignment, { now }) => [toggleStep(assignment, stepId, now)]),

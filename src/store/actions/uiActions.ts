@@ -7,15 +7,19 @@ export interface UiActions {
   logError(operation: string, error: unknown): void;
   dismissUnlock(): void;
   dismissLoadedCopy(): void;
+  dismissGestureHint(): void;
   /** Postpones an app reload until the returned function is called. */
   registerOpenForm(): () => void;
 }
 
-export function createUiActions({ store, showNotice, logError }: StoreContext): UiActions {
+export function createUiActions({ store, showNotice, logError, updateDevice }: StoreContext): UiActions {
   return {
     showNotice,
     logError,
     dismissLoadedCopy: () => store.setState({ loadedCopySavedAt: null }),
+    dismissGestureHint() {
+      if (!store.getState().device.isGestureHintDismissed) updateDevice({ isGestureHintDismissed: true });
+    },
     setNavigationRequest: (navigationRequest) => store.setState({ navigationRequest }),
     dismissUnlock: () =>
       store.setState(({ pendingUnlocks }) => ({ pendingUnlocks: pendingUnlocks.slice(1) })),

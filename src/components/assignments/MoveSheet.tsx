@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Assignment } from '@/domain/schema';
+import { useDateShortcuts } from '@/hooks/useDateShortcuts';
+import { useFormatter } from '@/hooks/usePlanner';
+
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+
+interface MoveSheetProps {
+  assignment: Assignment;
+  onMove: (dueDate: string) => void;
+  onPickDay: () => void;
+  onClose: () => void;
+}
+
+export function MoveSheet({ assignment, onMove, onPickDay, onClose }: MoveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const shortcutActions = useDateShortcuts(assignment.subjectId)
+    .filter(({ date }) => date !== assignment.dueDate)
+    .map(({ label, date }): SheetAction => ({
+      label,
+      detail: formatDate(date),
+      icon: 'arrow-forward',
+      onPress: () => onMove(date),
+    }));
+
+  return (
+    <ActionSheet
+      title={t('quickActions.moveTitle', { title: assignment.title })}
+      actions={[
+        ...shortcutActions,
+        { label: t('assignments.pickDay'), icon: 'calendar-outline', onPress: onPickDay },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findById } from '@/domain/tables';
+import { useActions, usePlannerState } from '@/hooks/usePlanner';
+
+import { DateTimeTrigger } from '../ui/DateTimeTrigger';
+import { MoveSheet } from './MoveSheet';
+import { QuickActionsSheet } from './QuickActionsSheet';
+
+export interface QuickActionsTarget {
+  assignmentId: string;
+  sheet: 'actions' | 'move' | null;
+}
+
+interface QuickActionsProps extends QuickActionsTarget {
+  onSheetChange: (sheet: QuickActionsTarget['sheet']) => void;
+}
+
+/** Stays mounted with no sheet, because the date picker opens after the sheets have closed. */
+export function QuickActions({ assignmentId, sheet, onSheetChange }: QuickActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { moveAssignments } = useActions();
+  const assignment = usePlannerState(({ tables }) => findById(tables.assignments, assignmentId));
+  if (!assignment) return null;
+
+  const closeSheet = (): void => onSheetChange(null);
+  const moveAssignment = (dueDate: string): boolean => moveAssignments([assignmentId], dueDate);
+
+  return (
+    <>
+      {sheet === 'actions' && (
+        <QuickActionsSheet
+          assignment={assignment}
+          onMove={() => onSheetChange('move')}
+          onClose={closeSheet}
+        />
+      )}
+      <DateTimeTrigger
+        label={t('assignments.pickDay')}
+        mode="date"
+        value={assignment.dueDate}
+        onChange={moveAssignment}
+      >
+        {(openPicker) =>
+          sheet === 'move' && (
+            <MoveSheet
+              assignment={assignment}
+              onMove={moveAssignment}
+              onPickDay={openPicker}
+              onClose={closeSheet}
+            />
+          )
+        }
+      </DateTimeTrigger>
+    </>
+  );
+}

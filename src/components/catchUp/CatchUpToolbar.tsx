@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addDays } from '@/domain/dates';
+import { useToday } from '@/hooks/useClock';
+import { useActions } from '@/hooks/usePlanner';
+
+import { DateTimeTrigger } from '../ui/DateTimeTrigger';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text, type Tone } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+interface CatchUpToolbarProps {
+  disabled: boolean;
+  /** Receives the chosen action, to run on the selection. */
+  onAction: (runAction: (ids: string[]) => boolean) => void;
+}
+
+function ToolbarButton({
+  icon,
+  tone = 'accentInk',
+  ...props
+}: TouchableProps & { icon: IconName; tone?: Tone }): ReactNode {
+  return (
+    <Touchable className="grow items-center gap-0.5 rounded-row bg-raised px-1 py-2" {...props}>
+      <View className="w-12 items-center">
+        <Icon name={icon} tone={tone} />
+      </View>
+      <Text variant="caption" weight="semibold">
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CatchUpToolbar({ disabled, onAction }: CatchUpToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const { completeAssignments, moveAssignments, deleteAssignments } = useActions();
+  const tomorrow = addDays(useToday(), 1);
+  const moveSelection = (dueDate: string): void => onAction((ids) => moveAssignments(ids, dueDate));
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <ToolbarButton
+        icon="checkmark-circle-outline"
+        label={t('common.done')}
+        disabled={disabled}
+        onPress={() => onAction(completeAssignments)}
+      />
+      <ToolbarButton
+        icon="arrow-redo-outline"
+        label={t('common.tomorrow')}
+        disabled={disabled}
+        onPress={() => moveSelection(tomorrow)}
+      />
+      <DateTimeTrigger label={t('assignments.pickDay')} mode="date" value={tomorrow} onChange={moveSelection}>
+        {(openPicker) => (
+          <ToolbarButton
+            icon="calendar-outline"
+            label={t('assignments.pickDay')}
+            disabled={disabled}
+            onPress={openPicker}
+          />
+        )}
+      </DateTimeTrigger>
+      <ToolbarButton
+        icon="trash-outline"
+        tone="danger"
+        label={t('common.delete')}
+        disabled={disabled}
+        onPress={() => onAction(deleteAssignments)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { memoize } from '../collections';
+import type { Assignment } from '../schema';
+import { foldText } from '../text';
+
+const APOSTROPHES = /['‘’ʼ`´]/g;
+const WORD_SEPARATORS = /[\s,·]+/;
+
+/** The localised text that a row shows beside its title. */
+export interface RowLabels {
+  getSubjectName(assignment: Assignment): string;
+  /** The type and the parts of the deadline. */
+  listDetails(assignment: Assignment): string[];
+}
+
+function normalizeText(text: string): string {
+  return foldText(text.replace(APOSTROPHES, ''));
+}
+
+function splitWords(text: string): string[] {
+  return normalizeText(text).split(WORD_SEPARATORS).filter(Boolean);
+}
+
+/** Stricter than a substring, so that "work" skips Homework and "page 1" skips the 10th to the 19th. */
+function matchesDetailWord(term: string, word: string): boolean {
+  return word === term || (word.startsWith(term) && !/^\d+$/.test(term));
+}
+
+/** Every word of `query` must occur in the title, notes, steps or subject name, or start one of the details. */
+export function searchAssignments(assignments: Assignment[], query: string, labels: RowLabels): Assignment[] {
+  const terms = splitWords(query);
+  if (terms.length === 0) return assignments;
+  const splitDetail = memoize(splitWords);
+
+  function matchesDetails(assignment: Assignment, term: string): boolean {
+    return labels
+      .listDetails(assignment)
+      .some((detail) => splitDetail(detail).some((word) => matchesDetailWord(term, word)));
+  }
+
+  return assignments.filter((assignment) => {
+    const { title, notes, steps = [] } = assignment;
+    const text = normalizeText(
+      [title, notes, labels.getSubjectName(assignment), ...steps.map((step) => step.title)].join('\n'),
+    );
+    return terms.every((term) => text.includes(term) || matchesDetails(assignment, term));
+  });
+}
