@@ -1,5 +1,5 @@
 import { createDraft } from '@/domain/assignments/draft';
-import { parseQuickAdd } from '@/domain/quickAdd/parseQuickAdd';
+import { createEntry } from '@/domain/quickAdd/entry';
 
 import { buildCalendar } from '../../support/builders';
 import { confirmReview, reviewCalendar } from '../../support/imports';
@@ -92,20 +92,8 @@ export const CHANGE_COMMANDS = {
 
   quickAdd({ phone, model, input }) {
     const line = `Maths ${input.title} tomorrow 5pm`;
-    const { title, subjectId, dueDate, dueTime } = parseQuickAdd(line, {
-      now: phone.clock.now(),
-      subjects: phone.tables.subjects,
-      dayFirst: true,
-    });
-    phone.actions.addAssignment(
-      createDraft({
-        title,
-        subjectId,
-        dueDate,
-        dueTime,
-        reminderOffsets: phone.tables.settings.defaultOffsets,
-      }),
-    );
+    phone.actions.submitQuickAdd(createEntry(line, phone.clock.now()));
+    model.expireUndo();
     const date = shiftDate(getLocalParts(phone.clock.timestamp).date, 1);
     model.items.push({
       ...getNewestIdAndType(phone),
