@@ -28,6 +28,7 @@ import { FinalsCalculatorScreen } from '../screens/FinalsCalculatorScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { LessonDaysScreen } from '../screens/LessonDaysScreen';
 import { MarkEditScreen } from '../screens/MarkEditScreen';
+import { NewTermScreen } from '../screens/NewTermScreen';
 import { PasteListScreen } from '../screens/PasteListScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -104,6 +105,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Subjects" getComponent={() => SubjectsScreen} />
         <Stack.Screen name="SubjectEdit" getComponent={() => SubjectEditScreen} />
         <Stack.Screen name="LessonDays" getComponent={() => LessonDaysScreen} />
+        <Stack.Screen name="NewTerm" getComponent={() => NewTermScreen} />
         <Stack.Screen name="SubjectMarks" getComponent={() => SubjectMarksScreen} />
         <Stack.Screen name="MarkEdit" getComponent={() => MarkEditScreen} />
         <Stack.Screen name="FinalsCalculator" getComponent={() => FinalsCalculatorScreen} />

@@ -38,6 +38,7 @@ export type StackParams = {
   Subjects: undefined;
   SubjectEdit: { subjectId?: string };
   LessonDays: undefined;
+  NewTerm: undefined;
   SubjectMarks: { subjectId: string };
   /** Without `markId`, opens the mark of `assignmentId` if it has one. Otherwise the params prefill a new mark. */
   MarkEdit: { markId?: string; subjectId?: string; assignmentId?: string };

@@ -33,7 +33,21 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
       title={t('subjects.title')}
       isScrollable={false}
       footer={
-        <Button icon="add" label={t('subjects.add')} onPress={() => navigation.navigate('SubjectEdit', {})} />
+        <>
+          {activeSubjects.length > 0 && (
+            <Button
+              variant="secondary"
+              icon="school-outline"
+              label={t('newTerm.title')}
+              onPress={() => navigation.navigate('NewTerm')}
+            />
+          )}
+          <Button
+            icon="add"
+            label={t('subjects.add')}
+            onPress={() => navigation.navigate('SubjectEdit', {})}
+          />
+        </>
       }
     >
       <Animated.ScrollView ref={scrollRef}>

@@ -33,6 +33,12 @@ export function AverageCard({ average, markCount, subjectId }: AverageCardProps)
           <Text variant="detail" tone="muted" className="text-center">
             {t('marks.emptyMessage')}
           </Text>
+          <Button
+            icon="add"
+            label={t('marks.addFirst')}
+            className="-mb-2 mt-3 self-stretch"
+            onPress={() => navigation.navigate('MarkEdit', { subjectId })}
+          />
         </View>
       ) : (
         <View className="flex-row flex-wrap gap-4">

@@ -27,7 +27,7 @@ export function SubjectAverageRow({ subject, marks }: SubjectMarks): ReactNode {
     >
       <View className="flex-row items-center gap-2.5">
         <ColorDot color={subject.color} size={14} />
-        <Text weight="semibold" numberOfLines={1} className="flex-1">
+        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
           {subject.name}
         </Text>
         <Text variant="heading">{average}</Text>

@@ -43,7 +43,7 @@ export function AddSubjectsForm(): ReactNode {
         <SubmitButton
           variant="secondary"
           label={t('subjects.saveAndAdd')}
-          className="shrink"
+          className="shrink !px-3"
           onSubmit={saveAndReset}
         />
       }

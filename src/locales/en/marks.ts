@@ -8,7 +8,8 @@ export const markStrings = {
     averageValue: 'Average {{percent}}',
     weightValue: 'Weight {{weight}}',
     emptyTitle: 'No marks yet',
-    emptyMessage: 'Tap + when you get a result back, and your average will show here.',
+    emptyMessage: 'Add one when you get a result back, and your average will show here.',
+    addFirst: 'Add a mark',
   },
   markForm: {
     newTitle: 'New mark',

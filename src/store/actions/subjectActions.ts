@@ -1,3 +1,4 @@
+import { type NewTermDraft, startNewTerm, type WorkOutcomes } from '@/domain/newTerm';
 import {
   appendSubjects,
   createSubject,
@@ -23,6 +24,7 @@ export interface SubjectActions {
   moveSubject(fromIndex: number, toIndex: number): void;
   /** Moves the subject's items to `targetId`, or deletes them if it is null. */
   deleteSubject(id: string, targetId: string | null): void;
+  startNewTerm(draft: NewTermDraft, workOutcomes: WorkOutcomes): void;
 }
 
 export function createSubjectActions({
@@ -72,5 +74,10 @@ export function createSubjectActions({
           deletedName: describeSubject(subject),
         });
     },
+
+    startNewTerm: (draft, workOutcomes) =>
+      updateTables((tables, write) => startNewTerm(tables, draft, workOutcomes, write), {
+        message: t('newTerm.started'),
+      }),
   };
 }
