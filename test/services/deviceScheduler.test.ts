@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { createDeviceScheduler } from '@/services/scheduler/deviceScheduler';
 
+import { channels } from '../support/expoNotificationsMock';
+
 jest.mock('expo-notifications', () => require('../support/expoNotificationsMock'));
 
 const FIRE_AT = '2027-03-11T06:00:00.000Z';
@@ -25,7 +27,7 @@ function launchWithResponse(actionIdentifier) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Notifications.channels.clear();
+  channels.clear();
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   scheduler = createDeviceScheduler();
 });
@@ -169,7 +171,7 @@ test.each([
   ['reminders-v2', ['denied', 'granted']],
   ['focus-v2', ['granted', 'denied']],
 ])('on Android, only the disabled channel %s counts as denied', async (channelId, androidStatuses) => {
-  Notifications.channels.set(channelId, { importance: Notifications.AndroidImportance.NONE });
+  channels.set(channelId, { importance: Notifications.AndroidImportance.NONE });
   expect([await scheduler.permissionStatus(), await scheduler.permissionStatus('focus')]).toEqual(
     { ios: ['granted', 'granted'], android: androidStatuses }[Platform.OS],
   );
@@ -178,10 +180,7 @@ test.each([
 if (Platform.OS === 'android') {
   test('every channel vibrates', async () => {
     await scheduleReminder();
-    expect([...Notifications.channels.values()]).toMatchObject([
-      { enableVibrate: true },
-      { enableVibrate: true },
-    ]);
+    expect([...channels.values()]).toMatchObject([{ enableVibrate: true }, { enableVibrate: true }]);
   });
 
   describe('after an update from release 1.0', () => {
@@ -189,14 +188,14 @@ if (Platform.OS === 'android') {
 
     async function launchWithLegacyChannels(reminderSettings) {
       const defaults = { importance: HIGH, sound: 'default', enableVibrate: false };
-      Notifications.channels.set('reminders', { ...defaults, ...reminderSettings }).set('focus', defaults);
+      channels.set('reminders', { ...defaults, ...reminderSettings }).set('focus', defaults);
       await scheduler.permissionStatus();
     }
 
     test('vibrating channels replace the legacy ones', async () => {
       await launchWithLegacyChannels();
       const expectedSettings = { importance: HIGH, sound: 'default', enableVibrate: true };
-      expect([...Notifications.channels]).toMatchObject([
+      expect([...channels]).toMatchObject([
         ['reminders-v2', expectedSettings],
         ['focus-v2', expectedSettings],
       ]);
@@ -206,7 +205,7 @@ if (Platform.OS === 'android') {
       'the channel setting %o carries over',
       async (settings) => {
         await launchWithLegacyChannels(settings);
-        expect(Notifications.channels.get('reminders-v2')).toMatchObject(settings);
+        expect(channels.get('reminders-v2')).toMatchObject(settings);
       },
     );
 

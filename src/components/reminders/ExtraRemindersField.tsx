@@ -26,9 +26,9 @@ function ExtraReminderRow({ reminder, due, onChange, onRemove }: ExtraReminderRo
   const timestamp = toTimestamp(reminder.date, reminder.time);
   const hasPassed = timestamp <= useNow();
   return (
-    <View className="mb-1 gap-1">
+    <View className="mb-3 gap-1">
       <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-x-2 gap-y-1">
           <DateTimeButton
             mode="date"
             label={t('reminders.extraDate')}
