@@ -8,7 +8,7 @@ import { FilterChips } from '@/components/assignments/FilterChips';
 import { GroupedAssignments } from '@/components/assignments/GroupedAssignments';
 import { SearchBar } from '@/components/assignments/SearchBar';
 import { QuickAddBar } from '@/components/quickAdd/QuickAddBar';
-import { PermissionBanner } from '@/components/reminders/PermissionBanner';
+import { PlannedRemindersBanner } from '@/components/reminders/PlannedRemindersBanner';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
 import { EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
@@ -52,7 +52,7 @@ export function AssignmentsScreen({ route }: BottomTabScreenProps<TabParams, 'As
         </>
       )}
       {isFilterActive(filter) && <ActiveFilterNote filter={filter} onClear={clearFilter} />}
-      <PermissionBanner />
+      <PlannedRemindersBanner />
       <GroupedAssignments
         filter={filter}
         query={query ?? ''}
