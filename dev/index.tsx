@@ -45,10 +45,10 @@ cancelClickAfterDrag();
 function Preview(): ReactNode {
   return (
     <div className="preview">
-      <div className="phone">
+      <main className="phone">
         <App planner={planner} />
         <NotificationCard scheduler={scheduler} />
-      </div>
+      </main>
       <ControlPanel api={window.preview} planner={planner} scheduler={scheduler} />
     </div>
   );

@@ -28,6 +28,10 @@ body,
 .phone textarea {
   outline: none;
 }
+/* An icon is a glyph, which a mouse could select. */
+.phone [dir='auto'][aria-hidden='true'] {
+  user-select: none;
+}
 /* A multi-line input grows with its text on a phone. */
 .phone textarea {
   field-sizing: content;

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
@@ -49,4 +49,11 @@ test('a theme change reaches mounted text', async () => {
   await pressControl('Settings');
   await pressControl('Light', 'radio');
   expect(screen.getByText('Display')).toHaveStyle({ color: THEME_COLORS.light.ink });
+});
+
+test('an icon gets the icon font and a theme colour', () => {
+  const glyph = within(screen.getByRole('button', { name: 'Search' })).getByText(/./, {
+    includeHiddenElements: true,
+  });
+  expect(glyph).toHaveStyle({ fontFamily: 'ionicons', color: THEME_COLORS.dark.ink });
 });

@@ -22,7 +22,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const isCovered = useIsOverlayOpen();
   return (
     <PortalProvider>
-      <View role="main" aria-hidden={isCovered} collapsable={false} className="flex-1">
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
         {children}
       </View>
     </PortalProvider>

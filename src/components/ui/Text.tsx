@@ -1,49 +1,58 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 
-import { MAX_TITLE_SCALE } from '@/theme/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { FONT_FAMILIES, MAX_TITLE_SCALE, TEXT_SIZES } from '@/theme/typography';
 
-const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
+type Variant = keyof typeof TEXT_SIZES;
+type Weight = keyof typeof FONT_FAMILIES;
+export type Tone = 'ink' | 'muted' | 'accentInk' | 'onAccent' | 'danger' | 'warning' | 'success';
 
-const VARIANTS = {
-  title: { sizeClass: 'text-title', weight: 'bold' },
-  subtitle: { sizeClass: 'text-subtitle', weight: 'bold' },
-  heading: { sizeClass: 'text-heading', weight: 'semibold' },
-  body: { sizeClass: 'text-body', weight: 'regular' },
-  detail: { sizeClass: 'text-detail', weight: 'regular' },
-  caption: { sizeClass: 'text-caption', weight: 'regular' },
-} as const;
-
-const TONE_CLASSES = {
-  ink: 'text-ink',
-  muted: 'text-muted',
-  accentInk: 'text-accentInk',
-  onAccent: 'text-onAccent',
-  danger: 'text-danger',
-  warning: 'text-warning',
-  success: 'text-success',
+const DEFAULT_WEIGHTS: Record<Variant, Weight> = {
+  title: 'bold',
+  subtitle: 'bold',
+  heading: 'semibold',
+  body: 'regular',
+  detail: 'regular',
+  caption: 'regular',
 };
 
-export type Tone = keyof typeof TONE_CLASSES;
+const styleCache: Record<string, TextStyle> = {};
+
+/** Cached, because NativeWind resolves a component's classes again whenever its `style` changes identity. */
+function getTextStyle(variant: Variant, weight: Weight, color: string): TextStyle {
+  const key = `${variant} ${weight} ${color}`;
+  styleCache[key] ??= StyleSheet.create({
+    text: { ...TEXT_SIZES[variant], fontFamily: FONT_FAMILIES[weight], color, minWidth: 0, maxWidth: '100%' },
+  }).text;
+  return styleCache[key];
+}
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
-  weight?: keyof typeof WEIGHT_CLASSES;
+  variant?: Variant;
+  weight?: Weight;
   tone?: Tone;
 }
 
 export function Text({
   variant = 'body',
-  weight,
+  weight = DEFAULT_WEIGHTS[variant],
   tone = 'ink',
-  className = '',
+  style,
   ...props
 }: TextProps): ReactNode {
-  const weightClass = WEIGHT_CLASSES[weight ?? VARIANTS[variant].weight];
+  const textStyle = getTextStyle(variant, weight, useTheme().colors[tone]);
   return (
     <NativeText
+      // NativeWind's wrapper costs a component and six hooks on a phone.
+      cssInterop={props.className !== undefined}
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
-      className={`min-w-0 max-w-full ${VARIANTS[variant].sizeClass} ${weightClass} ${TONE_CLASSES[tone]} ${className}`}
+      style={style ? [textStyle, style] : textStyle}
       {...props}
     />
   );

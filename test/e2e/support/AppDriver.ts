@@ -20,7 +20,11 @@ export class AppDriver {
     }, Date.parse(now));
     await this.page.addInitScript(installTapClock);
     await this.page.goto('/');
-    await this.page.getByRole('main').waitFor();
+    await this.waitForFirstScreen();
+  }
+
+  waitForFirstScreen() {
+    return this.page.locator('.phone [role=button]').first().waitFor({ state: 'attached' });
   }
 
   async launchEmpty() {
@@ -41,7 +45,7 @@ export class AppDriver {
   async restart() {
     await this.advanceClock(0);
     await this.page.reload();
-    await this.page.getByRole('main').waitFor();
+    await this.waitForFirstScreen();
   }
 
   advanceClock(durationMs) {
