@@ -1,17 +1,10 @@
 import type { Config } from 'tailwindcss';
 
 import { THEME_COLORS } from './src/theme/colors';
-import { FONT_FAMILIES, TEXT_SIZES } from './src/theme/typography';
+import { FONT_FAMILIES } from './src/theme/typography';
 
 // `ThemeProvider` gives these variables their light or dark values.
 const colors = Object.fromEntries(Object.keys(THEME_COLORS.light).map((name) => [name, `var(--${name})`]));
-
-const fontSize = Object.fromEntries(
-  Object.entries(TEXT_SIZES).map(([name, size]): [string, [string, string]] => [
-    name,
-    [`${size.fontSize}px`, `${size.lineHeight}px`],
-  ]),
-);
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
@@ -23,7 +16,6 @@ export default {
   theme: {
     extend: {
       colors,
-      fontSize,
       fontFamily: FONT_FAMILIES,
       borderRadius: { field: '12px', row: '16px', sheet: '24px', card: '32px' },
       maxWidth: { content: '680px' },

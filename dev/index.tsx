@@ -12,6 +12,7 @@ import { addClickTimestamps } from './preview/addClickTimestamps';
 import { cancelClickAfterDrag } from './preview/cancelClickAfterDrag';
 import { ControlPanel } from './preview/ControlPanel';
 import { NotificationCard } from './preview/NotificationCard';
+import { pinDocumentTitle } from './preview/pinDocumentTitle';
 import { createPreviewApi } from './preview/previewApi';
 import { createBrowserClock } from './standIns/browserClock';
 import { browserDateTimePicker } from './standIns/browserDateTimePicker';
@@ -41,6 +42,7 @@ const planner = startPlanner({
 window.preview = createPreviewApi({ planner, clock, incoming, scheduler, system });
 addClickTimestamps();
 cancelClickAfterDrag();
+pinDocumentTitle();
 
 function Preview(): ReactNode {
   return (

@@ -7,7 +7,7 @@ export interface FormExit {
   isConfirmingDiscard: boolean;
   confirmDiscard(): void;
   cancelDiscard(): void;
-  /** Runs `commit` and leaves without asking. Later calls do nothing, so a double tap saves once. */
+  /** Runs `commit` and leaves without asking. Later calls do nothing, because the screen takes input while it closes. */
   commitAndClose(commit: () => void, closeScreen?: () => void): void;
 }
 

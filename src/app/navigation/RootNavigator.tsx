@@ -88,12 +88,7 @@ export function RootNavigator(): ReactNode {
   }, [actions, isReady, navigation, request]);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
       {/* With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */}
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,11 +1,27 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+
+import { useTheme } from '@/hooks/useTheme';
 
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// A screen mounts many chips, so their inner views skip NativeWind's wrapper.
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: 9999,
+    paddingHorizontal: 12,
+  },
+  text: { flexShrink: 1 },
+});
 
 interface ChipProps {
   text: string;
@@ -32,6 +48,7 @@ export function Chip({
   dotColor,
   onPress,
 }: ChipProps): ReactNode {
+  const { colors } = useTheme();
   const tone = isSelected ? 'onAccent' : 'ink';
   return (
     <Touchable
@@ -43,15 +60,14 @@ export function Chip({
       className="max-w-full justify-center py-1"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-accent' : 'bg-raised'}`}
+        cssInterop={false}
+        style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.raised }]}
       >
         {dotColor && (
-          <View className={`rounded-full border ${isSelected ? 'border-onAccent' : 'border-raised'}`}>
-            <ColorDot color={dotColor} />
-          </View>
+          <ColorDot color={dotColor} size={12} outlineColor={isSelected ? colors.onAccent : colors.raised} />
         )}
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="detail" tone={tone} numberOfLines={1} className="shrink">
+        <Text variant="detail" tone={tone} numberOfLines={1} style={styles.text}>
           {text}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}

@@ -85,7 +85,7 @@ export const commonStrings = {
   notice: {
     refused: 'That can’t be done, so nothing has changed.',
     added: 'Added to {{subject}}, due {{due}}',
-    completed: '“{{title}}” is done',
+    completed: 'That assignment is already done',
     assignmentDeleted: 'That assignment has been deleted',
     saveFailed:
       'Your latest changes aren’t saved yet. Termlark keeps trying. Check that the phone has free space.',

@@ -35,7 +35,7 @@ export function createSubjectActions({
   return {
     addSubject(draft) {
       const { subjects } = store.getState().tables;
-      // A double tap can submit the same name twice before the form validates again.
+      // The Return key and the button can both submit a name before the form validates again.
       const subject =
         findSubjectByName(subjects, draft.name) ?? createSubject(subjects, draft, createWriteContext());
       updateTables(() => ({ subjects: upsertRows(subjects, [subject]) }));

@@ -44,7 +44,7 @@ function handleResponse(
   if (!assignment || response.action === 'open') {
     store.setState({ navigationRequest: getNavigationRequest(response, assignment) });
   } else if (assignment.status === 'completed') {
-    context.showNotice(t('notice.completed', { title: assignment.title }));
+    context.showNotice(t('notice.completed'));
   } else if (response.action === 'done') {
     completeAssignment(context, assignment);
   } else {
