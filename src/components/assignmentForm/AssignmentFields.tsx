@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { isOccurrence } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
-import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/typography';
 
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -16,12 +15,7 @@ import { SeriesRepeatRow } from './repeat/SeriesRepeatRow';
 import { StatusLine } from './StatusLine';
 import { StepsField } from './steps/StepsField';
 import { SubjectSelect } from './SubjectSelect';
-
-const TITLE_STYLE = {
-  fontSize: TEXT_SIZES.heading.fontSize,
-  fontFamily: FONT_FAMILIES.semibold,
-  includeFontPadding: false,
-};
+import { TitleField } from './TitleField';
 
 interface AssignmentFieldsProps {
   /** Undefined for a new assignment, and for one that was deleted while the form was open. */
@@ -43,17 +37,9 @@ export const AssignmentFields = memo(function AssignmentFields({
 
   return (
     <>
-      <View className="gap-2">
-        {!isNew && original?.status !== 'open' && <StatusLine assignment={original} />}
-        <FormTextField
-          multiline
-          blurOnSubmit
-          enterKeyHint="done"
-          name="title"
-          label={t('common.title')}
-          autoFocus={isNew}
-          style={TITLE_STYLE}
-        />
+      {!isNew && original?.status !== 'open' && <StatusLine assignment={original} />}
+      <View className="rounded-sheet border border-accentInk px-4 py-2">
+        <TitleField autoFocus={isNew} />
         <SubjectSelect />
         <DueFields />
       </View>

@@ -10,16 +10,24 @@ const INITIAL_PICKER_TIME = '09:00';
 interface DueButtonsProps {
   dueDate: string;
   dueTime: string | null;
+  isBorderless?: boolean;
   onChangeDate: (date: string) => void;
   onChangeTime: (time: string | null) => void;
 }
 
 /** Pickers for a due date and its optional time. */
-export function DueButtons({ dueDate, dueTime, onChangeDate, onChangeTime }: DueButtonsProps): ReactNode {
+export function DueButtons({
+  dueDate,
+  dueTime,
+  isBorderless,
+  onChangeDate,
+  onChangeTime,
+}: DueButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       <DateTimeButton
+        isBorderless={isBorderless}
         mode="date"
         label={t('assignmentForm.dueDate')}
         value={dueDate}
@@ -27,6 +35,7 @@ export function DueButtons({ dueDate, dueTime, onChangeDate, onChangeTime }: Due
       />
       <View className="max-w-full grow flex-row items-center gap-2">
         <DateTimeButton
+          isBorderless={isBorderless}
           mode="time"
           label={t('assignmentForm.dueTime')}
           value={dueTime ?? INITIAL_PICKER_TIME}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { alignRepeat } from '@/domain/assignments/recurrence';
 
@@ -22,8 +21,9 @@ export function DueFields(): ReactNode {
   }
 
   return (
-    <View className="-mb-2 gap-1">
+    <>
       <DueButtons
+        isBorderless
         dueDate={dueDate}
         dueTime={dueTime}
         onChangeDate={changeDueDate}
@@ -32,6 +32,6 @@ export function DueFields(): ReactNode {
       <ChipGroup role="radiogroup" aria-label={t('assignmentForm.due')}>
         <DateShortcutChips subjectId={subjectId} value={dueDate} onChange={changeDueDate} />
       </ChipGroup>
-    </View>
+    </>
   );
 }

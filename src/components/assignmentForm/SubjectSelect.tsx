@@ -9,12 +9,9 @@ import { describeValidationError } from '@/locales/descriptions';
 
 import { SubjectChips } from '../subjects/SubjectChips';
 import { ChipGroup } from '../ui/Chip';
-import { ColorDot } from '../ui/ColorDot';
 import { FieldError } from '../ui/Field';
-import { Icon } from '../ui/Icon';
+import { SelectButton } from '../ui/SelectButton';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** One line however many subjects there are. The choices open in a sheet. */
 export function SubjectSelect(): ReactNode {
@@ -33,21 +30,14 @@ export function SubjectSelect(): ReactNode {
 
   return (
     <>
-      <Touchable
-        label={`${label}: ${valueText}`}
+      <SelectButton
+        isBorderless
+        icon="book-outline"
+        dotColor={subject?.color}
+        label={label}
+        valueText={valueText}
         onPress={() => setIsOpen(true)}
-        className={`flex-row items-center gap-2 rounded-field border p-3 ${error ? 'border-danger' : 'border-controlOutline'}`}
-      >
-        {subject ? (
-          <ColorDot color={subject.color} size={18} />
-        ) : (
-          <Icon name="book-outline" size={20} tone="accentInk" />
-        )}
-        <Text numberOfLines={2} tone={subject ? 'ink' : 'muted'} className="flex-1">
-          {valueText}
-        </Text>
-        <Icon name="chevron-down" size={18} tone="muted" />
-      </Touchable>
+      />
       {error !== undefined && <FieldError message={error} />}
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>

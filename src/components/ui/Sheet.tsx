@@ -57,6 +57,8 @@ export function SheetFrame({
           handleComponent={null}
           enablePanDownToClose
           enableOverDrag={false}
+          // Otherwise the library pads the sheet below the screen's edge.
+          overDragResistanceFactor={0}
           animationConfigs={TRANSITION}
           enableDynamicSizing={!isFullHeight}
           maxDynamicContentSize={maxHeight}

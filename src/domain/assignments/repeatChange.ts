@@ -9,7 +9,6 @@ import {
   findRepeatError,
   getDefaultEndDate,
   getMaxEndDate,
-  getRuleWeekStart,
   isRuleDate,
   listRuleDates,
   type Repeat,

@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 export function OverrideWarning({ heading, lines }: { heading: string; lines: string[] }): ReactNode {
   if (lines.length === 0) return null;
   return (
-    <View className="gap-1">
+    <View className="gap-1 py-1">
       <Text variant="detail" weight="semibold" tone="warning">
         {heading}
       </Text>

@@ -20,13 +20,19 @@ export function SeriesRepeatRow({ occurrence }: { occurrence: Occurrence }): Rea
   const series = findById(useTable('series'), occurrence.seriesId);
   const [isOpen, setIsOpen] = useState(false);
   if (!series) return null;
+  const sentence = describeRepeat(series, series.startDate, formatter);
+  const precedesRule = occurrence.ruleDate < series.startDate;
 
   return (
     <>
       <ValueRow
         icon="repeat"
         label={t('series.repeat')}
-        valueText={describeRepeat(series, series.startDate, formatter)}
+        valueText={
+          precedesRule
+            ? t('series.startsLater', { sentence, date: formatter.formatDayAndMonth(series.startDate) })
+            : sentence
+        }
         onPress={() => setIsOpen(true)}
       />
       {listFollowingOccurrences(assignments, occurrence).length === 0 && (

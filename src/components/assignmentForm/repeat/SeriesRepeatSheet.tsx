@@ -16,6 +16,7 @@ import { useActions, useFormatter } from '@/hooks/usePlanner';
 import { describeLostOverrides, describeRepeat, describeRepeatPlan } from '@/locales/describeRepeat';
 
 import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
 import { FieldError } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';
 import { OverrideWarning } from './OverrideWarning';
@@ -37,10 +38,13 @@ export function SeriesRepeatSheet({
   const { series, anchor } = target;
   const storedRepeat = toRepeat(series);
   const [repeat, setRepeat] = useState<Repeat | null>(storedRepeat);
+  const [isConfirming, setIsConfirming] = useState(false);
   const error = repeat && findRepeatChangeError(target, repeat, toDateString(now));
   const isChanged = !isJsonEqual(repeat, storedRepeat);
   const plan = isChanged && !error ? planRepeatChange(target, repeat, now) : null;
   const removed = plan?.removed ?? [];
+  const lostOverrides = describeLostOverrides(removed, series, formatter);
+  const warning = <OverrideWarning heading={t('series.lost')} lines={lostOverrides} />;
 
   function saveRepeat(): void {
     onClose();
@@ -57,7 +61,7 @@ export function SeriesRepeatSheet({
           variant={removed.length > 0 ? 'danger' : 'primary'}
           label={removed.length > 0 ? t('series.saveAndRemove', { count: removed.length }) : t('series.save')}
           disabled={!plan}
-          onPress={saveRepeat}
+          onPress={lostOverrides.length > 0 ? () => setIsConfirming(true) : saveRepeat}
         />
       }
       onClose={onClose}
@@ -75,11 +79,18 @@ export function SeriesRepeatSheet({
           heading={repeat ? describeRepeat(plan.series, plan.series.startDate, formatter) : t('series.stops')}
           lines={describeRepeatPlan(plan, formatter)}
         >
-          <OverrideWarning
-            heading={t('series.lost')}
-            lines={describeLostOverrides(removed, series, formatter)}
-          />
+          {warning}
         </RepeatPreview>
+      )}
+      {/* On a small screen, the preview's warning can be scrolled out of view. */}
+      {isConfirming && (
+        <Dialog
+          title={t('series.removeQuestion', { count: removed.length })}
+          actions={[{ label: t('series.remove'), variant: 'danger', onPress: saveRepeat }]}
+          onClose={() => setIsConfirming(false)}
+        >
+          {warning}
+        </Dialog>
       )}
     </Sheet>
   );

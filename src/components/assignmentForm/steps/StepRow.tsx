@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,11 @@ import { Checkbox } from '../../ui/Checkbox';
 import { FieldError } from '../../ui/Field';
 import { Text } from '../../ui/Text';
 import { TextInput } from '../../ui/TextInput';
+import { StepDateSuggestion } from './StepDateSuggestion';
 
 interface StepRowProps extends Step {
   number: number;
+  dueDate: string;
   /** Set if the step is already stored. Its tick is then saved at once. */
   storedAssignmentId?: string;
   error?: string;
@@ -46,6 +48,7 @@ export const StepRow = memo(function StepRow({
   done,
   date,
   number,
+  dueDate,
   storedAssignmentId,
   error,
   onChange,
@@ -54,6 +57,7 @@ export const StepRow = memo(function StepRow({
 }: StepRowProps): ReactNode {
   const { t } = useTranslation();
   const { toggleStep } = useActions();
+  const [initialTitle] = useState(title);
   const label = t('steps.label', { number });
 
   function toggleDone(): void {
@@ -81,8 +85,12 @@ export const StepRow = memo(function StepRow({
           value={title}
           onChangeText={(text) => onChange(id, { title: text })}
           onSubmitEditing={onSubmit}
+          className={done ? 'line-through' : 'no-underline'}
         />
         {date !== undefined && <StepDate date={date} isDone={done} />}
+        {date === undefined && title !== initialTitle && (
+          <StepDateSuggestion title={title} dueDate={dueDate} onAccept={(changes) => onChange(id, changes)} />
+        )}
         {error !== undefined && <FieldError message={error} />}
       </View>
       <IconButton

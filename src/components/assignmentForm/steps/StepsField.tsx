@@ -50,6 +50,7 @@ export function StepsField({ original }: { original?: Assignment }): ReactNode {
             key={step.id}
             {...step}
             number={index + 1}
+            dueDate={dueDate}
             storedAssignmentId={findById(original?.steps ?? [], step.id) && original?.id}
             error={describeValidationError(errors.steps?.[index]?.title?.message)}
             onChange={updateStep}

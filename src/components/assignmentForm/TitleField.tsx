@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { AssignmentDraft } from '@/domain/assignments/draft';
+import { describeValidationError } from '@/locales/descriptions';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/typography';
+
+import { FieldError } from '../ui/Field';
+import { TextInput } from '../ui/TextInput';
+
+const TITLE_STYLE = {
+  fontSize: TEXT_SIZES.heading.fontSize,
+  fontFamily: FONT_FAMILIES.semibold,
+  includeFontPadding: false,
+};
+
+export function TitleField({ autoFocus }: { autoFocus: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<AssignmentDraft, 'title'>({ name: 'title' });
+  const error = describeValidationError(fieldState.error?.message);
+  return (
+    <>
+      <TextInput
+        ref={ref}
+        multiline
+        isBorderless
+        blurOnSubmit
+        enterKeyHint="done"
+        label={t('common.title')}
+        placeholder={t('common.title')}
+        autoFocus={autoFocus}
+        value={value}
+        onChangeText={onChange}
+        style={TITLE_STYLE}
+        className={`mb-1 border-b ${error ? 'border-danger focus:border-danger' : 'border-controlOutline focus:border-accentInk'}`}
+      />
+      {error !== undefined && <FieldError message={error} />}
+    </>
+  );
+}
