@@ -1,4 +1,5 @@
 import { getDraftChanges, rebaseDraft, toDraft } from '@/domain/assignments/draft';
+import { localizeDueInstants } from '@/domain/assignments/due';
 import { copyAssignment, editAssignment, postponeAssignment } from '@/domain/assignments/editing';
 import { spreadSteps } from '@/domain/assignments/steps';
 
@@ -52,6 +53,12 @@ describe('step days', () => {
 
   test('do not stay past an earlier deadline', () => {
     expect(listDays(editAssignment(essay, { dueDate: '2027-03-15' }, now).steps)).toEqual([8, 14, 15]);
+  });
+
+  test('do not stay past a deadline that another time zone puts on an earlier day', () => {
+    setTimeZone('America/New_York');
+    const imported = { ...essay, dueDate: '2027-03-18', dueInstant: '2027-03-18T01:00:00.000Z' };
+    expect(listDays(localizeDueInstants([imported])[0].steps)).toEqual([8, 14, 17]);
   });
 
   test('stay when the deadline is postponed', () => {

@@ -1,5 +1,6 @@
 import { countDaysBetween, MINUTE_MS, toDateString, toTimestamp, toWallClock } from '../dates';
 import { type Assignment, dateSchema } from '../schema';
+import { clampStepDates } from './steps';
 
 export const END_OF_DAY = '23:59';
 
@@ -40,7 +41,8 @@ export function localizeDueInstants(assignments: Assignment[]): Assignment[] {
     const { date, time } = toWallClock(assignment.dueInstant);
     const isCurrent = date === assignment.dueDate && time === assignment.dueTime;
     if (isCurrent || !dateSchema.safeParse(date).success) return assignment;
-    return { ...assignment, dueDate: date, dueTime: time };
+    const steps = assignment.steps && clampStepDates(assignment.steps, date);
+    return { ...assignment, dueDate: date, dueTime: time, steps };
   });
   return localized.every((assignment, index) => assignment === assignments[index]) ? assignments : localized;
 }
