@@ -3,6 +3,7 @@ import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
 import type { SummaryNotification, SummarySection } from '@/domain/reminders/summaries';
 
+import { describeSubject } from './describeSubject';
 import { joinDetails } from './descriptions';
 import type { Formatter } from './formatter';
 import { t } from './i18n';
@@ -74,11 +75,14 @@ export function describeNotification(
       body: t(`notification.${notification.kind}.body`),
     };
   }
-  const { title, subjectName } = notification;
+  const { title, subject } = notification;
   const fireTimestamp = Date.parse(notification.fireAt);
   const isLate = isAfterDeadline(notification, fireTimestamp);
   return {
     title: t(isLate ? 'notification.stillToDo' : 'notification.dueSoon', { title }),
-    body: joinDetails([subjectName, describeRelativeTime(notification, fireTimestamp, formatter)]),
+    body: joinDetails([
+      describeSubject(subject),
+      describeRelativeTime(notification, fireTimestamp, formatter),
+    ]),
   };
 }

@@ -63,7 +63,7 @@ test.each([
     'subject name',
     (actions) =>
       actions.updateSubject('maths', { name: 'Algebra', color: '#5A4FCF', note: '', archived: true }),
-    { body: 'Algebra · tomorrow' },
+    { body: 'Algebra (archived) · tomorrow' },
   ],
   [
     'default time',

@@ -52,6 +52,7 @@ export function MarksScreen(): ReactNode {
         data={isArchiveExpanded ? splitIntoChunks(archived.rows, MAX_GROUP_SIZE) : []}
         keyExtractor={([first]) => first?.subject.id ?? ''}
         renderItem={({ item }) => <SubjectAverageGroup rows={item} />}
+        initialNumToRender={1}
         ListHeaderComponent={header}
       />
       <FloatingAddButton label={t('marks.add')} onPress={() => navigation.navigate('MarkEdit', {})} />

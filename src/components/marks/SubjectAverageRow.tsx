@@ -30,7 +30,9 @@ export function SubjectAverageRow({ subject, marks }: SubjectMarks): ReactNode {
         <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
           {subject.name}
         </Text>
-        <Text variant="heading">{average}</Text>
+        <Text variant="heading" tone={marks.length > 0 ? 'ink' : 'muted'}>
+          {average}
+        </Text>
       </View>
       <Text variant="caption" tone="muted" numberOfLines={1} className="ml-6 mr-16">
         {joinDetails([subject.archived && describeArchiveLabel(subject), markCount])}

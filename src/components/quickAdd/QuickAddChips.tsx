@@ -8,6 +8,7 @@ import { useCurrentMinute, useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
 import type { QuickAddModel } from '@/hooks/useQuickAdd';
 import { useSubject } from '@/hooks/useSubjects';
+import { describeSubject } from '@/locales/describeSubject';
 import { describeLesson } from '@/locales/lessonDescriptions';
 
 import { Chip, ChipScroller } from '../ui/Chip';
@@ -76,7 +77,7 @@ export function QuickAddChips({ model, result }: QuickAddViewProps): ReactNode {
             lesson ? describeLesson(lesson, dueDate, today, formatter) : formatDate(dueDate),
           )}
         {dueTime !== null && renderField('dueTime', formatTime(dueTime))}
-        {subject && renderField('subjectId', subject.name, subject.color)}
+        {subject && renderField('subjectId', describeSubject(subject), subject.color)}
       </ChipScroller>
       <ChipScroller>
         {repeat && renderField('dueDate', describeRepeat(repeat))}

@@ -6,6 +6,7 @@ import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
 import { useFormatter } from '@/hooks/usePlanner';
 import { describeNotification } from '@/locales/describeNotification';
+import { describeSubject } from '@/locales/describeSubject';
 import { joinDetails } from '@/locales/descriptions';
 
 import { SettingRow } from '../ui/SettingRow';
@@ -24,13 +25,13 @@ export function UpcomingRow({ notification, isScheduled }: UpcomingRowProps): Re
   const slotNote = !isScheduled && t('upcoming.waiting');
 
   if (notification.kind === 'assignment') {
-    const { title, subjectName, assignmentId, fireAt } = notification;
+    const { title, subject, assignmentId, fireAt } = notification;
     const deadlineNote = isAfterDeadline(notification, Date.parse(fireAt)) && t('reminders.afterDeadline');
     return (
       <SettingRow
         icon="notifications-outline"
         label={title}
-        detail={joinDetails([moment, subjectName, deadlineNote, slotNote])}
+        detail={joinDetails([moment, describeSubject(subject), deadlineNote, slotNote])}
         onPress={() => navigation.navigate('AssignmentEdit', { assignmentId })}
       />
     );

@@ -35,7 +35,7 @@ export function SubjectRow({ subject }: { subject: Subject }): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           moveSubject(index, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
         }
-        className="flex-1 flex-row items-center gap-3 px-4 py-3"
+        className={`flex-1 flex-row items-center gap-3 py-3 ${subject.archived ? 'px-4' : 'pl-4'}`}
       >
         <ColorDot color={subject.color} size={24} />
         <View className="flex-1">

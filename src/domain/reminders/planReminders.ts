@@ -1,7 +1,7 @@
 import type { Due } from '../assignments/due';
 import { toInstant } from '../dates';
 import { findCurrentSession, getSessionEnd } from '../focus/sessions';
-import type { Assignment, DeviceState, FocusSession, Tables } from '../schema';
+import type { Assignment, DeviceState, FocusSession, Subject, Tables } from '../schema';
 import { findById } from '../tables';
 import { compareStrings } from '../text';
 import type { NotificationKind } from './notificationKinds';
@@ -14,7 +14,7 @@ interface AssignmentNotification extends Due {
   assignmentId: string;
   fireAt: string;
   title: string;
-  subjectName: string;
+  subject: Pick<Subject, 'name' | 'archived' | 'termLabel'>;
 }
 
 interface AppNotification {
@@ -38,14 +38,14 @@ function planAssignmentNotifications(
   { subjects, settings }: Tables,
 ): AssignmentNotification[] {
   const { id: assignmentId, title, dueDate, dueTime, dueInstant } = assignment;
-  const subjectName = findById(subjects, assignment.subjectId)?.name ?? '';
+  const { name = '', archived = false, termLabel } = findById(subjects, assignment.subjectId) ?? {};
   return listReminderTimes(assignment, settings.defaultReminderTime, 0).map(({ key, timestamp }) => ({
     kind: 'assignment',
     id: `${assignmentId}:${key}`,
     assignmentId,
     fireAt: toInstant(timestamp),
     title,
-    subjectName,
+    subject: { name, archived, termLabel },
     dueDate,
     dueTime,
     dueInstant,
