@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { playHapticFeedback } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
+import { SettingRow } from '@/components/ui/SettingRow';
 import type { Subject } from '@/domain/schema';
 import { listActiveSubjects } from '@/domain/subjects';
 import { useActions } from '@/hooks/usePlanner';
@@ -52,7 +53,14 @@ export function SubjectsScreen({ navigation }: ScreenProps<'Subjects'>): ReactNo
     >
       <Animated.ScrollView ref={scrollRef}>
         <View className="gap-2 px-4 pb-6 pt-2">
-          {activeSubjects.length === 0 && (
+          {activeSubjects.length > 0 ? (
+            <SettingRow
+              icon="grid-outline"
+              label={t('lessons.title')}
+              detail={t('lessons.detail')}
+              onPress={() => navigation.navigate('LessonDays')}
+            />
+          ) : (
             <EmptyState
               icon="library-outline"
               title={t('subjects.emptyTitle')}

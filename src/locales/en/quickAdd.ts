@@ -20,7 +20,7 @@ export const quickAddStrings = {
   },
   lessons: {
     title: 'Lesson days',
-    detail: 'So that work can be due next lesson',
+    detail: 'For work due next lesson',
     offer: 'Set lesson days',
     intro: 'Tap the days you have each subject. Work that you type without a date is then due next lesson.',
     cell: '{{subject}}, {{day}}',
