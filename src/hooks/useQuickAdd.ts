@@ -10,7 +10,6 @@ import {
   type QuickAddEntry,
 } from '@/domain/quickAdd/entry';
 import type { QuickAddField, QuickAddResult } from '@/domain/quickAdd/parseQuickAdd';
-import type { Assignment } from '@/domain/schema';
 
 import { useFormatter, usePlanner, useTable } from './usePlanner';
 import { useReloadGuard } from './useReloadGuard';
@@ -34,10 +33,7 @@ export interface QuickAddModel {
   submitSuggestedDate(): void;
 }
 
-export function useQuickAdd(
-  defaultSubjectId: string | null,
-  onAdded: (assignment: Assignment) => void,
-): QuickAddModel {
+export function useQuickAdd(defaultSubjectId: string | null, onAdded: () => void): QuickAddModel {
   const { actions, services } = usePlanner();
   const subjects = useTable('subjects');
   const formatter = useFormatter();
@@ -64,7 +60,7 @@ export function useQuickAdd(
     const { assignment, error } = actions.submitQuickAdd(submitted, defaultSubjectId);
     if (assignment) {
       setText('');
-      onAdded(assignment);
+      onAdded();
     } else {
       setEntry(submitted);
       setFailedSubmit({ error });

@@ -14,7 +14,7 @@ const lightColors = {
   ...sharedColors,
   page: '#FBFAFF',
   raised: '#E6E8F6',
-  controlOutline: '#84859F',
+  controlOutline: '#80819B',
   ink: '#181727',
   muted: '#55566E',
   accentInk: '#5D3EDA',

@@ -34,8 +34,8 @@ describe.each(Object.entries(THEME_COLORS))('%s theme', (_name, colors) => {
     expect(getContrast(colors.onAccent, colors[fill])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  test('control outlines pass AA', () => {
-    expect(getContrast(colors.controlOutline, colors.page)).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+  test.each(['page', 'raised'])('control outlines on %s pass AA', (surface) => {
+    expect(getContrast(colors.controlOutline, colors[surface])).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
   });
 });
 

@@ -34,10 +34,6 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
           >
             {title}
           </Text>
-          {priority === 'high' && <Icon name="flag" size={14} tone="danger" />}
-          {priority === 'low' && <Icon name="arrow-down" size={14} tone="muted" />}
-          {seriesId !== undefined && <Icon name="repeat" size={16} tone="muted" />}
-          {notes !== null && <Icon name="document-text-outline" size={15} tone="muted" />}
         </View>
         {!isCompleted && <Countdown assignment={assignment} />}
       </View>
@@ -46,6 +42,10 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
         <Text variant="caption" tone="muted" className="flex-1">
           {text.details}
         </Text>
+        {priority === 'high' && <Icon name="flag" size={16} tone="danger" />}
+        {priority === 'low' && <Icon name="arrow-down" size={16} tone="muted" />}
+        {seriesId !== undefined && <Icon name="repeat" size={16} tone="muted" />}
+        {notes !== null && <Icon name="document-text-outline" size={16} tone="muted" />}
         {text.stepProgress !== null && (
           <Text variant="caption" weight="semibold" tone="accentInk">
             {text.stepProgress}

@@ -1,13 +1,14 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { type AssignmentFilter, EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
 import { ASSIGNMENT_TYPES, type AssignmentType, type Subject } from '@/domain/schema';
 import { useFilterSubjects } from '@/hooks/useAssignmentFilter';
 import { describeSubject } from '@/locales/describeSubject';
 
-import { Chip, ChipGroup, ChipScroller } from '../ui/Chip';
+import { Chip, ChipScroller } from '../ui/Chip';
+
+const TYPES_BY_IMPORTANCE = [...ASSIGNMENT_TYPES].reverse();
 
 interface FilterChipsProps {
   filter: AssignmentFilter;
@@ -79,19 +80,17 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Filte
         ))}
       </ChipScroller>
       {areTypesShown && (
-        <View className="px-4">
-          <ChipGroup>
-            {ASSIGNMENT_TYPES.map((option) => (
-              <Chip
-                key={option}
-                role="checkbox"
-                text={t(`type.${option}`)}
-                isSelected={option === type}
-                onPress={() => toggleType(option)}
-              />
-            ))}
-          </ChipGroup>
-        </View>
+        <ChipScroller>
+          {TYPES_BY_IMPORTANCE.map((option) => (
+            <Chip
+              key={option}
+              role="checkbox"
+              text={t(`type.${option}`)}
+              isSelected={option === type}
+              onPress={() => toggleType(option)}
+            />
+          ))}
+        </ChipScroller>
       )}
     </>
   );

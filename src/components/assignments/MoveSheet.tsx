@@ -21,14 +21,15 @@ export function MoveSheet({ assignment, onMove, onPickDay, onClose }: MoveSheetP
     .filter(({ date }) => date !== assignment.dueDate)
     .map(({ label, date }): SheetAction => ({
       label,
-      detail: formatDate(date),
+      // The label of a lesson a week or more ahead already has its date.
+      detail: label.includes(formatDate(date)) ? undefined : formatDate(date),
       icon: 'arrow-forward',
       onPress: () => onMove(date),
     }));
 
   return (
     <ActionSheet
-      title={t('quickActions.moveTitle', { title: assignment.title })}
+      title={t('quickActions.move')}
       actions={[
         ...shortcutActions,
         { label: t('assignments.pickDay'), icon: 'calendar-outline', onPress: onPickDay },

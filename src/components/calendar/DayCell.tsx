@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
           {summary.subjects.slice(0, MAX_DOT_COUNT).map(({ subject: { id, color }, hasOpenWork }) => (
             <View
               key={id}
-              className="h-2 w-2 rounded-full border-[1.5px]"
+              className="h-[7px] w-[7px] rounded-full border-[1.5px]"
               style={{ borderColor: color, backgroundColor: hasOpenWork ? color : undefined }}
             />
           ))}

@@ -41,36 +41,46 @@ export function CatchUpToolbar({ disabled, onAction }: CatchUpToolbarProps): Rea
   const moveSelection = (dueDate: string): void => onAction((ids) => moveAssignments(ids, dueDate));
 
   return (
+    // Two pairs, so that large text wraps the buttons evenly.
     <View className="flex-row flex-wrap gap-2">
-      <ToolbarButton
-        icon="checkmark-circle-outline"
-        label={t('common.done')}
-        disabled={disabled}
-        onPress={() => onAction(completeAssignments)}
-      />
-      <ToolbarButton
-        icon="arrow-redo-outline"
-        label={t('common.tomorrow')}
-        disabled={disabled}
-        onPress={() => moveSelection(tomorrow)}
-      />
-      <DateTimeTrigger label={t('assignments.pickDay')} mode="date" value={tomorrow} onChange={moveSelection}>
-        {(openPicker) => (
-          <ToolbarButton
-            icon="calendar-outline"
-            label={t('assignments.pickDay')}
-            disabled={disabled}
-            onPress={openPicker}
-          />
-        )}
-      </DateTimeTrigger>
-      <ToolbarButton
-        icon="trash-outline"
-        tone="danger"
-        label={t('common.delete')}
-        disabled={disabled}
-        onPress={() => onAction(deleteAssignments)}
-      />
+      <View className="grow flex-row gap-2">
+        <ToolbarButton
+          icon="checkmark-circle-outline"
+          label={t('common.done')}
+          disabled={disabled}
+          onPress={() => onAction(completeAssignments)}
+        />
+        <ToolbarButton
+          icon="arrow-redo-outline"
+          label={t('common.tomorrow')}
+          disabled={disabled}
+          onPress={() => moveSelection(tomorrow)}
+        />
+      </View>
+      <View className="grow flex-row gap-2">
+        <DateTimeTrigger
+          label={t('assignments.pickDay')}
+          mode="date"
+          value={tomorrow}
+          onChange={moveSelection}
+        >
+          {(openPicker) => (
+            <ToolbarButton
+              icon="calendar-outline"
+              label={t('assignments.pickDay')}
+              disabled={disabled}
+              onPress={openPicker}
+            />
+          )}
+        </DateTimeTrigger>
+        <ToolbarButton
+          icon="trash-outline"
+          tone="danger"
+          label={t('common.delete')}
+          disabled={disabled}
+          onPress={() => onAction(deleteAssignments)}
+        />
+      </View>
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 
-import type { Assignment } from '@/domain/schema';
 import { useQuickAdd } from '@/hooks/useQuickAdd';
 
 import { IconButton } from '../ui/Button';
@@ -14,26 +13,17 @@ import { QuickAddSummary } from './QuickAddSummary';
 
 interface QuickAddBarProps {
   /** The subject of a line that names none. */
-  defaultSubjectId?: string | null;
-  onAdded?: (assignment: Assignment) => void;
+  defaultSubjectId: string | null;
   onOpenSearch: () => void;
   /** Shown under a blank line. The line's own chips replace it while typing. */
   children: ReactNode;
 }
 
-export function QuickAddBar({
-  defaultSubjectId = null,
-  onAdded,
-  onOpenSearch,
-  children,
-}: QuickAddBarProps): ReactNode {
+export function QuickAddBar({ defaultSubjectId, onOpenSearch, children }: QuickAddBarProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
   // The keyboard stays open for the next item, and Enter on a blank line closes it.
-  const model = useQuickAdd(defaultSubjectId, (assignment) => {
-    inputRef.current?.focus();
-    onAdded?.(assignment);
-  });
+  const model = useQuickAdd(defaultSubjectId, () => inputRef.current?.focus());
   const { entry, result, missingField, error } = model;
 
   return (

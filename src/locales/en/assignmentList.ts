@@ -68,7 +68,6 @@ export const assignmentListStrings = {
     duplicate: 'Duplicate',
     postpone: 'Postpone 1 day',
     move: 'Move to…',
-    moveTitle: 'Move {{title}} to',
     openMark: 'Open mark',
     remindThisEvening: 'Remind me this evening',
   },
