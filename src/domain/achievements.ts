@@ -1,6 +1,6 @@
 import { getDueTimestamp } from './assignments/due';
+import { memoize } from './collections';
 import { DAY_MS, getLocalDayNumber } from './dates';
-import { memoizeByRow } from './memoizeByRow';
 import type { Achievement, Assignment, Tables } from './schema';
 import { collectIds } from './tables';
 
@@ -26,13 +26,15 @@ interface AchievementRule {
 }
 
 // Both parse dates, and run over the whole history after every tick.
-const wasCompletedEarly = memoizeByRow(
-  (assignment: Assignment) =>
+const wasCompletedEarly = memoize<Assignment, boolean>(
+  (assignment) =>
     assignment.completedAt !== null &&
     getDueTimestamp(assignment) - Date.parse(assignment.completedAt) > DAY_MS,
+  new WeakMap(),
 );
-const getCompletionDay = memoizeByRow(({ completedAt }: Assignment) =>
-  completedAt === null ? null : getLocalDayNumber(completedAt),
+const getCompletionDay = memoize<Assignment, number | null>(
+  ({ completedAt }) => (completedAt === null ? null : getLocalDayNumber(completedAt)),
+  new WeakMap(),
 );
 
 function listCompleted({ assignments }: MeasuredTables): Assignment[] {

@@ -29,14 +29,16 @@ export function isJsonEqual(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Keeps each result for the life of the returned function. */
-export function memoize<Key, Value extends string | object>(
+/** Keeps each result in `cache`. Rows are immutable, so a `WeakMap` suits values derived from one. */
+export function memoize<Key, Value>(
   computeValue: (key: Key) => Value,
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): void } = new Map(),
 ): (key: Key) => Value {
-  const values = new Map<Key, Value>();
   return (key) => {
-    const value = values.get(key) ?? computeValue(key);
-    values.set(key, value);
+    const cached = cache.get(key);
+    if (cached !== undefined) return cached;
+    const value = computeValue(key);
+    cache.set(key, value);
     return value;
   };
 }
