@@ -20,3 +20,7 @@ export function summarizeList(text, options) {
     [!isDeadline && '?', title, '@', dueDate.replace('2027-', ''), dueTime].filter(Boolean).join(' '),
   );
 }
+
+export function listField(field, text, options) {
+  return readList(text, options).deadlines.map((deadline) => deadline[field]);
+}

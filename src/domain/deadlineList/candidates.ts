@@ -26,7 +26,10 @@ export function getMarker({ marker, column }: RowClause): Marker | null {
 /** The undated clause that names the entry as a whole. */
 function findNameClause(entry: Entry): RowClause | undefined {
   const clauses = listClauses(entry);
-  const names = clauses.filter((clause) => hasTitle(clause) && !hasDate(clause));
+  const titled = entry.cells.flatMap(
+    (cell) => cell.find((clause) => hasTitle(clause) && !hasDate(clause)) ?? [],
+  );
+  const names = titled.filter((clause) => getMarker(clause) !== 'notDue');
   const unlabelled = names.filter(({ column }) => !column || column.role === 'unknown');
   const findByRole = (role: ColumnRole): RowClause | undefined =>
     names.find(({ column }) => column?.role === role);
@@ -39,7 +42,7 @@ function findNameClause(entry: Entry): RowClause | undefined {
     findByRole('work') ??
     findByRole('title') ??
     unlabelled[0] ??
-    findByRole('course') ??
+    titled[0] ??
     entry.body.find(hasTitle)
   );
 }
@@ -55,10 +58,12 @@ function pairDatedClauses(entry: Entry, nameClause: RowClause | undefined): Cand
     return cell.flatMap((clause): Candidate[] => {
       // After a name, the words in "Mar 18 in the hall" are a remark.
       const hasOwnTitle = hasTitle(clause) && !(isNameLed && clause.isDateFirst && !namesWork(clause.title));
-      if (hasOwnTitle) cellTitleClause = clause;
+      const isAside = cellTitleClause !== undefined && clause.marker === 'notDue' && !namesWork(clause.title);
+      if (hasOwnTitle && !isAside) cellTitleClause = clause;
       if (!hasDate(clause) || getMarker(clause) === 'notDue') return [];
-      const referenceClause = hasFullDate(clause) ? undefined : rowDateClause;
-      if (referenceClause && !cellTitleClause && !getMarker(clause)) return [];
+      const referenceClause = hasFullDate(clause) ? undefined : (rowDateClause ?? entry.dateHeading);
+      // A weekday in a cell of its own repeats the row's date.
+      if (referenceClause && rowDateClause && !cellTitleClause && !getMarker(clause)) return [];
       const parentClause =
         hasStages && hasOwnTitle && !namesNumberedWork(clause.title) ? nameClause : undefined;
       return [
@@ -103,7 +108,8 @@ function pairUndatedClauses(entry: Entry): Candidate[] {
   if (!dateClause) return [];
 
   const isShortBody = entry.body.length <= MAX_TO_DO_COUNT && entry.body.every(({ column }) => !column);
-  const isToDoList = !clauses.some(hasTitle) && (dateClause.marker === 'due' || isShortBody);
+  const isToDoList =
+    !clauses.some(hasTitle) && (dateClause.marker === 'due' || (isShortBody && !dateClause.group?.isRange));
   const isTimetableRow = isDateLed(entry);
   const candidates: Candidate[] = [];
   for (const clause of getMarker(dateClause) ? entry.body : [...clauses, ...entry.body]) {
@@ -115,7 +121,7 @@ function pairUndatedClauses(entry: Entry): Candidate[] {
   return candidates;
 }
 
-export function findCandidates(entry: Entry): Candidate[] {
+function findEntryCandidates(entry: Entry): Candidate[] {
   const pairsByTitle = groupBy(
     pairDatedClauses(entry, findNameClause(entry)),
     ({ titleClause }) => titleClause,
@@ -128,6 +134,13 @@ export function findCandidates(entry: Entry): Candidate[] {
   // A row with work in it is not offered again under its topic.
   const itemClauses = new Set(items.flatMap(({ dateClause, titleClause }) => [dateClause, titleClause]));
   const isDistinct = ({ dateClause, titleClause }: Candidate): boolean =>
-    !itemClauses.has(dateClause) || (titleClause === dateClause && isWorkItem(dateClause));
+    !itemClauses.has(dateClause) || (titleClause === dateClause && namesWork(dateClause.title));
   return [...dated.filter(isDistinct), ...items];
+}
+
+/** Leaves out a date that is only the heading of the weekdays below it. */
+export function findCandidates(entries: Entry[]): Candidate[] {
+  const candidates = entries.flatMap(findEntryCandidates);
+  const referenceClauses = new Set(candidates.map(({ referenceClause }) => referenceClause));
+  return candidates.filter(({ titleClause, dateClause }) => titleClause || !referenceClauses.has(dateClause));
 }

@@ -60,7 +60,7 @@ function classifyEntry([entry, candidates]: [Entry, Candidate[]]): ClassifiedCan
 function hasExactDate({ candidate, kind, hasRowDate }: ClassifiedCandidate, isSyllabus: boolean): boolean {
   const { dateClause, titleClause, referenceClause } = candidate;
   const { group, column, text } = dateClause;
-  if (!hasFullDate(dateClause)) return referenceClause !== undefined || !(isSyllabus || isGeneralRule(text));
+  if (!hasFullDate(dateClause)) return !isGeneralRule(text) && (referenceClause !== undefined || !isSyllabus);
   if (titleClause?.column?.weekday !== undefined) return true;
   if (WEEK_DATE.test(text) || column?.role === 'week') return false;
   return !(group?.isRange && (hasRowDate || kind === 'exam'));

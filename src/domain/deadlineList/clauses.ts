@@ -32,10 +32,12 @@ const TIME = '\ue001';
 const REMARK = '\ue002';
 
 const STATUS = '(?:[Dd]ue|DUE|[Oo]ut|OUT|[Aa]ssigned|[Rr]eleased)';
+/** A full stop or semicolon, or the cut in "Optics (HW1 due)", "Optics Due: HW1" and "HW1 due, HW2 out". */
 const SENTENCE_END = new RegExp(
   [
-    `(?<!\\b(?:[A-Z]|Dr|Jr|Mrs?|Ms|Prof|Ch|St|vs))[.!?] (?=[A-Z${DATE}])`,
+    `(?<!\\b(?:[A-Z]|Dr|Jr|Mrs?|Ms|Prof|Ch|St|vs))[.!?] (?=\\(?[A-Z]|${DATE})`,
     '; ',
+    ` \\((?=[^()]{2,40} ${STATUS}\\))`,
     ` (?=${STATUS}: ?[A-Za-z])`,
     `(?<=\\S ${STATUS})[,/& ](?=[^${DATE}]{2,40} ${STATUS}\\b)`,
   ].join('|'),
@@ -46,14 +48,14 @@ const DATED_CLAUSE_END = new RegExp(
   `${DATE}(?=[^${DATE}]+${DATE})(?:[ ,(]{0,3}${TIME}+\\)?)?(?:[^${DATE},(]*?(?:,| and |(?=\\()))?`,
   'g',
 );
-const BRACKETS_AFTER_DATE = new RegExp(`(${DATE}[^${DATE}()]*)(\\([^()]*\\))`, 'g');
+const BRACKETS = /\([^()]*\)/g;
 const MARKER_END = `(?= ?(?:$|[:.,;!()@–${DATE}${TIME}-]|on |at |from ))`;
 const MARKER = new RegExp(
   `\\b(?:(${MOVED_WORDS})(?= ?${DATE})|(${NOT_DUE_WORDS})${MARKER_END}|(?:${DUE_WORDS})\\b)`,
   'gi',
 );
 const DUE_WORD = new RegExp(`\\b(?:${DUE_WORDS})\\b`, 'i');
-const DEADLINE_WORD = new RegExp(`\\b(?:${DUE_WORDS}|${MOVED_WORDS})\\b`, 'i');
+const DEADLINE_WORD = new RegExp(`\\b(?:${DUE_WORDS}|${MOVED_WORDS})\\b(?! from)`, 'i');
 /** After a date, "(Week 9)" and "on Canvas" name nothing. */
 const ONLY_REMARK = /^[ ,)]*(?:\([^()]*\)[ .:]*$|(?:on|in|at|by|to|via|through|before) )/;
 
@@ -65,10 +67,14 @@ function fillSpans(text: string, spans: Span[], mask: string): string {
 
 /** In "due Mar 22 (no lesson on Mar 19)" the second date is part of a remark. */
 function maskDatedRemarks(masked: string, text: string): string {
-  return masked.replace(BRACKETS_AFTER_DATE, (whole, before: string, brackets: string, start: number) => {
-    const isRemark =
-      brackets.includes(DATE) && !DEADLINE_WORD.test(text.slice(start + before.length, start + whole.length));
-    return isRemark ? before + REMARK.repeat(brackets.length) : whole;
+  const maskRemark = (brackets: string): string => REMARK.repeat(brackets.length);
+  const firstDateIndex = masked.replace(BRACKETS, maskRemark).indexOf(DATE);
+  if (firstDateIndex === -1) return masked;
+  return masked.replace(BRACKETS, (brackets, start: number) => {
+    const statesDeadline = DEADLINE_WORD.test(text.slice(start, start + brackets.length));
+    return start > firstDateIndex && brackets.includes(DATE) && !statesDeadline
+      ? maskRemark(brackets)
+      : brackets;
   });
 }
 
@@ -141,7 +147,7 @@ export function parseClauses(text: string, findDateGroups: DateGroupFinder): Cla
       : findLastMarker(masked.slice(span.start, isTitleAfter ? span.end : dateSpan.end));
     const hasDueWord = group?.hasDueWord || DUE_WORD.test(getSpanText(text, span));
     return {
-      text: getSpanText(text, span).trim(),
+      text: getSpanText(text, span).replace(/\($/, '').trim(),
       title,
       remark,
       group,

@@ -58,19 +58,24 @@ export function hasTwoDateRoles(columns: Column[] | null): boolean {
 }
 
 export function toColumn(label: string): Column {
+  const weekdayName = label.split(/\W/).find((word) => WEEKDAY_LABEL.test(word));
   return {
     role: findColumnRole(label),
     name: label.replace(DATE_WORDS, '').trim(),
     time: findTimes(label, [])[0],
-    weekday: WEEKDAY_LABEL.test(label) ? parseWeekday(label) : undefined,
+    weekday: weekdayName ? parseWeekday(weekdayName) : undefined,
   };
 }
 
-/** The columns that `labels` name, or null if they are not the header of a table with dates. */
-export function parseHeader(labels: string[]): Column[] | null {
-  if (labels.length < 2 || labels.length > MAX_COLUMN_COUNT) return null;
-  const columns = labels.map(toColumn);
+/** Whether `columns` are the header of a table with dates. */
+export function isHeader(columns: Column[]): boolean {
+  const unknownCount = columns.filter(({ role, name }) => role === 'unknown' && name !== '').length;
   const knownCount = columns.filter(({ role }) => role !== 'unknown').length;
   const hasDates = columns.some((column) => isDateColumn(column) || column.role === 'week');
-  return hasDates && knownCount * 2 >= labels.filter(Boolean).length ? columns : null;
+  return columns.length > 1 && hasDates && knownCount >= unknownCount;
+}
+
+export function parseHeader(labels: string[]): Column[] | null {
+  const columns = labels.length > MAX_COLUMN_COUNT ? [] : labels.map(toColumn);
+  return isHeader(columns) ? columns : null;
 }

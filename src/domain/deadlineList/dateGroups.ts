@@ -38,6 +38,10 @@ function isShortNumeric({ kind, written }: DateMatch): boolean {
   return kind === 'numeric' && written.year === null;
 }
 
+function isInPath(text: string, { start, end }: Span): boolean {
+  return text[start - 1] === '/' && /[/_.-]/.test(text[end] ?? '');
+}
+
 function hasForcedOrder({ written }: DateMatch): boolean {
   return (written.day ?? 0) > 12;
 }
@@ -142,17 +146,25 @@ export function createDateGroupFinder(cells: string[], options: DateOptions): Da
   const matchesByCell = new Map([...new Set(cells)].map((cell) => [cell, findDates(cell, options)]));
   const fullDates = [...matchesByCell.values()].flat().filter(isFullDate);
   const isNumericStyle = fullDates.filter(isShortNumeric).length * 2 > fullDates.length;
-  // Among named months, "Questions 1/2" is no date.
+  // Among named months, "Questions 1/2" is a fraction.
   const isPlausible = (match: DateMatch): boolean =>
     isNumericStyle ||
     !isShortNumeric(match) ||
     match.isCertain ||
     match.hasDueWord ||
     match.written.weekday !== null;
-  const dayFirst = inferDayFirst(fullDates.filter(isPlausible), options.dayFirst);
+  const dayFirst = inferDayFirst(fullDates, options.dayFirst);
 
   return (text) => {
-    const matches = (matchesByCell.get(text) ?? findDates(text, options)).filter(isPlausible);
+    const allMatches = (matchesByCell.get(text) ?? findDates(text, options)).filter(
+      (match) => !isInPath(text, match),
+    );
+    // One sure numeric date, such as a final "23/03", vouches for the others in its cell.
+    const hasNumericDate = allMatches.some(
+      (match) =>
+        isShortNumeric(match) && (isPlausible(match) || (hasForcedOrder(match) && match.end === text.length)),
+    );
+    const matches = hasNumericDate ? allMatches : allMatches.filter(isPlausible);
     // Among full dates, a doubtful "Sun", "today" or "3rd" is part of a title.
     return groupMatches(text, matches, dayFirst).filter(
       (group) =>

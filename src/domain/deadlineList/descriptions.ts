@@ -37,7 +37,11 @@ function splitInstructions(text: string): string[] {
 }
 
 function isNote(clause: RowClause): boolean {
-  const isOtherField = clause.marker !== null || isCourse(clause) || clause.column?.role === 'notDue';
+  const isOtherField =
+    clause.marker !== null ||
+    isCourse(clause) ||
+    clause.column?.role === 'notDue' ||
+    clause.column?.role === 'topic';
   return !isOtherField && (hasTitle(clause) || clause.text.includes('%'));
 }
 
@@ -46,7 +50,8 @@ function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[]
     candidates.flatMap(({ titleClause, parentClause }) => [titleClause, parentClause]),
   );
   const candidatesByTitle = groupBy(candidates, ({ titleClause }) => titleClause);
-  const details = listClauses(entry)
+  const timeLines = entry.body.filter((clause) => clause.time && !hasTitle(clause));
+  const details = [...listClauses(entry), ...(timeLines.length === 1 ? timeLines : [])]
     .filter((clause) => !usedClauses.has(clause) && !hasDate(clause))
     .slice(0, MAX_DETAIL_COUNT);
   const detailNotes = details.filter(isNote).map(({ text }) => text);
@@ -71,25 +76,27 @@ function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[]
   });
 }
 
-/** The title and notes of each candidate. A title that occurs under several headings starts with its own. */
+/** Whether the same title has different dates under different headings, as "Draft" may. */
+function needHeadings(namesakes: Description[]): boolean {
+  const headings = new Set(namesakes.map(({ candidate }) => candidate.entry.heading));
+  const days = new Set(namesakes.map(({ candidate }) => candidate.dateClause.group?.dates[0]?.date.slice(5)));
+  return headings.size > 1 && days.size > 1;
+}
+
+function prependHeading(description: Description): Description {
+  const { candidate, title, details } = description;
+  const { heading } = candidate.entry;
+  if (!heading || isCourse(heading)) return description;
+  return { ...description, title: joinTitles(heading.title, title), details: [...details, heading] };
+}
+
+/** The title, notes and course of each candidate. */
 export function describeCandidates(candidates: Candidate[]): Description[] {
   const descriptions = [...groupBy(candidates, ({ entry }) => entry)].flatMap(describeEntry);
-  const ambiguousTitles = new Set(
-    [...groupBy(descriptions, ({ title }) => title)]
-      .filter(([, group]) => new Set(group.map(({ candidate }) => candidate.entry.heading)).size > 1)
-      .map(([title]) => title),
+  const ambiguous = new Set(
+    [...groupBy(descriptions, ({ title }) => title).values()].filter(needHeadings).flat(),
   );
-  return descriptions.map((description) => {
-    const { heading } = description.candidate.entry;
-    return heading &&
-      !isProse(heading.title) &&
-      ambiguousTitles.has(description.title) &&
-      !/\d/.test(description.title)
-      ? {
-          ...description,
-          details: [...description.details, heading],
-          title: joinTitles(heading.title, description.title),
-        }
-      : description;
-  });
+  return descriptions.map((description) =>
+    ambiguous.has(description) ? prependHeading(description) : description,
+  );
 }

@@ -11,6 +11,7 @@ export function isTimeRule(clause: RowClause): boolean {
   const { time, marker, text, title } = clause;
   return (
     time !== undefined &&
+    time.kind !== 'partOfDay' &&
     marker === 'due' &&
     !hasFullDate(clause) &&
     (isGeneralRule(text) || isWorkHeading(title))

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { type Block, findTitleAbove, selectBlocksBelowTitles, splitBlocks } from './blocks';
-import { type Column, toColumn } from './columns';
+import { type Column, isDateColumn, toColumn } from './columns';
 import {
   type Cell,
   hasFullDate,
@@ -12,7 +12,7 @@ import {
   type RowClause,
 } from './rows';
 import { assignColumns } from './tables';
-import { hasUndecidedDate, isProse, isWorkHeading } from './vocabulary';
+import { hasUndecidedDate, isProse, isWorkHeading, startsWithSessionLabel } from './vocabulary';
 
 /** A dated row, with the undated lines that belong to it. */
 export interface Entry {
@@ -21,6 +21,8 @@ export interface Entry {
   /** The lines below a row that is led by its date. */
   body: RowClause[];
   heading?: RowClause;
+  /** The date of the week or day that the row is listed under. */
+  dateHeading?: RowClause;
   /** The last line above that is only a subject's name. */
   subjectHeading?: RowClause;
 }
@@ -35,7 +37,9 @@ function readBody(rows: Row[]): RowClause[] {
     if (row.columns || hasUndecidedDate(text)) return [];
     if (!/:$|^due$/i.test(text))
       return listClauses(row).map((clause) => ({ ...clause, column: clause.column ?? column }));
-    column = toColumn(text.replace(/:$/, ''));
+    const label = toColumn(text.replace(/:$/, ''));
+    // "Papers:" below a lesson lists its reading, not work to hand in.
+    column = isDateColumn(label) ? label : { ...label, role: 'detail' };
     return [];
   });
 }
@@ -50,6 +54,13 @@ function findHeading({ row, above }: Block, isInTimetable: boolean): RowClause |
   return !isInTimetable || isSetApart || isCourse(clause) || (isWorkHeading(clause.title) && !clause.marker)
     ? clause
     : undefined;
+}
+
+function findDateHeading({ cells }: Entry): RowClause | undefined {
+  const clause = cells[0]?.[0];
+  const isHeading =
+    clause && hasFullDate(clause) && (!hasTitle(clause) || startsWithSessionLabel(clause.title));
+  return isHeading ? clause : undefined;
 }
 
 /** What follows the last date is often the rest of the page, so it gets about as many lines as the others. */
@@ -87,6 +98,7 @@ export function groupEntries(rows: Row[]): Entry[] {
       columns: row.columns,
       body: [],
       heading: heading ?? previous?.heading,
+      dateHeading: dateLedEntry && findDateHeading(dateLedEntry),
       subjectHeading:
         above.flatMap(listClauses).findLast(isCourse) ??
         (keepsSubject ? previous?.subjectHeading : undefined),

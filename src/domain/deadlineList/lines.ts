@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../text';
 import { parseHeader } from './columns';
+import { normalizeLines } from './normalization';
 
 export interface Line {
   /** The line as the review shows it. */
@@ -10,13 +11,8 @@ export interface Line {
   followsBlankLine: boolean;
 }
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u2028\u2029]/;
-const QUOTED_CELL = /(?<=^|\t)"[^"\t]*"(?=\t|$)/gm;
-const ISO_TIME_SEPARATOR = /(?<=\d-\d\d)T(?=\d\d:)/g;
-const ORDINAL_AMPERSAND = /(?<=\d(?:st|nd|rd|th)) & /g;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const HAS_CONTENT = /[\p{L}\p{N}]/u;
-const BULLET = /^(?:\[[ x]\] |\(?\d{1,2}\) |o |#+ |[^\p{L}\p{N}"“'‘([#¿¡$£€])+/u;
+const BULLET = /^(?:\[[ x]\] |\(?\d{1,2}\) |o |#+ |[^\p{L}\p{N}"“'‘([<#¿¡$£€])+/u;
 const LIST_NUMBER = /^\d{1,2}\. (?=.*\d)/;
 const MARKDOWN_LINK = /\[([^[\]]*)\]\([^()]*\)/g;
 /** Bold and code marks, and struck-out text, which is a date that no longer applies. */
@@ -25,15 +21,6 @@ const MARKDOWN_STYLE = /\*+|__|`|~~[^~]*~~/g;
 const COLUMN_GAP = /(?<![.,:;!?\s])\s{2,}|\s{3,}/;
 const CSV_DELIMITERS = [',', ';'];
 const MAX_HEADER_LENGTH = 200;
-
-/** Spells dates as the finder expects them, and keeps a spreadsheet's quoted cell on one line. */
-function normalizeText(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(ISO_TIME_SEPARATOR, ' ')
-    .replace(ORDINAL_AMPERSAND, ' and ')
-    .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));
-}
 
 function cleanCell(cell: string): string {
   const text = cell
@@ -77,7 +64,7 @@ export function splitLines(text: string): Line[] {
   let csvDelimiter: string | undefined;
   let followsBlankLine = false;
 
-  for (const line of normalizeText(text).split(LINE_BREAK)) {
+  for (const line of normalizeLines(text)) {
     if (HAS_CONTENT.test(line)) {
       csvDelimiter ??= findCsvDelimiter(line);
       const cells = splitCells(line, csvDelimiter).map(cleanCell);

@@ -52,8 +52,8 @@ function readRows(text: string, options: ListOptions): Row[] {
 
 function listUnreadLines(clauses: RowClause[], descriptions: Description[]): string[] {
   const readClauses = descriptions.flatMap(({ candidate, details }) => {
-    const { titleClause, dateClause, parentClause, entry } = candidate;
-    return [titleClause, dateClause, parentClause, entry.subjectHeading, ...details];
+    const { titleClause, dateClause, parentClause, referenceClause, entry } = candidate;
+    return [titleClause, dateClause, parentClause, referenceClause, entry.subjectHeading, ...details];
   });
   const unreadLines = new Set(clauses.map(({ line }) => line));
   for (const clause of [...readClauses, ...clauses.filter(isTimeRule)]) {
@@ -78,7 +78,7 @@ export function readDeadlineList(text: string, options: ListOptions): DeadlineLi
   const today = toDateString(options.now);
   const yearStart = inferYearStart(dates, today);
   const defaultTimes = mapDefaultTimes(clauses);
-  const candidates = groupEntries(rows).flatMap(findCandidates);
+  const candidates = findCandidates(groupEntries(rows));
   const deadlineCandidates = selectDeadlineCandidates(candidates);
   const descriptions = describeCandidates(candidates)
     .map((description) => ({

@@ -49,6 +49,7 @@ export function toRow(line: Line, findDateGroups: DateGroupFinder, subjects: Sub
   const texts =
     line.cells.length > 1 ? line.cells : splitAtAdjacentDates(line.cells.join(''), findDateGroups);
   const cells = texts.map((text) => {
+    if (text === '') return [];
     const clauses = parseClauses(text, findDateGroups);
     const column = !clauses.some(hasDate) && isSubjectName(text, subjects) ? COURSE_COLUMN : undefined;
     return clauses.map((clause) => ({ ...clause, line, column }));

@@ -14,7 +14,9 @@ function readHeader(row: Row): Column[] | null {
   if (listClauses(row).some(hasFullDate)) return null;
   if (row.cells.length > 1) return parseHeader(row.cells.map(getCellText));
   // With one date label, the line "Project proposal due" would pass for a header.
-  const columns = /[.,:;]/.test(row.line.text) ? null : parseHeader(row.line.text.match(SPACED_LABEL) ?? []);
+  const labels = row.line.text.match(SPACED_LABEL) ?? [];
+  const isSentence = labels.some((label) => /^[a-z]|[,:;]$/.test(label));
+  const columns = isSentence ? null : parseHeader(labels);
   return hasTwoDateRoles(columns) ? columns : null;
 }
 
@@ -75,9 +77,7 @@ export function assignColumns<T extends Pick<Row, 'cells' | 'columns'>>(row: T):
 /** Turns lines into table rows whose clauses know their column. Headers are left out. */
 export function readTables(lineRows: Row[]): Row[] {
   return splitAtHeaders(joinStackedTables(lineRows)).flatMap(({ columns, rows }) => {
-    const columnCount =
-      columns?.length ?? rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-    const joinedRows = joinWrappedCells(rows, columnCount);
+    const joinedRows = joinWrappedCells(rows, columns);
     if (!columns) return joinedRows;
     return fillDownDates(joinedRows, columns).map((row) => {
       const isPlainText = row.cells.length === 1 && listClauses(row).some(hasTitle);

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../text';
+import { collapseWhitespace, truncateText } from '../text';
 import { DUE_WORDS, MOVED_WORDS, NOT_DUE_WORDS } from './vocabulary';
 
 const MARKER_WORDS = `(?:${MOVED_WORDS}|${NOT_DUE_WORDS}|${DUE_WORDS})`;
@@ -10,10 +10,15 @@ const LEADING_FILLER = new RegExp(
   'i',
 );
 const TRAILING_FILLER = new RegExp(
-  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before) class|scheduled|held))$`,
+  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before) class|scheduled|held|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
   'i',
 );
-const EMPTY_BRACKETS = /\( *\)/g;
+const FILE_EXTENSION = /\.(?:pdf|docx?|zip)$/i;
+const UNCLOSED_BRACKET = /\([^()]+$/;
+/** What is left of "(all at 4pm)" without its time. */
+const EMPTY_BRACKETS = /\((?:all)? *\)/g;
+/** Well above a stored title's limit. One title can be examined once for each of thousands of dates. */
+const MAX_LENGTH = 2000;
 /** Filler is looked for in this many characters at the end, which keeps the time linear. */
 const TAIL_LENGTH = 30;
 
@@ -22,14 +27,16 @@ function removeTrailingFiller(text: string): string {
     TRAILING_FILLER.exec(text.slice(Math.max(0, end - TAIL_LENGTH), end))?.[0];
   let end = text.length;
   for (let filler = matchFiller(end); filler; filler = matchFiller(end)) end -= filler.length;
-  return text.slice(0, end);
+  return truncateText(text.slice(0, end), MAX_LENGTH);
 }
 
 /** Removes the words and punctuation that join a title to its date: "Your essay is due on" gives "Essay". */
 export function cleanTitle(text: string): string {
   const words = collapseWhitespace(text.replace(EMPTY_BRACKETS, ''));
   const filler = LEADING_FILLER.exec(words)?.[0] ?? '';
-  const title = removeTrailingFiller(words.slice(filler.length));
+  const title = removeTrailingFiller(words.slice(filler.length))
+    .replace(FILE_EXTENSION, '')
+    .replace(UNCLOSED_BRACKET, '$&)');
   return /[a-z] $/i.test(filler) ? title.charAt(0).toUpperCase() + title.slice(1) : title;
 }
 
@@ -37,7 +44,7 @@ export function cleanTitle(text: string): string {
 export function cleanRemark(text: string): string {
   const remark = collapseWhitespace(text)
     .replace(EMPTY_BRACKETS, '')
-    .replace(/^[ ,.:;!)\]–—-]+/, '')
+    .replace(/^[ ,.:;!)\]–—-]*(?:and$)?/, '')
     .trim();
   return /^\(?([^()]*)\)\.?$/.exec(remark)?.[1] ?? remark;
 }

@@ -4,7 +4,7 @@ import { inferAssignmentType } from '../assignments/inferType';
 export type Marker = 'due' | 'notDue' | 'moved';
 
 export const DUE_WORDS =
-  'due(?: dates?| in)?(?! to\\b)|deadlines?|(?:hand(?:ed)?|turn(?:ed)?)[- ]?in|submit(?:ted)?(?= ?(?:by\\b|:|$))|closes';
+  'due(?: dates?| in)?(?! to\\b)|deadlines?|(?:(?:hand|turn)(?:ed)?[- ]?in|submit(?:ted)?)(?! [a-z])|closes';
 export const NOT_DUE_WORDS =
   '(?:handed |goes )?out|assigned|released?(?: date)?|posted|published|issued|distributed|available(?: from| until)?|opens?|starts?|begins?|returned|updated|edited|modified|generated|sent|(?<=^|[:,(-] ?|\\d )set|late (?:due date|deadline)';
 export const MOVED_WORDS = '(?:extended|moved|postponed|rescheduled|pushed back)(?: to| until)?|now due';
@@ -23,11 +23,11 @@ const WORK_HEADING = new RegExp(
 const EXAM_PREPARATION =
   /\b(?:review|revision|revise|prep|prepare|preparation|practice|study|solutions?|results?|grades?|week(?! \d)|period(?! \d)|discussion|recap|no)\b/i;
 const DENIAL =
-  /\bno (?:\w+ )?(?:class|lecture|lesson|school|lab|section|homework|hw|quiz|assignment)|\b(?:cancell?ed|nothing)\b|^late (?:work|submission|deadline)/i;
+  /\bno (?:\w+ )?(?:class|lecture|lesson|school|lab|section|homework|hw|quiz|assignment)|\b(?:cancell?ed|nothing)\b|\bnotification\b|^(?:late(?: work| submission|$)|(?:feedback|results|grades|marks|solutions?)$)/i;
 const EVENT =
   /\b(?:holidays?|break|recess|vacation|half[- ]term|thanksgiving|office hours|reading week|(?:first|last) day|trip|(?:term|semester|classes) ends?)\b|^(?:guest )?lecture\b/i;
 const SESSION_LABEL =
-  '\\[?(?:week|wk|lecture|lesson|class|session|day|unit|module)\\.? ?(?:#?\\d+|of|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\w+teen)\\b\\]?';
+  '\\[?(?:week|wk|lec(?:ture)?|lesson|class|session|day|unit|module)\\.? ?(?:#?\\d+|of|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\w+teen)\\b\\]?';
 const LEADING_SESSION_LABEL = new RegExp(`^${SESSION_LABEL}`, 'i');
 const NON_TITLE = new RegExp(
   `^(?:${SESSION_LABEL}|[mtwrf]|tu|th|it|they|this|these|which|n/a|none|links?|pdf|(?:in|before) class|[\\d\\s./-]*(?:pts|points|marks))$`,
@@ -47,7 +47,7 @@ export function countWords(text: string): number {
 }
 
 export function isProse(text: string): boolean {
-  return text.split(' ', MAX_LABEL_WORDS + 1).length > MAX_LABEL_WORDS;
+  return countWords(text.replace(/ \([^()]*\)/g, '')) > MAX_LABEL_WORDS;
 }
 
 export function namesExam(text: string): boolean {
@@ -68,6 +68,7 @@ export function isWorkHeading(text: string): boolean {
   return WORK_HEADING.test(text);
 }
 
+/** Whether `text` says that nothing is handed in, even beside a due word: "No homework", "Feedback". */
 export function deniesWork(text: string): boolean {
   return DENIAL.test(text);
 }

@@ -1,5 +1,6 @@
+import { type Column, isDateColumn } from './columns';
 import { hasDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
-import { isWorkHeading, namesWork } from './vocabulary';
+import { namesNumberedWork } from './vocabulary';
 
 const MAX_CELL_CLAUSES = 12;
 const MAX_ROW_CELLS = 20;
@@ -11,31 +12,49 @@ function continuesLastCell(row: Row, next: Row, isInsideTable: boolean): boolean
   if (lastCell.length === 0 || next.line.followsBlankLine) return false;
   if (lastCell.every(hasDate)) return clauses.some(hasDate) || !clauses.some(hasTitle);
   if (isDateCell(clauses)) return false;
-  return isInsideTable || (namesWork(next.line.text) && !isWorkHeading(next.line.text));
+  return isInsideTable || namesNumberedWork(next.line.text);
 }
 
 function continuesRow(row: Row, next: Row, columnCount: number, isInsideTable: boolean): boolean {
+  const lastCell = row.cells.at(-1) ?? [];
   const cellCount = row.cells.length + next.cells.length - 1;
-  if (cellCount > Math.min(columnCount, MAX_ROW_CELLS) || (row.cells.at(-1)?.length ?? 0) > MAX_CELL_CLAUSES)
-    return false;
-  const [isDated, isNextDated] = [row, next].map(({ cells }) => cells.some(isDateCell));
-  if (row.cells.length === 1) return next.line.hasTabs && isDated === true && !isNextDated;
-  if (next.line.hasTabs)
+  if (cellCount > Math.min(columnCount, MAX_ROW_CELLS) || lastCell.length > MAX_CELL_CLAUSES) return false;
+  if (!next.line.hasTabs) {
     return (
-      !(isDated && isNextDated) ||
-      (cellCount === columnCount && !next.cells[0]?.some(hasTitle) && isDateCell(row.cells.at(-1) ?? []))
+      row.line.hasTabs &&
+      ((isInsideTable && cellCount < columnCount) || continuesLastCell(row, next, isInsideTable))
     );
-  if (!row.line.hasTabs) return false;
-  return (isInsideTable && cellCount < columnCount) || continuesLastCell(row, next, isInsideTable);
+  }
+  const isDated = row.cells.some(isDateCell);
+  const isNextDated = next.cells.some(isDateCell);
+  if (row.cells.length === 1) return isDated && !isNextDated;
+  // Each row has its own date, unless the break is between two dates of one cell.
+  return !(isDated && isNextDated) || (isDateCell(lastCell) && isDateCell(next.cells[0] ?? []));
+}
+
+/** Whether the line `next` is a date that the row still lacks. Some pages copy a line break for a tab. */
+function fillsNextColumn(row: Row, next: Row, columns: Column[] | null): boolean {
+  const column = columns?.[row.cells.length];
+  const followsDate = row.line.hasTabs && isDateCell(row.cells.at(-1) ?? []);
+  return (
+    column !== undefined &&
+    isDateColumn(column) &&
+    followsDate &&
+    !next.line.hasTabs &&
+    isDateCell(listClauses(next))
+  );
 }
 
 /** Joins the lines of each table row. A browser copies a line break inside a cell as it is. */
-export function joinWrappedCells(rows: Row[], columnCount: number): Row[] {
+export function joinWrappedCells(rows: Row[], columns: Column[] | null): Row[] {
+  const columnCount = columns?.length ?? rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
   const joinedRows: Row[] = [];
   for (const [index, row] of rows.entries()) {
     const previous = joinedRows.at(-1);
     const isInsideTable = rows.slice(index + 1, index + MAX_CELL_CLAUSES).some(({ line }) => line.hasTabs);
-    if (previous && continuesRow(previous, row, columnCount, isInsideTable)) {
+    if (previous && fillsNextColumn(previous, row, columns)) {
+      previous.cells.push(listClauses(row));
+    } else if (previous && continuesRow(previous, row, columnCount, isInsideTable)) {
       const [firstCell = [], ...otherCells] = row.cells;
       const lastCell = previous.cells.pop() ?? [];
       previous.cells.push([...lastCell, ...firstCell], ...otherCells);

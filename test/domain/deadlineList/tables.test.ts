@@ -32,6 +32,18 @@ describe('the same table', () => {
     ],
     ['with tabs in the header only', 'Sheet→Out→In→Notes⏎1⏎Mar 9⏎Mar 16⏎2⏎Mar 16⏎Mar 23'],
     ['with a cell that breaks', 'Task→Notes→Due⏎Sheet 1→In pairs⏎Show working→Mar 16⏎Sheet 2→→Mar 23'],
+    [
+      'with a line break for a tab',
+      'Name→Status→Released→Due⏎Sheet 1→Graded→Mar 9⏎Mar 16⏎Sheet 2→Missing→Mar 16⏎Mar 23',
+    ],
+    [
+      'with a quoted cell that breaks',
+      'Task→Notes→Due⏎Sheet 1→"In pairs⏎⏎Show working"→Mar 16⏎Sheet 2→→Mar 23',
+    ],
+    [
+      'with file names and text below',
+      'No.→Deadline→File⏎1→16 Mar→Sheet 1.pdf⏎2→23 Mar→Sheet 2.pdf⏎Homework is handed in on paper.',
+    ],
     ['with a weekday column', 'Day→Date→Task⏎Tue→Mar 16→Sheet 1⏎Tue→Mar 23→Sheet 2'],
   ])('%s', (_, text) => {
     expect(summarizeList(text)).toEqual(SHEETS);
@@ -56,6 +68,7 @@ describe('work with several dates', () => {
       'Quizzes→Mar 12, 19 and Apr 2',
       ['Quizzes @ 03-12', 'Quizzes @ 03-19', 'Quizzes @ 04-02'],
     ],
+    ['reads days with a slash', 'Talks→April 20th/27th', ['Talks @ 04-20', 'Talks @ 04-27']],
     ['reads days before their month', 'Talks→18th & 25th April', ['Talks @ 04-18', 'Talks @ 04-25']],
   ])('%s', (_, text, expected) => {
     expect(summarizeList(text)).toEqual(expected);
@@ -110,6 +123,13 @@ describe('a timetable', () => {
       'Week of→Tuesday→Thursday⏎Mar 15→Waves→Quiz 1⏎Mar 22→Sound; Sheet 1 due→Light',
       ['Quiz 1 @ 03-18', 'Sheet 1 @ 03-23'],
     ],
+    [
+      'skips a weekday of one or two letters',
+      'T 3/16→Waves⏎Th 3/18→Optics→Sheet 1 due',
+      ['? Waves @ 03-16', 'Sheet 1 @ 03-18'],
+    ],
+    ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
+    ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],
     ['ticks nothing among topics', 'Mar 16→Waves⏎Mar 18→Optics', ['? Waves @ 03-16', '? Optics @ 03-18']],
   ])('%s', (_, text, expected) => {

@@ -7,6 +7,15 @@ describe('the same list', () => {
     ['with checkboxes and emoji', '- [ ] Sheet 1 3/16⏎📌 Castle poster 3/23'],
     ['with the dates first', 'Tue 16 Mar: Sheet 1⏎Tue 23 Mar: Castle poster'],
     ['with weekdays after the dates', 'Sheet 1: 3/16, Tuesday⏎Castle poster: 3/23 (Tue)'],
+    ['below a month', 'March⏎16 Sheet 1⏎Tue 23rd: Castle poster'],
+    [
+      'from a chat',
+      '[10/03/2027, 15:02] Tutor: Sheet 1 is due Mar 16⏎[10/03/2027, 15:03] Tutor: Castle poster 23/03',
+    ],
+    [
+      'with earlier dates as remarks',
+      'Sheet 1: Mar 16 (pairs) (postponed from Mar 12)⏎Castle poster out Mar 9, due Mar 23. (Ask if you need longer.)',
+    ],
     ['on one line', 'Sheet 1 due Mar 16, Castle poster due Mar 23'],
     ['with set dates', 'Sheet 1: assigned 3/9, due 3/16⏎Castle poster (due 3/23, out 3/16)'],
     [
@@ -61,6 +70,11 @@ describe('headings', () => {
       ['Castle map @ 03-16', 'Sheet 1 @ 03-16'],
     ],
     [
+      'give their week to the weekdays below',
+      'Week 12 (week of Apr 5)⏎Wed: Quiz 2⏎Lab report due Friday',
+      ['Quiz 2 @ 04-07', 'Lab report @ 04-09'],
+    ],
+    [
       'can be weekdays',
       'Thursday⏎Sheet 1⏎Friday⏎Spelling test',
       ['Sheet 1 @ 03-11', 'Spelling test @ 03-12'],
@@ -92,6 +106,8 @@ describe('a message', () => {
 describe('a doubtful row is offered unticked', () => {
   it.each([
     ['Essay due Monday 16 March', '? Essay @ 03-16'],
+    ['Feedback: March 29', '? Feedback @ 03-29'],
+    ['Weekly homework is due on Friday', '? Weekly homework @ 03-12'],
     ['Spring break: March 29', '? Spring break @ 03-29'],
     ['No homework due March 16', '? No homework @ 03-16'],
     ['Late work accepted until March 30', '? Late work accepted @ 03-30'],

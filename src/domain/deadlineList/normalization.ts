@@ -1,0 +1,47 @@
+import { MONTH, WEEKDAY } from '../parsing/vocabulary';
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u2028\u2029]/;
+const QUOTED_CELL = /(?<=^|\t)"[^"\t]*"(?=\t|$)/gm;
+const SHORT_WEEKDAY = '(?:[mtwrf]|mo|tu|we|th|fr|sa|su)';
+/** Spellings that the date finder does not take apart: "Th 3/18", "2027-03-16T17:00", "18th & 25th April", "May 20/27", "June 25-July 1". */
+const DATE_REWRITES: [RegExp, string][] = [
+  [
+    new RegExp(
+      `(?<=^|[\\t(]|[|:,-] |due )${SHORT_WEEKDAY}[.,]? (?=${MONTH}\\.? \\d|\\d\\d?(?:/\\d| ${MONTH}))`,
+      'gim',
+    ),
+    '',
+  ],
+  [/(?<=\d-\d\d)T(?=\d\d:)/g, ' '],
+  [/(?<=\d(?:st|nd|rd|th)) & /g, ' and '],
+  [new RegExp(`\\b(${MONTH}\\.? \\d\\d?(?:st|nd|rd|th)?)/(?=\\d\\d?(?!\\d))`, 'gi'), '$1 and '],
+  [new RegExp(`\\b(${MONTH}\\.? \\d\\d?)-(?=${MONTH})`, 'gi'), '$1 - '],
+];
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+/** What a chat app puts in front of each copied message: "[10/03/2027, 15:02] Name: ". */
+const CHAT_PREFIX = /^\[[\d/.:, \u202fapm]{10,30}\] [^:\n]{1,40}: /gim;
+const MONTH_HEADING = new RegExp(`^[#* ]{0,8}(${MONTH})(?: \\d{4})?[:*\\s]*$`, 'i');
+const MONTH_OR_NUMERIC_DATE = new RegExp(`\\b${MONTH}\\b|\\d/\\d`, 'i');
+const LEADING_DAY = new RegExp(`^\\W{0,4}(?:${WEEKDAY},? )?\\d\\d?(?:st|nd|rd|th)?(?=[:\\s])`, 'i');
+
+/** Below the heading "March", "16 Essay" becomes "16 March Essay". */
+function applyMonthHeadings(lines: string[]): string[] {
+  let month: string | undefined;
+  return lines.map((line) => {
+    if (MONTH_OR_NUMERIC_DATE.test(line)) month = MONTH_HEADING.exec(line)?.[1];
+    return month ? line.replace(LEADING_DAY, `$& ${month}`) : line;
+  });
+}
+
+/** The lines of `text`, with their dates as the finder expects them. A spreadsheet's quoted cell stays on one line. */
+export function normalizeLines(text: string): string[] {
+  const plainText = text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(CHAT_PREFIX, '')
+    .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));
+  const rewrittenText = DATE_REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    plainText,
+  );
+  return applyMonthHeadings(rewrittenText.split(LINE_BREAK));
+}
