@@ -11,18 +11,31 @@ import { useReminderForecast } from '@/hooks/useReminderForecast';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 function ReminderForecast({ draft }: { draft: AssignmentDraft }): ReactNode {
   const { t } = useTranslation();
-  const { text, isWarning } = useReminderForecast(draft);
+  const { text, isWarning, onPress } = useReminderForecast(draft);
   const tone = isWarning ? 'warning' : 'muted';
-  return (
+  const line = (
     <View className="max-w-full flex-row items-center gap-1 pt-1">
       <Icon name={isWarning ? 'notifications-off-outline' : 'notifications-outline'} size={14} tone={tone} />
       <Text variant="caption" tone={tone} className="shrink">
         {isWarning ? text : t('quickAdd.firstReminder', { time: text })}
       </Text>
+      {onPress && (
+        <Text variant="caption" weight="semibold" tone="accentInk" className="ml-1 shrink">
+          {t('permission.openSettings')}
+        </Text>
+      )}
     </View>
+  );
+
+  if (!onPress) return line;
+  return (
+    <Touchable label={`${text}. ${t('permission.openSettings')}`} onPress={onPress} className="max-w-full">
+      {line}
+    </Touchable>
   );
 }
 
