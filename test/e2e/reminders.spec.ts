@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
 
 import { buildAssignment } from '../support/builders';
 import { expect, test } from './support/fixtures';
@@ -49,4 +49,50 @@ test('a test reminder arrives', async ({ app }) => {
   await app.openFromMore('Settings');
   await app.tapButton('Send a test reminder');
   await expect(app.getNotification()).toContainText('Test reminder');
+});
+
+test('a banner shows while scheduling keeps failing', async ({ app, page }) => {
+  const banner = app.getText(/^Reminders can’t be set right now/);
+  await page.evaluate(() => window.preview.setSchedulingFailure(true));
+  await app.quickAdd('Maths worksheet fri');
+  await app.advanceClock(0);
+  await app.advanceClock(HOUR_MS);
+  await expect(banner).toBeVisible();
+
+  await page.evaluate(() => window.preview.setSchedulingFailure(false));
+  await app.advanceClock(MINUTE_MS);
+  await expect(banner).toBeHidden();
+});
+
+test.describe('with notifications off', () => {
+  test.beforeEach(({ app }) => app.setPermission('denied'));
+
+  test('quick add links to settings', async ({ app }) => {
+    await app.fillField('Quick add', 'Maths worksheet fri');
+    await expect(app.getByRole('button', 'Notifications are off. Open settings')).toBeVisible();
+  });
+
+  test('"Remind me this evening" names no time, and its link gets the reminder scheduled', async ({
+    app,
+    page,
+  }) => {
+    await app.openQuickActions('Algebra sheet');
+    await app.tapButton('Remind me this evening, Notifications are off');
+    page.once('dialog', (dialog) => dialog.accept());
+    await app.tapButton('Open settings');
+    await app.expectPendingTimes(['2027-03-10 18:00', '2027-03-11 08:00']);
+  });
+
+  test('Upcoming reminders shows the link instead of times', async ({ app }) => {
+    await app.openFromMore('Settings');
+    await app.tapButton('Upcoming reminders');
+    await expect(app.getByRole('button', 'Open settings')).toBeVisible();
+    await expect(app.getText(/11 Mar, 08:00/)).toBeHidden();
+  });
+
+  test('a running timer says that it cannot alert', async ({ app }) => {
+    await app.openTab('Focus');
+    await app.tapButton('Start');
+    await expect(app.getByRole('button', /the timer can’t alert you\. Open settings$/)).toBeVisible();
+  });
 });
