@@ -3,6 +3,16 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './scripts/chromium';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 4317);
+/** A second built preview, which the benchmark alternates with this one. */
+const BASELINE_DIRECTORY = process.env.BENCH_BASELINE;
+const BASELINE_PORT = PORT + 1;
+
+function createWebServer(directory: string, port: number): { command: string; port: number } {
+  return {
+    command: `sirv ${JSON.stringify(directory)} --host 127.0.0.1 --port ${port} --etag --quiet`,
+    port,
+  };
+}
 
 export default defineConfig({
   fullyParallel: true,
@@ -22,7 +32,17 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
-    { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.ts', timeout: 0 },
+    {
+      name: 'bench',
+      testDir: 'test/bench',
+      testMatch: '*.bench.ts',
+      timeout: 0,
+      workers: 1,
+      metadata: { baselineUrl: BASELINE_DIRECTORY && `http://127.0.0.1:${BASELINE_PORT}` },
+    },
   ],
-  webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${PORT} --etag --quiet`, port: PORT },
+  webServer: [
+    createWebServer('dev/dist', PORT),
+    ...(BASELINE_DIRECTORY ? [createWebServer(BASELINE_DIRECTORY, BASELINE_PORT)] : []),
+  ],
 });
