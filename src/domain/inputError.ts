@@ -22,6 +22,7 @@ export type InputErrorCode =
   | 'invalidEventDate'
   | 'invalidRepeat'
   | 'tooManyRepeats'
+  | 'tooManyEvents'
   | 'tooManyCourses'
   | 'unknownTimeZone';
 

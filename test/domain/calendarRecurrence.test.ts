@@ -69,3 +69,8 @@ test('a file whose rules cover too many dates is refused', () => {
   const events = Array.from({ length: 200 }, () => ['DTSTART:10000101', 'RRULE:FREQ=YEARLY;COUNT=2']);
   expect(() => listDues(...events)).toThrow(expect.objectContaining({ code: 'tooManyRepeats' }));
 });
+
+test('a file that expands to too many events is refused', () => {
+  const events = Array.from({ length: 70 }, () => ['DTSTART:20270311', 'RRULE:FREQ=DAILY']);
+  expect(() => listDues(...events)).toThrow(expect.objectContaining({ code: 'tooManyEvents' }));
+});

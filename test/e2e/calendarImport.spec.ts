@@ -109,7 +109,10 @@ test('the review names an event that could not be read', async ({ app }) => {
 
 test('a file that starts a new install opens the review', async ({ app, page }) => {
   await app.launch();
-  await page.evaluate((text) => window.preview.launchWithFile(text), CANVAS_TEXT);
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate((text) => window.preview.launchWithFile(text), CANVAS_TEXT),
+  ]);
   await app.tapButton('Import 2 items');
   await expect(app.getRow('Lab report')).toBeVisible();
 });
@@ -121,4 +124,21 @@ test('a file opened over a form returns to that form', async ({ app, page }) => 
   await openFile(page, CANVAS_TEXT);
   await app.tapButton('Import 2 items');
   await expect(app.getByRole('textbox', 'Title')).toHaveValue('Half typed');
+});
+
+test('a review of 500 events mounts only the rows near the screen', async ({ app, page }) => {
+  await app.launchEmpty();
+  await openFile(page, buildCanvasTerm(500));
+  await expect(app.getByRole('button', 'Import 500 items')).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+});
+
+test('scrolling a long review reaches its last course', async ({ app, page }) => {
+  await app.launchEmpty();
+  await openFile(page, buildCanvasTerm(80));
+  await page.getByRole('checkbox').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(app.getByRole('heading', 'COURSE 3')).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [50] });
 });

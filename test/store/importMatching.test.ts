@@ -107,6 +107,11 @@ describe('UIDs', () => {
     expect(listWork(phone)).toEqual(['Essay 03-22']);
   });
 
+  test('an unrelated event that reuses a UID moves nothing', async () => {
+    const phone = await importFiles(buildFile(essay), buildFile([1, 'Quiz', '20270322']));
+    expect(listWork(phone)).toEqual(['Essay 03-15', 'Quiz 03-22']);
+  });
+
   test('past work that left the export is not moved to new work of the same title', async () => {
     const phone = await importFiles(buildFile(essay));
     await phone.advanceTo('2027-03-17T10:00');

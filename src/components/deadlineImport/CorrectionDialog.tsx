@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
+import { Text } from '../ui/Text';
 
 // An empty `subjectId` stands for the group's new subject.
 const correctionSchema = assignmentSchema
@@ -65,6 +66,11 @@ function CorrectionForm({ item, onSave, onClose }: CorrectionDialogProps): React
         />
       </Field>
       <SubjectField />
+      {item.subjectId === null && (
+        <Text variant="detail" tone="muted">
+          {t('importReview.keepsGroupSubject')}
+        </Text>
+      )}
       <Button label={t('common.save')} onPress={() => submitForm()} />
     </FormProvider>
   );

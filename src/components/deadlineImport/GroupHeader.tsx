@@ -16,6 +16,9 @@ import { FieldError } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 
+/** With more characters than this in their names, the subjects would push the deadlines off the screen. */
+const MAX_INLINE_NAMES_LENGTH = 140;
+
 interface GroupHeaderProps {
   name: string;
   group: ReviewGroup;
@@ -34,15 +37,21 @@ export function GroupHeader({ name, group, onChange }: GroupHeaderProps): ReactN
   const error = describeValidationError(findTargetError(target));
   const storedCount = items.filter(({ status }) => status === 'stored').length;
   const selectSubject = (subjectId: string | null): void => onChange({ ...target, subjectId });
+  const namesLength = subjects.reduce((length, other) => length + other.name.length, 0);
   // The source gives no subject for this group, so choosing one is the expected step and takes one tap.
-  const showsAllSubjects = group.name === '' && subjects.length > 0;
+  const showsAllSubjects = group.name === '' && namesLength > 0 && namesLength <= MAX_INLINE_NAMES_LENGTH;
 
   return (
     <View className="mt-3 gap-1 border-t border-raised pb-1 pt-4">
       <Text role="heading" variant="heading" numberOfLines={3}>
         {name}
       </Text>
-      {showsAllSubjects && (
+      {group.name === '' && (
+        <Text variant="detail" tone="muted">
+          {t('importReview.whichSubject')}
+        </Text>
+      )}
+      {showsAllSubjects ? (
         <ChipGroup role="radiogroup" aria-label={targetLabel}>
           <SubjectRadioChips subjects={subjects} value={target.subjectId} onChange={selectSubject} />
           <Chip
@@ -53,9 +62,8 @@ export function GroupHeader({ name, group, onChange }: GroupHeaderProps): ReactN
             onPress={() => selectSubject(null)}
           />
         </ChipGroup>
-      )}
-      <ChipGroup>
-        {!showsAllSubjects && (
+      ) : (
+        <ChipGroup>
           <Chip
             text={targetName}
             label={targetLabel}
@@ -63,17 +71,22 @@ export function GroupHeader({ name, group, onChange }: GroupHeaderProps): ReactN
             trailingIcon="chevron-down"
             onPress={() => setIsChoosing(true)}
           />
-        )}
-        {!subject && (
+        </ChipGroup>
+      )}
+      {!subject && (
+        <View className="flex-row items-center gap-3 pb-1">
+          <Text variant="detail" weight="semibold" tone="muted">
+            {t('subjects.name')}
+          </Text>
           <TextInput
             label={t('importReview.nameFor', { course: name })}
             value={target.newName}
             hasError={error !== undefined}
             onChangeText={(newName) => onChange({ subjectId: null, newName })}
-            className="grow basis-32"
+            className="flex-1"
           />
-        )}
-      </ChipGroup>
+        </View>
+      )}
       {error !== undefined && <FieldError message={error} />}
       {!subject && findTargetSubject(subjects, target) && (
         <Text variant="detail" tone="warning">

@@ -39,7 +39,7 @@ function hasSameCourse({ link }: Candidate, { calendarSource }: Assignment): boo
   return !link.course || !calendarSource?.course || link.course === calendarSource.course;
 }
 
-function toWords(text: string): string {
+export function normalizeTitle(text: string): string {
   return collapseWhitespace(foldText(text).replace(PUNCTUATION, ' '));
 }
 
@@ -53,12 +53,12 @@ export class Matcher {
     private readonly candidates: Candidate[],
     subjects: Tables['subjects'],
   ) {
-    this.subjectWords = new Map(subjects.map(({ id, name }) => [id, ` ${toWords(name)} `]));
+    this.subjectWords = new Map(subjects.map(({ id, name }) => [id, ` ${normalizeTitle(name)} `]));
   }
 
   /** Ignores case, accents, punctuation and the subject's name, which quick add leaves in a title. */
   getTitleKey(subjectId: string, title: string): string {
-    const words = ` ${toWords(title)} `.replace(this.subjectWords.get(subjectId) ?? ' ', ' ');
+    const words = ` ${normalizeTitle(title)} `.replace(this.subjectWords.get(subjectId) ?? ' ', ' ');
     return `${subjectId}\n${words.trim()}`;
   }
 
@@ -75,10 +75,7 @@ export class Matcher {
       for (const key of rule.listCandidateKeys(candidate)) {
         const stack = entriesByKey.get(key) ?? [];
         while (this.matchedIds.has(stack.at(-1)?.assignment.id ?? '')) stack.pop();
-        const entry = stack.findLast(
-          ({ assignment }) =>
-            !this.matchedIds.has(assignment.id) && (rule.isCertain || hasSameCourse(candidate, assignment)),
-        );
+        const entry = stack.pop();
         if (!entry) continue;
         this.addMatch(candidate, entry.assignment, rule.isCertain);
         break;

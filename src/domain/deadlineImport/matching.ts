@@ -2,9 +2,12 @@ import { type Due, getDueTimestamp } from '../assignments/due';
 import { DAY_MS, toDateString } from '../dates';
 import type { Tables } from '../schema';
 import { getSourceDue, getSourceTitle } from './links';
-import { type Candidate, type Match, Matcher, type MatchRule } from './Matcher';
-import { serializeDue } from './source';
+import { type Candidate, type Match, Matcher, type MatchRule, normalizeTitle } from './Matcher';
+import { NO_COURSE, serializeDue } from './source';
 
+/** No course's name has a line break. */
+const ANY_COURSE = '\n';
+const MIN_KEYWORD_LENGTH = 3;
 /** Work with one title a week apart is usually weekly work. */
 const MAX_AMBIGUOUS_MOVE_MS = 6 * DAY_MS;
 /** Students write a deadline at midnight or early in the morning under the evening before. */
@@ -36,28 +39,47 @@ const UID_RULES: MatchRule[] = [
   },
 ];
 
-/** A deadline that was both renamed and moved. */
-const BARE_UID_RULE: MatchRule = {
+function listWordKeys(uid: string, title: string): string[] {
+  const words = normalizeTitle(title).split(' ');
+  return words.filter((word) => word.length >= MIN_KEYWORD_LENGTH).map((word) => `${uid}\n${word}`);
+}
+
+/** A deadline that was both renamed and moved keeps a word of its title. A link may not have recorded one. */
+const RENAMED_RULE: MatchRule = {
   isCertain: false,
-  listCandidateKeys: (candidate) =>
-    candidate.isDeclined || candidate.deadline.isUidShared ? [] : listUids(candidate),
-  listAssignmentKeys: ({ calendarSource }) => (calendarSource ? [calendarSource.uid] : []),
+  listCandidateKeys(candidate) {
+    const { isDeclined, deadline } = candidate;
+    if (isDeclined || deadline.isUidShared) return [];
+    return listUids(candidate).flatMap((uid) => [uid, ...listWordKeys(uid, deadline.title)]);
+  },
+  listAssignmentKeys({ calendarSource: link }) {
+    if (!link) return [];
+    return link.title === undefined ? [link.uid] : listWordKeys(link.uid, link.title);
+  },
 };
 
-/** Compares both sides as the source has them and as the student has edited them. */
+/**
+ * Compares both sides as the source has them and as the student has edited them.
+ * Their courses must be equal, unless one side has none.
+ */
 function createContentRule(matcher: Matcher, getDueKey: (due: Due) => string): MatchRule {
-  const listKeys = (subjectId: string, titles: string[], dues: Due[]): string[] => {
-    const dueKeys = [...new Set(dues.map(getDueKey))];
-    return [...new Set(titles)].flatMap((title) =>
-      dueKeys.map((dueKey) => `${matcher.getTitleKey(subjectId, title)}\n${dueKey}`),
+  function listKeys(subjectId: string, titles: string[], dues: Due[], courses: string[]): string[] {
+    const titleKeys = [...new Set(titles)].map((title) => matcher.getTitleKey(subjectId, title));
+    return [...new Set(dues.map(getDueKey))].flatMap((dueKey) =>
+      titleKeys.flatMap((titleKey) => courses.map((course) => [titleKey, dueKey, course].join('\n'))),
     );
-  };
+  }
+
   return {
     isCertain: false,
-    listCandidateKeys: ({ subjectId, title, due, deadline }) =>
-      subjectId ? listKeys(subjectId, [title, deadline.title], [due, deadline.due]) : [],
-    listAssignmentKeys: (row) =>
-      listKeys(row.subjectId, [row.title, getSourceTitle(row)], [row, getSourceDue(row)]),
+    listCandidateKeys({ subjectId, title, due, deadline, link }) {
+      const courses = link.course ? [link.course, NO_COURSE] : [ANY_COURSE];
+      return subjectId ? listKeys(subjectId, [title, deadline.title], [due, deadline.due], courses) : [];
+    },
+    listAssignmentKeys(row) {
+      const courses = [row.calendarSource?.course ?? NO_COURSE, ANY_COURSE];
+      return listKeys(row.subjectId, [row.title, getSourceTitle(row)], [row, getSourceDue(row)], courses);
+    },
   };
 }
 
@@ -103,7 +125,7 @@ export function matchCandidates(candidates: Candidate[], tables: Tables, now: nu
       row.calendarSource && getDueTimestamp(getSourceDue(row)) >= (row.status === 'open' ? coveredFrom : now),
   );
   matcher.matchByProximity(movable, now, (isOnlyPair) => (isOnlyPair ? Infinity : MAX_AMBIGUOUS_MOVE_MS));
-  matcher.matchByKey(linked, BARE_UID_RULE);
+  matcher.matchByKey(linked, RENAMED_RULE);
 
   const typed = recent.filter((row) => !row.calendarSource && row.status === 'open');
   matcher.matchByProximity(typed, now, () => MAX_TYPED_DISTANCE_MS);

@@ -1,6 +1,10 @@
 import { decodeHTMLStrict } from 'entities';
 
-import { collapseWhitespace } from '../text';
+import { MAX_NOTES_LENGTH } from '../schema';
+import { collapseWhitespace, takePrefix } from '../text';
+
+/** More than a title and its notes can hold. Every occurrence of a series processes these lines again. */
+const MAX_LINE_LENGTH = MAX_NOTES_LENGTH + 100;
 
 // Without a closing tag or a line break, angle brackets are text: `x < 3`, `List<String>`.
 const MARKUP = /<\/[a-z][a-z\d]*>|<(?:br|hr) ?\/?>|<img [^<>]*>|^<p>/i;
@@ -27,5 +31,5 @@ export function toPlainText(description: string): string {
 
 /** Decodes a title or a course name. Angle brackets in one are text. */
 export function toPlainLine(text: string): string {
-  return collapseWhitespace(decodeHTMLStrict(text));
+  return takePrefix(collapseWhitespace(decodeHTMLStrict(text)), MAX_LINE_LENGTH);
 }

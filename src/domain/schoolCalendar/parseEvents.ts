@@ -2,7 +2,7 @@ import { type Due, getDueTimestamp } from '../assignments/due';
 import { groupBy } from '../collections';
 import { DAY_MS } from '../dates';
 import { InputError } from '../inputError';
-import { truncateText } from '../text';
+import { takePrefix, truncateText } from '../text';
 import { type EventTime, MAX_ERROR_DETAIL_LENGTH, readLengthMs, readTimes, toDue } from './eventTimes';
 import { toPlainLine, toPlainText } from './htmlText';
 import { createTimeMatcher, formatRecurrenceId, listRuleTimes } from './occurrences';
@@ -10,6 +10,8 @@ import { type Component, listProperties, parseComponents, readText } from './par
 import { createStepCounter, type StepCounter } from './recurrenceRules';
 import { createZoneResolver, type ZoneResolver } from './timeZones';
 
+const MAX_EVENT_COUNT = 25_000;
+const MAX_UID_LENGTH = 1000;
 const RECURRENCE_HORIZON_MS = 365 * DAY_MS;
 const EVENT_ERROR_CODES = [
   'malformedCalendar',
@@ -67,7 +69,7 @@ function readUid(component: Component): string {
   const uid =
     readText(component, 'uid') ||
     `${toPlainLine(readText(component, 'summary'))}@${readText(component, 'dtstart')}`;
-  return uid + readText(component, 'recurrence-id');
+  return takePrefix(uid, MAX_UID_LENGTH) + readText(component, 'recurrence-id');
 }
 
 function readSequence(component: Component): number {
@@ -197,6 +199,7 @@ function listLatestRevisions(components: Component[]): Component[] {
 /** The events and unfinished to-dos. Throws an `InputError` if `text` is not a calendar. */
 export function parseEvents(text: string, now: number): RawEvent[] {
   const countSteps = createStepCounter();
+  let eventCount = 0;
   return parseComponents(text).flatMap((calendar) => {
     const components = listLatestRevisions(
       calendar.children.filter(({ name }) => name === 'vevent' || name === 'vtodo'),
@@ -212,6 +215,12 @@ export function parseEvents(text: string, now: number): RawEvent[] {
     };
     return components
       .filter((component) => !hasStatus(component, 'COMPLETED') && !hasProperty(component, 'completed'))
-      .flatMap((component) => readEvents(component, context));
+      .flatMap((component) => {
+        const events = readEvents(component, context);
+        eventCount += events.length;
+        if (eventCount > MAX_EVENT_COUNT)
+          throw new InputError('tooManyEvents', MAX_EVENT_COUNT.toLocaleString('en'));
+        return events;
+      });
   });
 }

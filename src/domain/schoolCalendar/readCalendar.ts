@@ -32,33 +32,25 @@ function toCalendarEvent(rawEvent: RawEvent, classification: Classification): Ca
   };
 }
 
-function getQualifiedUid({ uid, title, dueDate }: CalendarEvent): string {
-  return `${uid}:${title}:${dueDate}`;
+/** The UID, qualified more at each step. The last form differs for any two events that are not exact repeats. */
+function listUidForms({ uid, title, dueDate, dueTime, course }: CalendarEvent): string[] {
+  const datedUid = `${uid}:${title}:${dueDate}`;
+  return [uid, datedUid, `${datedUid}:${dueTime}:${course}`];
 }
 
 /**
- * Lists an exact repeat once, and gives different events that share a UID one each. Either form of the UID
- * is an alias of the other, because the next export may have more or fewer of those events.
+ * Lists an exact repeat once, and gives each event the shortest form of its UID that no other has. The other
+ * forms become aliases, because the next export may have more or fewer of those events.
  */
 function separateEvents(eventsWithOneUid: CalendarEvent[]): CalendarEvent[] {
-  const events = [
-    ...new Map(
-      eventsWithOneUid.map((event) => [
-        [getQualifiedUid(event), event.course, event.isCancelled].join('\n'),
-        event,
-      ]),
-    ).values(),
-  ];
-  return events.map((event) =>
-    events.length === 1
-      ? { ...event, aliasUids: [getQualifiedUid(event), ...event.aliasUids] }
-      : {
-          ...event,
-          uid: getQualifiedUid(event),
-          aliasUids: [event.uid, ...event.aliasUids],
-          isUidShared: true,
-        },
-  );
+  const events = [...new Map(eventsWithOneUid.map((event) => [listUidForms(event).at(-1), event])).values()];
+  const usesByForm = groupBy(events.flatMap(listUidForms), (form) => form);
+  return events.map((event) => {
+    const forms = listUidForms(event);
+    const uid = forms.find((form) => usesByForm.get(form)?.length === 1) ?? event.uid;
+    const otherForms = forms.filter((form) => form !== uid).reverse();
+    return { ...event, uid, aliasUids: [...otherForms, ...event.aliasUids], isUidShared: events.length > 1 };
+  });
 }
 
 /** Like `readCalendar`, but with the cancelled events too. */

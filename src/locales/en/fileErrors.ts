@@ -24,6 +24,7 @@ export const fileErrorStrings = {
     invalidEventDate: 'The calendar’s dates couldn’t be read.',
     invalidRepeat: 'The calendar has a repeating event whose dates can’t be worked out.',
     tooManyRepeats: 'The calendar’s repeating events cover more than {{detail}} dates. Export fewer events.',
+    tooManyEvents: 'The calendar has more than {{detail}} events. Export fewer of them.',
     tooManyCourses: 'It has more than {{detail}} courses. Import fewer at a time.',
     unknownTimeZone: 'The calendar uses a time zone that couldn’t be read: {{detail}}',
   },
