@@ -90,6 +90,7 @@ test('random taps, swipes, filters and searches raise no error', async ({ app, p
 
 test('a search typed at 10 ms a key over 250 items raises no error', async ({ app, page }) => {
   await app.launchWithTables(LONG_LIST);
+  await throttleCpu(page);
   for (const number of [249, 137, 222]) {
     await app.tapButton('Search');
     await page.keyboard.type(`item ${number} of`, { delay: 10 });
