@@ -34,7 +34,7 @@ export function GroupedAssignments({
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, query]);
+  }, [query]);
 
   function renderHeader(): ReactElement | null {
     if (emptyReason) return <AssignmentsEmptyState reason={emptyReason} {...emptyStateHandlers} />;
@@ -67,6 +67,8 @@ export function GroupedAssignments({
 
   return (
     <AssignmentList
+      // A filter replaces most rows. A new list paints one screen of them first, instead of its whole window.
+      key={JSON.stringify(filter)}
       ref={listRef}
       items={items}
       exitingIds={exitingIds}
