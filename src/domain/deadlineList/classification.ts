@@ -26,6 +26,8 @@ interface ClassifiedCandidate {
 
 /** With more full dates than this, the text is a syllabus, where "Friday" is not the coming Friday. */
 const MAX_MESSAGE_DATE_COUNT = 10;
+/** A list of work can have a few titles such as "Volcanoes". More of them are lessons. */
+const MAX_UNNAMED_WORK_COUNT = 3;
 const WEEK_DATE = /\b(?:week (?:of|beginning|commencing|starting)|w\/[cb])\b/i;
 
 function isInWorkSection({ columns, heading }: Entry): boolean {
@@ -73,14 +75,14 @@ function selectDeadlines(section: ClassifiedCandidate[]): ClassifiedCandidate[] 
   const hasTopics = section[0]?.candidate.entry.columns?.some(({ role }) => role === 'topic');
   const isTimetable = hasTopics || lessonCount * 2 > days.length;
   const marksDeadlines = section.some(({ kind }) => kind === 'due');
+  const hasLessons = marksDeadlines || lessonCount > MAX_UNNAMED_WORK_COUNT;
   const hasEvents = section.some(({ kind }) => kind === 'event');
 
   return section.filter(({ candidate, kind, hasRowDate }) => {
     const { title = '', column } = candidate.titleClause ?? {};
     if (kind === 'due' || kind === 'exam') return true;
     if (kind === 'event' || (isProse(title) && !namesNumberedWork(title))) return false;
-    if (kind === 'unknown')
-      return title !== '' && !isTimetable && !hasEvents && !(hasRowDate && marksDeadlines);
+    if (kind === 'unknown') return title !== '' && !isTimetable && !hasEvents && !(hasRowDate && hasLessons);
     if (!hasRowDate || !isTimetable) return true;
     // Where a timetable says what is due, its other work is only being set.
     return !marksDeadlines && (namesNumberedWork(title) || (column?.role === 'work' && namesWork(title)));

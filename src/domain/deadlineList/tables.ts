@@ -1,6 +1,7 @@
 import { type Column, hasTwoDateRoles, isDateColumn, parseHeader } from './columns';
-import { getCellText, hasFullDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
+import { getCellText, hasDate, hasFullDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
 import { joinStackedTables } from './stackedTables';
+import { namesWork } from './vocabulary';
 import { joinWrappedCells } from './wrappedCells';
 
 interface Table {
@@ -20,11 +21,20 @@ function readHeader(row: Row): Column[] | null {
   return hasTwoDateRoles(columns) ? columns : null;
 }
 
+/** "Slides, Essay due" can be the end of a row that breaks over lines. It is a header only above a date. */
+function isConfirmedHeader(columns: Column[], nextRow: Row | undefined): boolean {
+  return columns.some(({ role, name }, index) =>
+    role === 'due'
+      ? !namesWork(name) || nextRow?.cells[index]?.some(hasDate)
+      : role === 'date' || role === 'week',
+  );
+}
+
 function splitAtHeaders(rows: Row[]): Table[] {
   const tables: Table[] = [{ columns: null, rows: [] }];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const columns = readHeader(row);
-    if (columns) tables.push({ columns, rows: [] });
+    if (columns && isConfirmedHeader(columns, rows[index + 1])) tables.push({ columns, rows: [] });
     else tables.at(-1)?.rows.push(row);
   }
   return tables;

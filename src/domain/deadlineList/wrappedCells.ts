@@ -45,9 +45,25 @@ function fillsNextColumn(row: Row, next: Row, columns: Column[] | null): boolean
   );
 }
 
+/** If every row breaks over lines, no line shows the table's width, but the tabs from one date to the next do. */
+function estimateColumnCount(rows: Row[]): number {
+  const tabCounts: number[] = [];
+  let tabCount = 0;
+  for (const { cells } of rows) {
+    if (cells.some(isDateCell)) {
+      tabCounts.push(tabCount);
+      tabCount = 0;
+    }
+    tabCount += cells.length - 1;
+  }
+  const medianTabCount =
+    tabCounts.sort((first, second) => second - first)[Math.floor(tabCounts.length / 2)] ?? 0;
+  return rows.reduce((count, { cells }) => Math.max(count, cells.length), medianTabCount + 1);
+}
+
 /** Joins the lines of each table row. A browser copies a line break inside a cell as it is. */
 export function joinWrappedCells(rows: Row[], columns: Column[] | null): Row[] {
-  const columnCount = columns?.length ?? rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const columnCount = columns?.length ?? estimateColumnCount(rows);
   const joinedRows: Row[] = [];
   for (const [index, row] of rows.entries()) {
     const previous = joinedRows.at(-1);

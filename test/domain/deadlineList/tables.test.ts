@@ -128,6 +128,16 @@ describe('a timetable', () => {
       'T 3/16→Waves⏎Th 3/18→Optics→Sheet 1 due',
       ['? Waves @ 03-16', 'Sheet 1 @ 03-18'],
     ],
+    [
+      'joins rows that all break over lines, without a header',
+      'Mar 16→Waves⏎slides→Ch 1→⏎Mar 18→Optics⏎slides→Ch 2→Sheet 1⏎Mar 23→Sound⏎slides→Ch 3→',
+      ['? Waves @ 03-16', 'Sheet 1 @ 03-18', '? Sound @ 03-23'],
+    ],
+    [
+      'does not take the end of a broken row for a header',
+      'Date→Topic→Notes⏎Mar 16→Waves⏎slides→Essay due⏎Mar 18→Optics→',
+      ['Essay @ 03-16', '? Optics @ 03-18'],
+    ],
     ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
     ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],
