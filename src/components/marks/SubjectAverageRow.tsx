@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type SubjectMarks, weightedAverage } from '@/domain/marks';
-import { useFormatter } from '@/hooks/usePlanner';
+import type { SubjectMarks } from '@/domain/marks';
 import { describeArchiveLabel, describeSubject } from '@/locales/describeSubject';
 import { joinDetails } from '@/locales/descriptions';
 
@@ -12,17 +9,24 @@ import { ColorDot } from '../ui/ColorDot';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Always two lines high, with the end of the second left free: `SparklineColumn` relies on both. */
-export function SubjectAverageRow({ subject, marks }: SubjectMarks): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const average = useFormatter().formatPercent(weightedAverage(marks));
-  const markCount = t('count.marks', { count: marks.length });
+interface SubjectAverageRowProps extends SubjectMarks {
+  averageText: string;
+  countText: string;
+  onPress: () => void;
+}
 
+/** Always two lines high, with the end of the second left free: `SparklineColumn` relies on both. */
+export function SubjectAverageRow({
+  subject,
+  marks,
+  averageText,
+  countText,
+  onPress,
+}: SubjectAverageRowProps): ReactNode {
   return (
     <Touchable
-      label={joinDetails([describeSubject(subject), markCount, marks.length > 0 && average])}
-      onPress={() => navigation.navigate('SubjectMarks', { subjectId: subject.id })}
+      label={joinDetails([describeSubject(subject), countText, marks.length > 0 && averageText])}
+      onPress={onPress}
       className="mb-2 rounded-row border border-raised px-4 py-3"
     >
       <View className="flex-row items-center gap-2.5">
@@ -31,11 +35,11 @@ export function SubjectAverageRow({ subject, marks }: SubjectMarks): ReactNode {
           {subject.name}
         </Text>
         <Text variant="heading" tone={marks.length > 0 ? 'ink' : 'muted'}>
-          {average}
+          {averageText}
         </Text>
       </View>
       <Text variant="caption" tone="muted" numberOfLines={1} className="ml-6 mr-16">
-        {joinDetails([subject.archived && describeArchiveLabel(subject), markCount])}
+        {joinDetails([subject.archived && describeArchiveLabel(subject), countText])}
       </Text>
     </Touchable>
   );
