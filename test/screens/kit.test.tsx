@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 
+import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
 
 import { openTab, pressControl, renderApp } from './renderApp';
@@ -20,6 +21,7 @@ describe('Touchable', () => {
     const onPress = jest.fn();
     render(
       <>
+        <TextInput label="Title" />
         <Touchable label="First" onPress={jest.fn()} />
         <Touchable label="Second" onPress={onPress} {...props} />
       </>,
@@ -42,6 +44,14 @@ describe('Touchable', () => {
   test('an ignored tap does not extend the interval', () => {
     const onPress = renderButtons();
     for (const delayMs of [0, 300, 300]) tapButton('Second', { delayMs });
+    expect(onPress).toHaveBeenCalledTimes(2);
+  });
+
+  test('typing between two taps on one point makes both count', () => {
+    const onPress = renderButtons();
+    tapButton('Second');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'a');
+    tapButton('Second', { delayMs: 300 });
     expect(onPress).toHaveBeenCalledTimes(2);
   });
 

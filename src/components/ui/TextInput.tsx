@@ -4,6 +4,8 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputPro
 import { useTheme } from '@/hooks/useTheme';
 import { TEXT_SIZES } from '@/theme/typography';
 
+import { resetDoubleTap } from './doubleTap';
+
 // No line height: it shifts the text of a single-line input off centre on iOS.
 const INPUT_STYLE = { fontSize: TEXT_SIZES.body.fontSize, includeFontPadding: false };
 
@@ -20,6 +22,7 @@ export function TextInput({
   hasError = false,
   isBorderless = false,
   className = '',
+  onChangeText,
   ...props
 }: TextInputProps): ReactNode {
   const { colors } = useTheme();
@@ -29,6 +32,13 @@ export function TextInput({
   const boxClass = isBorderless
     ? 'min-h-11 px-0 py-2.5'
     : `min-h-12 rounded-field border px-3 py-[11px] ${borderClass}`;
+
+  function handleChangeText(text: string): void {
+    // Two taps with typing between them are two actions.
+    resetDoubleTap();
+    onChangeText?.(text);
+  }
+
   return (
     <NativeTextInput
       aria-label={label}
@@ -37,6 +47,7 @@ export function TextInput({
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={INPUT_STYLE}
       className={`min-w-0 font-regular text-ink ${boxClass} ${className}`}
+      onChangeText={handleChangeText}
       {...props}
     />
   );

@@ -22,6 +22,11 @@ function isDoubleTap(first: Tap, second: Tap): boolean {
   );
 }
 
+/** Makes the next tap count, wherever and however soon it lands. */
+export function resetDoubleTap(): void {
+  lastHandledTap = undefined;
+}
+
 /**
  * Returns a press handler that calls `onPress`, except for the second tap of a double tap. The first tap may have
  * hit any control, since it can replace, move or uncover what is under the finger. Consecutive taps with the
