@@ -17,8 +17,8 @@ interface RepairSources {
   /** The tables that lost a page. */
   incompleteNames: string[];
   copy: Tables | undefined;
-  /** Creates the subject for readable rows whose own subject is in neither source. */
-  createPlaceholderSubject: (id: string) => Subject;
+  /** Creates the subject for readable rows that have lost their own. Its name must differ from all `others`. */
+  createPlaceholderSubject: (id: string, others: Subject[]) => Subject;
 }
 
 /** Keeps the first row for each unique key. */
@@ -59,20 +59,19 @@ export function repairTables({
     return Array.isArray(rows) ? rows.flatMap<AnyRow>((row) => rowSchema.safeParse(row).data ?? []) : [];
   });
 
-  const merged = createTables(settings, ({ name }) => {
+  const merged = createTables(settings, (table) => {
+    const { name } = table;
     const rows = document[name];
     const isIntact =
       Array.isArray(rows) && rows.length === readable[name].length && !incompleteNames.includes(name);
-    return isIntact ? readable[name] : [...readable[name], ...(copy?.[name] ?? [])];
+    return dropDuplicateRows(table, isIntact ? readable[name] : [...readable[name], ...(copy?.[name] ?? [])]);
   });
   const lostSubjectIds = listReferencedSubjectIds(readable).filter(
     (id) => !merged.subjects.some((subject) => subject.id === id),
   );
-  const tables = {
-    ...merged,
-    subjects: [...merged.subjects, ...lostSubjectIds.map(createPlaceholderSubject)],
-  };
-  return resolveDanglingReferences(
-    createTables(settings, (table) => dropDuplicateRows(table, tables[table.name])),
+  const subjects = lostSubjectIds.reduce(
+    (others, id) => [...others, createPlaceholderSubject(id, others)],
+    merged.subjects,
   );
+  return resolveDanglingReferences({ ...merged, subjects });
 }

@@ -1,4 +1,10 @@
-import { buildAssignment, buildAssignments, buildBackup, buildCanvasTerm } from '../support/builders';
+import {
+  buildAssignment,
+  buildAssignments,
+  buildBackup,
+  buildCanvasTerm,
+  buildSubject,
+} from '../support/builders';
 import { FakePhone, launchPhone } from '../support/FakePhone';
 import { importCalendar } from '../support/imports';
 
@@ -136,6 +142,57 @@ test('readable work whose subject is lost gets a placeholder subject', async () 
     subjects: [{ id: 'maths', name: expect.stringContaining('Recovered subject') }],
     assignments: [{ id: 'algebra' }],
   });
+});
+
+test('each lost subject gets a placeholder of its own', async () => {
+  const subjects = ['Maths', 'Art'].map((name) => buildSubject({ id: `${name}-2027`, name }));
+  const assignments = buildAssignments(2, (index) => ({ subjectId: subjects[index].id }));
+  const phone = await launchPhone({ subjects, assignments });
+  phone.lastGoodCopy = null;
+  await restartWithoutPage(phone, 'subjects');
+  expect(phone.state.recovery.tables).toMatchObject({
+    subjects: [{ name: 'Recovered subject 1' }, { name: 'Recovered subject 2' }],
+    assignments,
+  });
+});
+
+test('readable work is kept when the copy gives its subject a name that is now taken', async () => {
+  const phone = await launchWithAssignment();
+  const draft = { color: '#5A4FCF', note: '', archived: false };
+  phone.actions.updateSubject('maths', { ...draft, name: 'Geometry' });
+  phone.actions.addSubject({ ...draft, name: 'Maths' });
+  await phone.waitUntilIdle();
+  replaceInStore(phone.storage, 'Geometry', '');
+  await phone.restartApp();
+  expect(phone.state.recovery.tables.assignments).toMatchObject([{ id: 'algebra' }]);
+});
+
+test('the last good copy follows the undo of a restore at once', async () => {
+  const phone = await launchWithAssignment();
+  await phone.importBackup(buildBackup({ assignments: buildAssignments(5) }));
+  phone.actions.undoLastAction();
+  await restartWithoutPage(phone, 'assignments');
+  expect(phone.state.recovery.tables.assignments).toMatchObject([{ id: 'algebra' }]);
+});
+
+test('work added while the store could be neither read nor written comes back', async () => {
+  const phone = await launchWithAssignment();
+  // These revisions reach the store but not the copy.
+  for (let index = 0; index < 10; index += 1) {
+    phone.actions.toggleCompleted('algebra');
+    await phone.clock.advance(1000);
+  }
+  phone.storage.beforeOperation = () => Promise.reject(new Error('Injected storage failure'));
+  await phone.restartApp();
+  phone.actions.acceptRecovery();
+  phone.actions.duplicateAssignment('algebra');
+  await phone.setForeground(false);
+  phone.killApp();
+  phone.storage.failOperations(null);
+
+  await phone.launchApp();
+
+  expect(phone.tables.assignments).toHaveLength(2);
 });
 
 describe('work that only the copy took', () => {

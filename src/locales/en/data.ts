@@ -54,7 +54,7 @@ export const dataStrings = {
       'The part that couldn’t be read is replaced for good. Changes to it since {{date}} will be lost.',
     confirmWithoutCopy: 'The part that couldn’t be read will be lost for good.',
     confirm: 'Recover',
-    subjectName: 'Recovered subject {{suffix}}',
+    subjectName: 'Recovered subject {{number}}',
     loadedCopyTitle: 'Your work is back',
     loadedCopyMessage: 'Termlark opened its spare copy of {{date}}. It holds {{work}}.',
     startAgain: 'Start again',

@@ -10,7 +10,7 @@ import {
   TABLE_DEFINITIONS,
   type Tables,
 } from '@/domain/schema';
-import { createSubject, pickFreeColor } from '@/domain/subjects';
+import { createSubject, findSubjectByName, pickFreeColor } from '@/domain/subjects';
 import { createEmptyTables } from '@/domain/tables';
 import { parseTables } from '@/domain/validation';
 import { t } from '@/locales/i18n';
@@ -22,7 +22,6 @@ import type { Documents, DocumentStore, StoredDocuments } from './documentStore'
 const DERIVED_TABLE_NAMES: string[] = TABLE_DEFINITIONS.filter((table) => table.isDerived).map(
   ({ name }) => name,
 );
-const PLACEHOLDER_SUFFIX_LENGTH = 4;
 
 interface Copy {
   tables: Tables;
@@ -67,6 +66,11 @@ function parseWholeStore(stored: StoredDocuments): Tables {
   return parseTables(migrateStore(stored));
 }
 
+function pickPlaceholderName(subjects: Subject[], number = 1): string {
+  const name = t('recovery.subjectName', { number });
+  return findSubjectByName(subjects, name) ? pickPlaceholderName(subjects, number + 1) : name;
+}
+
 /** Returns a function that picks the best source of data. It never writes, and rejects only for a newer version. */
 export function createLoader(
   context: StoreContext,
@@ -92,10 +96,10 @@ export function createLoader(
     return { tables: parseBackup(text), savedAt };
   }
 
-  function createPlaceholderSubject(id: string): Subject {
-    const name = t('recovery.subjectName', { suffix: id.slice(-PLACEHOLDER_SUFFIX_LENGTH) });
-    const draft = { name, color: pickFreeColor([], SUBJECT_COLORS), note: '', archived: false };
-    return createSubject([], draft, { now: clock.now(), createId: () => id });
+  function createPlaceholderSubject(id: string, others: Subject[]): Subject {
+    const name = pickPlaceholderName(others);
+    const draft = { name, color: pickFreeColor(others, SUBJECT_COLORS), note: '', archived: false };
+    return createSubject(others, draft, { now: clock.now(), createId: () => id });
   }
 
   return async function loadState() {

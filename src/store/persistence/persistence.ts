@@ -7,6 +7,7 @@ import { hasWork } from '@/domain/tables';
 import type { StoreContext } from '../context';
 import { createRetryingTask } from '../retryingTask';
 import { createTimer } from '../timer';
+import type { UndoEntry } from '../undoStack';
 import { createDocumentStore, type Documents } from './documentStore';
 import { createLoader, isNewerVersionError, type LoadedState } from './loading';
 
@@ -21,7 +22,7 @@ export interface Persistence {
   load(): Promise<void>;
   /** Resolves to whether the current state is stored. */
   flush(): Promise<boolean>;
-  /** Refreshes the last good copy after the next save, without waiting for the background. */
+  /** Refreshes the last good copy after the next save, and again if the latest action is undone. */
   requestCopy(): void;
   /** Stores `snapshot`, and replaces the state only if that succeeded. Resolves to whether it did. */
   saveThenReplace(snapshot: Snapshot): Promise<boolean>;
@@ -39,10 +40,15 @@ export function createPersistence(context: StoreContext): Persistence {
   let pendingReplacement: Snapshot | null = null;
   let copyRevision: number | null = null;
   let isCopyRequested = false;
+  let copiedUndoEntry: UndoEntry | null = null;
 
-  /** Numbers the states in order, so that a start can tell whether the store or the copy is newer. */
+  /**
+   * Numbers the states in order, so that a start can tell whether the store or the copy is newer.
+   * The timestamp keeps that order after a start that could not read the store's revision.
+   */
   function assignRevision(tables: Tables): number {
-    if (!shallow(tables, latest.tables)) latest = { tables, revision: latest.revision + 1 };
+    if (!shallow(tables, latest.tables))
+      latest = { tables, revision: Math.max(latest.revision + 1, clock.now().getTime()) };
     return latest.revision;
   }
 
@@ -117,6 +123,10 @@ export function createPersistence(context: StoreContext): Persistence {
 
   store.subscribe((state, previous) => {
     const hasChanged = state.tables !== previous.tables || state.device !== previous.device;
+    if (copiedUndoEntry && !state.undoStack.includes(copiedUndoEntry)) {
+      copiedUndoEntry = null;
+      isCopyRequested ||= hasChanged;
+    }
     if (hasChanged || state.isForeground !== previous.isForeground) saveTask.schedule();
     // A commit that never settles must not hold up the copy.
     const hasLeftForeground = !state.isForeground && previous.isForeground;
@@ -139,6 +149,7 @@ export function createPersistence(context: StoreContext): Persistence {
     },
 
     requestCopy() {
+      copiedUndoEntry = store.getState().undoStack.at(-1) ?? null;
       isCopyRequested = true;
       saveTask.schedule();
     },
