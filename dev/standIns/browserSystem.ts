@@ -41,6 +41,9 @@ export function createBrowserSystem(scheduler: MemoryScheduler): BrowserSystem {
     subscribeToForeground(listener) {
       listeners.add(listener);
     },
+    subscribeToUncaughtErrors(listener) {
+      window.addEventListener('error', ({ error }) => listener(error));
+    },
     // A browser's `Date` follows the zone without a reload.
     hasTimeZoneChanged: () => false,
     setNativeTheme(theme) {

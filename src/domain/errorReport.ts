@@ -6,7 +6,7 @@ const MAX_FRAME_COUNT = 4;
 const MAX_CAUSE_DEPTH = 4;
 /** Shorter text also occurs inside ordinary words. */
 const MIN_REDACTED_LENGTH = 3;
-const USER_TEXT_FIELDS = new Set(['title', 'notes', 'name', 'note']);
+const USER_TEXT_FIELDS = new Set(['title', 'notes', 'name', 'note', 'termLabel', 'course']);
 /** To the end of the message, because a quoted excerpt can be cut short. */
 const QUOTED_TEXT = /["“].*/s;
 const STACK_FRAME = /^\s+at .*(?::\d+|native)\)?$/;

@@ -54,6 +54,7 @@ export interface Planner {
 export function startPlanner(services: Services): Planner {
   const context = createStoreContext(services);
   const { store } = context;
+  services.system.subscribeToUncaughtErrors((error) => context.logError('uncaught', error));
   // Followers run in this order, so achievement and reminder rows are saved with the change that caused them.
   trackAchievements(context);
   const reminderSync = createReminderSync(context);

@@ -1,8 +1,9 @@
 import { createErrorReport } from '@/domain/errorReport';
 
-import { buildAssignment, buildTables } from '../support/builders';
+import { buildAssignment, buildSubject, buildTables } from '../support/builders';
 
 const TABLES = buildTables({
+  subjects: [buildSubject({ archived: true, termLabel: 'Year 9 at Oakfield' })],
   assignments: [buildAssignment({ notes: 'Meet\n  at home 10:30', steps: [{ title: 'Ask for help' }] })],
 });
 
@@ -15,6 +16,7 @@ test('a report has the message, the stack frames and the cause', () => {
 
 test.each([
   ['Cannot schedule: title=Due soon: Algebra sheet', 'Cannot schedule: title=Due soon: <text>'],
+  ['Invalid term: Year 9 at Oakfield', 'Invalid term: <text>'],
   ['Invalid step: Ask for help', 'Invalid step: <text>'],
   ['Invalid notes: Meet\n  at home 10:30', 'Invalid notes: <text>'],
   [`Unexpected token 'x', ..."title":"My diary"x is not valid JSON`, "Unexpected token 'x', ...<text>"],

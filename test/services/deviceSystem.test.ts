@@ -29,6 +29,23 @@ test.each([
   expect(system.hasTimeZoneChanged()).toBe(expected);
 });
 
+describe('an uncaught error', () => {
+  const error = new Error('Injected failure');
+  const originalHandler = ErrorUtils.getGlobalHandler();
+  afterEach(() => ErrorUtils.setGlobalHandler(originalHandler));
+
+  test('reaches the listener, then the default handler', () => {
+    const calls = [];
+    ErrorUtils.setGlobalHandler((...args) => calls.push(['default', ...args]));
+    createDeviceSystem().subscribeToUncaughtErrors((...args) => calls.push(['listener', ...args]));
+    ErrorUtils.reportFatalError(error);
+    expect(calls).toEqual([
+      ['listener', error],
+      ['default', error, true],
+    ]);
+  });
+});
+
 describe('dates in a locale with its own calendar or digits', () => {
   const { DateTimeFormat } = Intl;
 

@@ -106,6 +106,9 @@ export class FakePhone {
         subscribeToForeground: (listener) => {
           appProcess.notifyForeground = listener;
         },
+        subscribeToUncaughtErrors: (listener) => {
+          appProcess.reportUncaughtError = listener;
+        },
         hasTimeZoneChanged: () => this.hasTimeZoneChanged,
         setNativeTheme: () => undefined,
         reloadApp: async () => {

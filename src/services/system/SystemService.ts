@@ -16,6 +16,8 @@ export interface SystemService {
   createId(): string;
   getLocaleSettings(): LocaleSettings;
   subscribeToForeground(listener: (isForeground: boolean) => void): void;
+  /** Reports an error that nothing caught, before the system's own handler closes the app. */
+  subscribeToUncaughtErrors(listener: (error: unknown) => void): void;
   /** Whether the device is in another zone than when the JavaScript runtime started. */
   hasTimeZoneChanged(): boolean;
   /** Themes what the system draws for the app, such as the keyboard and its dialogs. */

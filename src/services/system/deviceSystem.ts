@@ -37,6 +37,13 @@ export function createDeviceSystem(): SystemService {
       // iOS reports `inactive` under a system prompt, while the app is still visible.
       AppState.addEventListener('change', (state) => listener(state !== 'background'));
     },
+    subscribeToUncaughtErrors(listener) {
+      const defaultHandler = ErrorUtils.getGlobalHandler();
+      ErrorUtils.setGlobalHandler((error, isFatal) => {
+        listener(error);
+        defaultHandler(error, isFatal);
+      });
+    },
     hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,
     setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     reloadApp: () => reloadAppAsync('Time zone changed'),
