@@ -9,6 +9,9 @@ const EXCLUDE_ALL_DOMAINS = ['root', 'file', 'database', 'sharedpref']
   .map((domain) => `<exclude domain="${domain}" path="."/>`)
   .join('\n');
 
+// The app recognises a transferred store by the absence of this file.
+const EXCLUDE_INSTALLATION_ID = '<exclude domain="file" path="installation-id"/>';
+
 // `database` holds the store, and `file` holds the last good copy and the photos.
 const RULE_FILES = {
   // Android 12 and later.
@@ -19,6 +22,7 @@ ${EXCLUDE_ALL_DOMAINS}
 <device-transfer>
 <include domain="database" path="."/>
 <include domain="file" path="."/>
+${EXCLUDE_INSTALLATION_ID}
 </device-transfer>
 </data-extraction-rules>
 `,
@@ -26,6 +30,7 @@ ${EXCLUDE_ALL_DOMAINS}
   'main/res/xml-v28/backup_rules.xml': `<full-backup-content>
 <include domain="database" path="." requireFlags="deviceToDeviceTransfer"/>
 <include domain="file" path="." requireFlags="deviceToDeviceTransfer"/>
+${EXCLUDE_INSTALLATION_ID}
 </full-backup-content>
 `,
   // Earlier versions lack `requireFlags`, so they cannot allow a transfer without allowing the cloud.

@@ -47,6 +47,9 @@ export function createBrowserFiles(clock: Clock): FileService {
 
     writeLastGoodCopy: (text, revision) => set(COPY_KEY, { text, revision, savedAt: clock.now().getTime() }),
 
+    // Nothing transfers a browser's storage.
+    getInstallationId: async () => 'preview',
+
     deleteAllFiles: () => del(COPY_KEY),
   };
 }

@@ -109,6 +109,13 @@ describe('Android backup rules', () => {
     ]);
   });
 
+  test('no transfer includes the installation id', async () => {
+    const extractionRules = (await readRules('xml/data_extraction_rules'))['data-extraction-rules'];
+    const backupRules = (await readRules('xml-v28/backup_rules'))['full-backup-content'];
+    for (const { exclude } of [extractionRules['device-transfer'][0], backupRules])
+      expect(exclude.map((rule) => rule.$)).toEqual([{ domain: 'file', path: 'installation-id' }]);
+  });
+
   test('Android 8 and earlier exclude everything', async () => {
     const { exclude } = (await readRules('xml/backup_rules'))['full-backup-content'];
     expect(listDomains(exclude)).toEqual(expect.arrayContaining(STORAGE_DOMAINS));

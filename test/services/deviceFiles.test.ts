@@ -92,3 +92,8 @@ test('a new last good copy leaves no older file', async () => {
   await deviceFiles.writeLastGoodCopy('new', 3);
   expect([...entries.keys()]).toEqual(['documents/last-good-copy-3.json']);
 });
+
+test('the installation id persists in the file that a transfer excludes', async () => {
+  const id = await deviceFiles.getInstallationId();
+  expect([await deviceFiles.getInstallationId(), entries.get('documents/installation-id')]).toEqual([id, id]);
+});

@@ -13,6 +13,7 @@ import { FakeStorage } from './FakeStorage';
 export class FakePhone {
   storage = new FakeStorage();
   errorLog = createMemoryErrorLog();
+  installationId = randomUUID();
   lastGoodCopy = null;
   exportedText = null;
   pickedFile = null;
@@ -78,6 +79,7 @@ export class FakePhone {
         writeLastGoodCopy: async (text, revision) => {
           this.lastGoodCopy = { text, revision, savedAt: this.clock.timestamp };
         },
+        getInstallationId: async () => this.installationId,
         deleteAllFiles: async () => {
           this.lastGoodCopy = null;
           this.exportedText = null;

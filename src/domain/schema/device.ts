@@ -4,6 +4,8 @@ import { instantSchema } from './fields';
 
 /** Facts about this installation. They are stored, but never part of a backup. */
 export const deviceStateSchema = z.object({
+  /** Android's transfer copies the store to another phone, where these facts do not hold. */
+  installationId: z.string().optional(),
   hasRequestedPermission: z.boolean().optional(),
   /** When a backup last went to the share sheet, which does not report whether it was kept. */
   lastExportAt: instantSchema.optional(),

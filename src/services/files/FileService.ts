@@ -20,6 +20,8 @@ export interface FileService {
   /** Rejects if there is no copy. */
   readLastGoodCopy(): Promise<LastGoodCopyFile>;
   writeLastGoodCopy(text: string, revision: number): Promise<void>;
+  /** A random id that is created on first use and left out of a transfer to another phone. */
+  getInstallationId(): Promise<string>;
   /** Deletes the last good copy, cached exports and cached imports. */
   deleteAllFiles(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -8,6 +9,8 @@ import type { FileService } from './FileService';
 
 const COPY_FILE_NAME = /^last-good-copy-?(\d*)\.json$/;
 const TEMPORARY_FILE_NAME = 'last-good-copy.tmp';
+/** plugins/withDeviceTransfer.js excludes this file by name. */
+const INSTALLATION_ID_FILE_NAME = 'installation-id';
 const EXPORT_DIRECTORY_NAME = 'exports';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 /** Android's code, then iOS's. */
@@ -85,6 +88,12 @@ export const deviceFiles: FileService = {
     listCopyFiles()
       .filter((file) => getCopyRevision(file) !== revision)
       .forEach(deleteIfExists);
+  },
+
+  async getInstallationId() {
+    const file = new File(Paths.document, INSTALLATION_ID_FILE_NAME);
+    if (!file.exists) file.write(randomUUID());
+    return file.text();
   },
 
   async deleteAllFiles() {

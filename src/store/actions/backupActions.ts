@@ -85,8 +85,8 @@ export function createBackupActions(
     },
 
     async eraseAllData() {
-      const { hasRequestedPermission } = store.getState().device;
-      const snapshot = { tables: createEmptyTables(), device: { hasRequestedPermission } };
+      const { installationId, hasRequestedPermission } = store.getState().device;
+      const snapshot = { tables: createEmptyTables(), device: { installationId, hasRequestedPermission } };
       if (!(await persistence.saveThenReplace(snapshot))) return showNotice(t('erase.failed'));
       try {
         await runAllSteps([

@@ -71,6 +71,12 @@ function pickPlaceholderName(subjects: Subject[], number = 1): string {
   return findSubjectByName(subjects, name) ? pickPlaceholderName(subjects, number + 1) : name;
 }
 
+/** Discards a state that another installation wrote. Returns `device` itself if it needs no change. */
+function bindDeviceState(device: DeviceState, installationId: string | undefined): DeviceState {
+  if (installationId === undefined || installationId === device.installationId) return device;
+  return device.installationId === undefined ? { ...device, installationId } : { installationId };
+}
+
 /** Returns a function that picks the best source of data. It never writes, and rejects only for a newer version. */
 export function createLoader(
   context: StoreContext,
@@ -103,12 +109,14 @@ export function createLoader(
   }
 
   return async function loadState() {
-    const [stored, copyRevision] = await Promise.all([
+    const [stored, copyRevision, installationId] = await Promise.all([
       tryRead(documentStore.read),
       tryRead(files.getLastGoodCopyRevision),
+      tryRead(files.getInstallationId),
     ]);
     mayStoreExist ||= stored !== null;
-    const device = deviceStateSchema.safeParse(stored?.documents.device).data ?? {};
+    const storedDevice = deviceStateSchema.safeParse(stored?.documents.device).data ?? {};
+    const device = bindDeviceState(storedDevice, installationId);
     const storeRevision = stored?.revision ?? 0;
     const base = {
       device,
@@ -122,7 +130,7 @@ export function createLoader(
     const isCopyNewer = stored ? (copyRevision ?? 0) > storeRevision : !mayStoreExist;
     const tables = stored && !isCopyNewer && (await tryRead(() => parseWholeStore(stored)));
     if (tables) {
-      const isSaved = stored.schemaVersion === SCHEMA_VERSION;
+      const isSaved = stored.schemaVersion === SCHEMA_VERSION && device === storedDevice;
       if (isSaved) stored.reusePages({ ...tables, device });
       return { ...base, source: 'store', tables, isSaved };
     }
