@@ -15,6 +15,7 @@ Your subjects, assignments, marks, focus sessions, achievements and settings are
 
 - **Notifications**, to remind you. Your phone makes them by itself. They show the title and subject, and can appear on the lock screen.
 - **A photo or a file**, only when you pick one. Termlark reads just the one you pick.
+- **What you copied**, only when you tap Paste.
 
 ## Removing everything
 

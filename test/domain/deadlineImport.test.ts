@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyImport } from '@/domain/deadlineImport/applyImport';
 import { groupDeadlines } from '@/domain/deadlineImport/groups';

@@ -133,12 +133,13 @@ test('a review of 500 events mounts only the rows near the screen', async ({ app
   expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
 });
 
-test('scrolling a long review reaches its last course', async ({ app, page }) => {
+test('scrolling a long review reaches its last row', async ({ app, page }) => {
   await app.launchEmpty();
   await openFile(page, buildCanvasTerm(80));
   await page.getByRole('checkbox').first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(app.getByRole('heading', 'COURSE 3')).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  async function scrollAndCountLastRow() {
+    await page.mouse.wheel(0, 1200);
+    return app.getByRole('checkbox', /^Coursework 80 /).count();
+  }
+  await expect.poll(scrollAndCountLastRow, { intervals: [100], timeout: 0 }).toBe(1);
 });
