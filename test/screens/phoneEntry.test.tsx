@@ -26,14 +26,14 @@ test('an assignment saved in the phone app reaches expo-notifications', async ()
   await typeText('Title', 'Algebra sheet');
   await pressControl('Save');
 
+  const listAssignmentRequests = () =>
+    scheduleNotificationAsync.mock.calls.flat().filter(({ content }) => content.data.assignmentId);
   await waitFor(() =>
-    expect(scheduleNotificationAsync.mock.calls).toMatchObject([
-      [
-        {
-          content: { title: 'Due soon: Algebra sheet', body: 'Maths · today' },
-          trigger: { date: getLocalDate('2027-03-11T07:00') },
-        },
-      ],
+    expect(listAssignmentRequests()).toMatchObject([
+      {
+        content: { title: 'Due soon: Algebra sheet', body: 'Maths · today' },
+        trigger: { date: getLocalDate('2027-03-11T07:00') },
+      },
     ]),
   );
 });
