@@ -4,8 +4,14 @@ import { assertValidChange } from '@/domain/validation';
 
 const UNDO_TIMEOUT_MS = 5000;
 
-/** The toast's text, or the name of what was deleted. Consecutive deletions share one undo. */
-export type UndoLabel = { message: string } | { deletedName: string };
+interface DeletionLabel {
+  deletedName: string;
+  /** How many items were deleted besides the named one. */
+  otherCount?: number;
+}
+
+/** The toast's text, or what was deleted. Consecutive deletions share one undo. */
+export type UndoLabel = { message: string } | DeletionLabel;
 
 export interface UndoEntry {
   label: UndoLabel;
@@ -23,8 +29,11 @@ export function pushUndoEntry(
   const expiresAt = now + UNDO_TIMEOUT_MS;
   const activeEntries = stack.filter((entry) => entry.expiresAt > now);
   const latest = activeEntries.at(-1);
-  if (latest && 'deletedName' in latest.label && 'deletedName' in label)
-    return [...activeEntries.slice(0, -1), { label, changes: [...latest.changes, change], expiresAt }];
+  if (latest && 'deletedName' in latest.label && 'deletedName' in label) {
+    const otherCount = (latest.label.otherCount ?? 0) + 1 + (label.otherCount ?? 0);
+    const mergedEntry = { label: { ...label, otherCount }, changes: [...latest.changes, change], expiresAt };
+    return [...activeEntries.slice(0, -1), mergedEntry];
+  }
   return [...activeEntries, { label, changes: [change], expiresAt }];
 }
 

@@ -1,6 +1,7 @@
 import { buildAssignments, buildBackup, buildCanvasTerm, buildMark } from '../support/builders';
 import { launchPhone } from '../support/FakePhone';
 import { importCalendar } from '../support/imports';
+import { launchSeries } from './series/SeriesDriver';
 
 const launchWithItems = () =>
   launchPhone({ assignments: buildAssignments(3), marks: [buildMark({ assignmentId: 'item-0' })] });
@@ -22,6 +23,13 @@ test('one undo restores two deletes with their reminders', async () => {
     'item-1',
     'item-2',
   ]);
+});
+
+test('the label counts the following occurrences and an earlier delete', async () => {
+  const series = await launchSeries();
+  series.deleteOccurrence('03-15');
+  series.deleteOccurrence('03-22', 'following');
+  expect(series.phone.state.undoStack.at(-1).label).toEqual({ deletedName: 'Spelling', otherCount: 3 });
 });
 
 test('undo expires after five seconds', async () => {

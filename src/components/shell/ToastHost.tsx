@@ -48,14 +48,16 @@ function ToastMessage({
   );
 }
 
-function UndoMessage({ entry: { label, changes } }: { entry: UndoEntry }): ReactNode {
+function UndoMessage({ entry: { label } }: { entry: UndoEntry }): ReactNode {
   const { t } = useTranslation();
   const { undoLastAction } = useActions();
-  const count = changes.length - 1;
   const message =
     'message' in label
       ? label.message
-      : t(count > 0 ? 'undo.deletedSeveral' : 'undo.deleted', { name: label.deletedName, count });
+      : t(label.otherCount ? 'undo.deletedSeveral' : 'undo.deleted', {
+          name: label.deletedName,
+          count: label.otherCount ?? 0,
+        });
 
   return (
     <ToastMessage message={message} isCompact>

@@ -81,14 +81,13 @@ export function createAssignmentActions({ store, services, updateTables }: Store
     deleteAssignment(id, scope) {
       const assignment = findAssignment(id);
       if (!assignment) return;
-      updateTables(
-        (tables) => {
-          const following =
-            scope === 'following' ? listOpenFollowingOccurrences(tables.assignments, assignment) : [];
-          return deleteAssignments(tables, [id, ...following.map((occurrence) => occurrence.id)]);
-        },
-        { deletedName: assignment.title },
-      );
+      const { assignments } = store.getState().tables;
+      const following = scope === 'following' ? listOpenFollowingOccurrences(assignments, assignment) : [];
+      const ids = [id, ...following.map((occurrence) => occurrence.id)];
+      updateTables((tables) => deleteAssignments(tables, ids), {
+        deletedName: assignment.title,
+        otherCount: following.length,
+      });
     },
 
     toggleCompleted: (id) =>
