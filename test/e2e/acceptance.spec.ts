@@ -30,7 +30,9 @@ test('a new student adds work, is reminded, ticks it off and finds it after a re
   await app.tapButton('Save');
   await addAlgebraSheet(app);
 
-  await app.advanceClock(21 * 60 * MINUTE_MS);
+  await app.advanceClock(7 * 60 * MINUTE_MS);
+  await app.tapButton('1 for tomorrow Algebra sheet');
+  await app.advanceClock(14 * 60 * MINUTE_MS);
   await app.tapButton('Due soon: Algebra sheet Maths · today');
   await expect(app.getByRole('textbox', 'Title')).toHaveValue('Algebra sheet');
   await app.tapButton('Back');
