@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { InteractionManager } from 'react-native';
 
 import { App } from '@/app/App';
 import { startPlanner } from '@/store/planner';
@@ -41,6 +42,8 @@ const planner = startPlanner({
 
 window.preview = createPreviewApi({ planner, clock, incoming, scheduler, system });
 addClickTimestamps();
+// Without a deadline, a list on the web mounts its next rows in an idle callback, which may never run.
+InteractionManager.setDeadline(1);
 cancelClickAfterDrag();
 pinDocumentTitle();
 
