@@ -1,4 +1,8 @@
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+// eslint-disable-next-line import/no-named-as-default-member -- dayjs is a CommonJS module
+dayjs.extend(utc);
 
 // Dates (`2027-03-14`) and times (`08:00`) are wall-clock strings in the device's zone.
 // A timestamp is milliseconds since the epoch; an instant is its ISO string.
@@ -39,24 +43,26 @@ export function toInstant(timestamp: number): string {
   return new Date(timestamp).toISOString();
 }
 
-// Calendar arithmetic starts from noon because some zones skip or repeat midnight.
-function parseAtNoon(date: string): dayjs.Dayjs {
-  return dayjs(`${date}T12:00`);
+/** Days since 1970-01-01. Date-only strings parse as UTC, where every day has the same length. */
+function toDayNumber(date: string): number {
+  return Date.parse(date) / DAY_MS;
 }
 
-/** Planning calls this for every reminder, and dayjs's `add` would be half of that time. */
+function fromDayNumber(dayNumber: number): string {
+  return toInstant(dayNumber * DAY_MS).slice(0, 10);
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: string, monthCount: number): string {
-  return toDateString(parseAtNoon(date).add(monthCount, 'month').valueOf());
+  return dayjs.utc(date).add(monthCount, 'month').format('YYYY-MM-DD');
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  // Date-only strings parse as UTC, where every day has the same length.
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
 /** Ignores the days of the month. */
@@ -75,8 +81,7 @@ export function getLatestDate(first: string, ...others: string[]): string {
 
 /** Consecutive local days have consecutive numbers. */
 export function getLocalDayNumber(instant: string): number {
-  const moment = new Date(instant);
-  return Math.floor((moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+  return toDayNumber(toDateString(Date.parse(instant)));
 }
 
 /** One millisecond into the minute of `timestamp`, when an item due in that minute has become overdue. */
@@ -86,7 +91,7 @@ export function getMinuteTick(timestamp: number): number {
 
 /** 0 is Sunday. */
 export function getWeekday(date: string): number {
-  return parseAtNoon(date).day();
+  return new Date(date).getUTCDay();
 }
 
 export function getWeekStart(date: string, firstWeekday: number): string {
