@@ -65,3 +65,12 @@ export function deleteWhere<T>(rows: T[], matches: (row: T) => boolean): T[] {
 export function hasWork({ subjects, sessions }: Tables): boolean {
   return subjects.length > 0 || sessions.length > 0;
 }
+
+/** Whether both tables have the same value of `field` at every index. Identical rows are not read. */
+export function haveSameColumn<T>(first: T[], second: T[], field: keyof T): boolean {
+  return (
+    first === second ||
+    (first.length === second.length &&
+      first.every((row, index) => row === second[index] || row[field] === second[index]?.[field]))
+  );
+}

@@ -1,9 +1,20 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
+import { memoize } from './collections';
 import { matchDanglingReference } from './deletion';
 import { describeLocation, InputError } from './inputError';
-import { type AnyRow, settingsSchema, TABLE_DEFINITIONS, type TableDefinition, type Tables } from './schema';
-import { createTables } from './tables';
+import {
+  type AnyRow,
+  settingsSchema,
+  TABLE_DEFINITIONS,
+  type TableDefinition,
+  type TableName,
+  type Tables,
+} from './schema';
+import { createTables, haveSameColumn } from './tables';
+
+/** A compiled schema makes the same checks, several times faster. */
+const compileSchema = memoize((schema: z.ZodType<AnyRow>) => z.compile(schema));
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
   const result = schema.safeParse(value, { reportInput: true });
@@ -26,17 +37,19 @@ function assertUniqueKeys({ name, primaryKey, uniqueFields = [] }: TableDefiniti
   }
 }
 
-/** Validates unique keys and references. Tables that are identical in `validTables` are skipped. */
+/** Validates unique keys and references. Columns that are the same in `validTables` are skipped. */
 function assertIntegrity(tables: Tables, validTables?: Tables): void {
+  const hasChanged = (name: TableName, field: string): boolean =>
+    !validTables || !haveSameColumn<AnyRow>(validTables[name], tables[name], field);
+
   for (const definition of TABLE_DEFINITIONS) {
-    const { name, references = [], isDerived } = definition;
+    const { name, primaryKey, uniqueFields, references = [], isDerived } = definition;
     const rows: AnyRow[] = tables[name];
-    const hasChanged = rows !== validTables?.[name];
-    if (hasChanged) assertUniqueKeys(definition, rows);
+    if (uniqueFields || hasChanged(name, primaryKey)) assertUniqueKeys(definition, rows);
     if (isDerived) continue;
 
     for (const { field, table } of references) {
-      if (!hasChanged && tables[table] === validTables?.[table]) continue;
+      if (!hasChanged(name, field) && !hasChanged(table, 'id')) continue;
       const index = rows.findIndex(matchDanglingReference(field, tables[table]));
       if (index >= 0)
         throw new InputError(
@@ -54,7 +67,7 @@ export function parseTables(document: Record<string, unknown>): Tables {
   const tables = createTables(settings, ({ name, rowSchema }) => {
     const rows = document[name];
     if (!Array.isArray(rows)) throw new InputError('invalidField', describeLocation([name], rows));
-    return rows.map((row, index) => parseValue(rowSchema, row, [name, index]));
+    return rows.map((row, index) => parseValue(compileSchema(rowSchema), row, [name, index]));
   });
   assertIntegrity(tables);
   return tables;
@@ -65,9 +78,12 @@ export function assertValidChange(before: Tables, after: Tables): void {
   if (after.settings !== before.settings) parseValue(settingsSchema, after.settings, ['settings']);
   for (const { name, rowSchema } of TABLE_DEFINITIONS) {
     if (after[name] === before[name]) continue;
-    const validRows = new Set<AnyRow>(before[name]);
+    const validRows: AnyRow[] = before[name];
+    // Rows after an insertion or a deletion keep their index from the end.
+    const shift = validRows.length - after[name].length;
     after[name].forEach((row, index) => {
-      if (!validRows.has(row)) parseValue(rowSchema, row, [name, index]);
+      if (row !== validRows[index] && row !== validRows[index + shift])
+        parseValue(compileSchema(rowSchema), row, [name, index]);
     });
   }
   assertIntegrity(after, before);
