@@ -1,4 +1,5 @@
 import type { Due } from '@/domain/assignments/due';
+import { memoize } from '@/domain/collections';
 import { addDays, toWallClock } from '@/domain/dates';
 import { roundToTenth } from '@/domain/decimal';
 import type { LocaleSettings } from '@/services/system/SystemService';
@@ -37,9 +38,6 @@ export interface Formatter {
 }
 
 export function createFormatter(locale: LocaleSettings, currentYear: number): Formatter {
-  // Constructing a format is slow on Hermes, so each is made on first use.
-  const formats: Partial<Record<DateStyle | 'time', Intl.DateTimeFormat>> = {};
-
   function getOptions(style: DateStyle | 'time'): Intl.DateTimeFormatOptions {
     if (style !== 'time') return DATE_STYLES[style];
     if (locale.uses24HourClock) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
@@ -50,14 +48,19 @@ export function createFormatter(locale: LocaleSettings, currentYear: number): Fo
     };
   }
 
-  // Wall-clock strings are formatted as UTC, so the device's zone cannot shift them.
-  function formatWallClock(style: DateStyle | 'time', date: string, time: string): string {
-    formats[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
+  // Hermes calls the platform to construct a format and for each date, so both are cached.
+  const getFormat = memoize((style: DateStyle | 'time') => {
+    // Wall-clock strings are formatted as UTC, so the device's zone cannot shift them.
+    const format = new Intl.DateTimeFormat(locale.languageTag, {
       ...getOptions(style),
       calendar: locale.gregorianCalendarId ?? 'gregory',
       timeZone: 'UTC',
     });
-    return formats[style].format(Date.parse(`${date}T${time}:00Z`));
+    return memoize((dateTime: string) => format.format(Date.parse(`${dateTime}:00Z`)));
+  });
+
+  function formatWallClock(style: DateStyle | 'time', date: string, time: string): string {
+    return getFormat(style)(`${date}T${time}`);
   }
 
   function isInCurrentYear(date: string): boolean {
