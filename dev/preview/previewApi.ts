@@ -35,13 +35,13 @@ interface PreviewParts {
   system: BrowserSystem;
 }
 
-/** A change takes one timeout to be saved and reconciled, and a second one if it asked for permission. */
-async function waitForFollowers(): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve));
-  await new Promise((resolve) => setTimeout(resolve));
-}
-
 export function createPreviewApi({ planner, clock, incoming, scheduler, system }: PreviewParts): PreviewApi {
+  /** A change is saved and reconciled in one idle callback, and what that changes in a second one. */
+  async function waitForFollowers(): Promise<void> {
+    await new Promise<void>(clock.runWhenIdle);
+    await new Promise<void>(clock.runWhenIdle);
+  }
+
   return {
     pending: () => scheduler.state.getState().pending,
     openFile: incoming.openFile,

@@ -1,4 +1,4 @@
-import type { Clock } from '@/services/clock/Clock';
+import { type Clock, IDLE_TIMEOUT_MS } from '@/services/clock/Clock';
 
 const STORAGE_KEY = 'preview:clockOffsetMs';
 /** Browsers run a timeout with a longer delay at once. */
@@ -38,6 +38,12 @@ export function createBrowserClock(): BrowserClock {
 
   return {
     now: () => new Date(getTimestamp()),
+
+    runWhenIdle(callback) {
+      // Safari lacks `requestIdleCallback`.
+      if (typeof requestIdleCallback === 'undefined') setTimeout(callback);
+      else requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS });
+    },
 
     setTimeout(callback, delayMs) {
       const timeout = { dueAt: getTimestamp() + delayMs, callback };

@@ -2,14 +2,11 @@ import { evaluateAchievements } from '@/domain/achievements';
 import { describeAchievement } from '@/locales/descriptions';
 
 import type { StoreContext } from './context';
-import { createTimer } from './timer';
 
 const MEASURED_TABLES = ['assignments', 'marks', 'sessions'] as const;
 
 /** Follows the store: evaluates achievements after a relevant write, once the gesture has been rendered. */
 export function trackAchievements({ store, services: { clock } }: StoreContext): void {
-  const timer = createTimer(clock);
-
   function updateAchievements(): void {
     const { tables, pendingUnlocks } = store.getState();
     const { achievements, unlockedKeys } = evaluateAchievements(tables, clock.now(), describeAchievement);
@@ -24,6 +21,6 @@ export function trackAchievements({ store, services: { clock } }: StoreContext):
     // Loading has just evaluated them.
     if (previous.status !== 'ready') return;
     if (MEASURED_TABLES.some((name) => tables[name] !== previous.tables[name]))
-      timer.start(updateAchievements, 0);
+      clock.runWhenIdle(updateAchievements);
   });
 }

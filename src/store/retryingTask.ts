@@ -47,7 +47,7 @@ export function createRetryingTask(
 
   function schedule(): void {
     // Android suspends timers in the background.
-    if (store.getState().isForeground) services.clock.setTimeout(run, 0);
+    if (store.getState().isForeground) services.clock.runWhenIdle(run);
     else void run();
   }
 

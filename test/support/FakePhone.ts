@@ -52,18 +52,16 @@ export class FakePhone {
   createServices() {
     const appProcess = { timeoutCancellers: [], notifyForeground: () => undefined };
     this.appProcess = appProcess;
+    const setTimeout = (callback, delayMs) => {
+      const cancelTimeout = this.clock.setTimeout(callback, delayMs);
+      appProcess.timeoutCancellers.push(cancelTimeout);
+      return cancelTimeout;
+    };
     return {
       scheduler: this.scheduler,
       storage: this.storage,
       errorLog: this.errorLog,
-      clock: {
-        now: this.clock.now,
-        setTimeout: (callback, delayMs) => {
-          const cancelTimeout = this.clock.setTimeout(callback, delayMs);
-          appProcess.timeoutCancellers.push(cancelTimeout);
-          return cancelTimeout;
-        },
-      },
+      clock: { now: this.clock.now, setTimeout, runWhenIdle: (callback) => setTimeout(callback, 0) },
       dateTimePicker: { kind: 'dialog', open: async () => null },
       files: {
         pickFile: async () => this.pickedFile,

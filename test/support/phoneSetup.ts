@@ -15,6 +15,9 @@ jest.mock('@shopify/react-native-skia', () => ({
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 
+// React Native provides this from a native module.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+
 // Hermes lacks these, so neither the app nor its libraries may rely on them.
 for (const name of ['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Locale', 'Segmenter'])
   delete Intl[name];
