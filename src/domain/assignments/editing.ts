@@ -38,6 +38,8 @@ export function editAssignment(
 ): Assignment {
   const fields = toEditableFields({ ...toDraft(assignment), ...changes });
   const edited = { ...assignment, ...fields, updatedAt: now.toISOString() };
+  if (assignment.ruleDate && edited.dueDate !== assignment.dueDate)
+    edited.isDatePinned = edited.dueDate === assignment.ruleDate ? undefined : true;
   const hasSameDue = edited.dueDate === assignment.dueDate && edited.dueTime === assignment.dueTime;
   // A snooze and an imported instant both refer to the previous deadline.
   return hasSameDue ? edited : { ...edited, snoozedUntil: undefined, dueInstant: undefined };

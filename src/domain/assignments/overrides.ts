@@ -1,4 +1,5 @@
-import type { Series } from '../schema';
+import { countDaysBetween } from '../dates';
+import type { Series, Step } from '../schema';
 import { shiftAssignment } from './editing';
 import type { Occurrence } from './series';
 
@@ -6,18 +7,20 @@ const OVERRIDE_KINDS = ['title', 'date', 'notes', 'steps', 'ticks', 'reminders']
 
 export type OverrideKind = (typeof OVERRIDE_KINDS)[number];
 
-function hasDateOverride({ isDatePinned = false, dueDate, ruleDate }: Occurrence): boolean {
-  return isDatePinned || dueDate !== ruleDate;
+function isTemplateStep({ title, date }: Step, dueDate: string, series: Series): boolean {
+  return series.steps.some(
+    (step) => step.title === title && (!date || step.daysBeforeDue === countDaysBetween(date, dueDate)),
+  );
 }
 
 /** What the student has put on this occurrence alone, and would lose with it. */
 export function listOverrides(occurrence: Occurrence, series: Series): OverrideKind[] {
-  const { title, notes, steps = [], extraReminders = [] } = occurrence;
+  const { title, dueDate, isDatePinned = false, notes, steps = [], extraReminders = [] } = occurrence;
   const isOverridden: Record<OverrideKind, boolean> = {
     title: title !== series.title,
-    date: hasDateOverride(occurrence),
+    date: isDatePinned,
     notes: notes !== null && notes !== series.notes,
-    steps: steps.some((step) => !series.steps.some((templateStep) => templateStep.title === step.title)),
+    steps: steps.some((step) => !isTemplateStep(step, dueDate, series)),
     ticks: steps.some(({ done }) => done),
     reminders: extraReminders.length > 0,
   };
@@ -30,7 +33,6 @@ export function rescheduleOccurrence(
   { ruleDate, dueDate }: Pick<Occurrence, 'ruleDate' | 'dueDate'>,
   now: Date,
 ): Occurrence {
-  if (hasDateOverride(occurrence)) return { ...occurrence, ruleDate, isDatePinned: true };
-  if (occurrence.status === 'completed') return { ...occurrence, ruleDate };
-  return { ...occurrence, ...shiftAssignment(occurrence, dueDate, now), ruleDate };
+  if (occurrence.isDatePinned || occurrence.status === 'completed') return { ...occurrence, ruleDate };
+  return { ...occurrence, ...shiftAssignment(occurrence, dueDate, now), ruleDate, isDatePinned: undefined };
 }

@@ -5,6 +5,7 @@ import { toTemplate } from '../assignments/series';
 import { groupBy } from '../collections';
 import { addDays, getLatestDate } from '../dates';
 import {
+  type Assignment,
   assignmentSchema,
   dateSchema,
   idSchema,
@@ -104,13 +105,19 @@ function inferTemplate(occurrences: Version1Occurrence[]): SeriesTemplate {
   };
 }
 
+/** The last occurrence's rule, unless it was completed early and kept a rule that has been replaced since. */
+function findCurrentRule(occurrences: Version1Occurrence[]): Version1Occurrence['series'] {
+  const last = occurrences.reduce((latest, other) => (other.dueDate >= latest.dueDate ? other : latest));
+  const candidates = occurrences.filter(({ series }) => series.startDate === last.series.startDate);
+  return last.status === 'open' ? last.series : findMostCommon(candidates.map(({ series }) => series));
+}
+
 function createSeries(
   occurrences: Version1Occurrence[],
   byRuleDate: Map<string, Version1Occurrence>,
 ): Series {
-  const last = occurrences.reduce((latest, other) => (other.dueDate >= latest.dueDate ? other : latest));
   return {
-    ...last.series,
+    ...findCurrentRule(occurrences),
     endDate: [...byRuleDate.keys()].reduce((latest, date) => getLatestDate(latest, date)),
     ...inferTemplate(occurrences),
     skippedDates: listGaps(byRuleDate),
@@ -126,11 +133,12 @@ export function migrateSeries(document: RawObject): RawObject {
     .flatMap((row) => version1OccurrenceSchema.safeParse(row).data ?? []);
 
   const series: Series[] = [];
-  const linksById = new Map<unknown, { seriesId: string; ruleDate: string }>();
+  const linksById = new Map<unknown, Pick<Assignment, 'seriesId' | 'ruleDate' | 'isDatePinned'>>();
   for (const [seriesId, members] of groupBy(occurrences, (occurrence) => occurrence.series.id)) {
     const byRuleDate = assignRuleDates(members);
     series.push(createSeries(members, byRuleDate));
-    for (const [ruleDate, { id }] of byRuleDate) linksById.set(id, { seriesId, ruleDate });
+    for (const [ruleDate, { id, dueDate }] of byRuleDate)
+      linksById.set(id, { seriesId, ruleDate, ...(dueDate !== ruleDate && { isDatePinned: true }) });
   }
 
   function linkToSeries(row: unknown): unknown {

@@ -41,7 +41,7 @@ export const assignmentSchema = z.object({
   seriesId: idSchema.optional(),
   /** The date that the rule gave this occurrence. It identifies and orders it, as iCalendar's RECURRENCE-ID. */
   ruleDate: dateSchema.optional(),
-  /** Keeps a due date that the student set from following the rule, even where a later rule gives the same date. */
+  /** Set if the student chose this occurrence's due date, which then no longer follows the rule. */
   isDatePinned: z.boolean().optional(),
   extraReminders: z.array(z.object({ date: dateSchema, time: timeSchema })).optional(),
   snoozedUntil: instantSchema.optional(),

@@ -144,6 +144,47 @@ describe('moving this and following', () => {
     expect(series.listDays()).toEqual(['03-17', '03-17', '03-24', '03-24']);
   });
 
+  test('moves them all again after a move onto another weekday of the series', async () => {
+    const series = await launchSeries({ weekdays: [1, 3], lastDay: '03-24' });
+    series.moveOccurrence('03-15', '03-17', 'following');
+    series.moveOccurrence('03-17', '03-16', 'following');
+    expect(series.listDays()).toEqual(['03-16', '03-17', '03-23', '03-24']);
+  });
+
+  test.each([
+    ['03-23', '03-24', ['03-15', '03-24', '03-31', '04-07']],
+    ['03-29', '03-30', ['03-15', '03-30', '03-30', '04-06']],
+    ['03-29', '03-23', ['03-15', '03-23', '03-30', '04-06']],
+  ])(
+    'from the overridden date %s to %s keeps the others in their weeks',
+    async (day, newDay, expectedDays) => {
+      const series = await launchSeries();
+      series.moveOccurrence('03-22', day);
+      series.moveOccurrence(day, newDay, 'following');
+      expect(series.listDays()).toEqual(expectedDays);
+    },
+  );
+
+  test('keeps weekly occurrences a week apart in a series that later turns monthly', async () => {
+    const series = await launchSeries();
+    series.changeRepeat('03-29', { frequency: 'monthly', endDate: '2027-04-30' });
+    series.moveOccurrence('03-15', '03-16', 'following');
+    expect(series.listDays()).toEqual(['03-16', '03-23', '03-29', '04-29']);
+  });
+
+  test('keeps an end date that still covers every occurrence', async () => {
+    const series = await launchSeries({ lastDay: '04-02' });
+    series.moveOccurrence('03-15', '03-16', 'following');
+    expect(series.row.endDate).toBe('2027-04-02');
+  });
+
+  test('of a fortnightly series into the other week extends in that week', async () => {
+    const series = await launchSeries({ frequency: 'fortnightly' });
+    series.moveOccurrence('03-15', '03-12', 'following');
+    series.extendFrom('03-26');
+    expect(series.listDays().slice(0, 3)).toEqual(['03-12', '03-26', '04-09']);
+  });
+
   test('moves step days with their deadlines', async () => {
     const series = await launchSeries({ steps: [buildStep('Read', { date: '2027-03-14' })] });
     series.moveOccurrence('03-15', '03-18', 'following');

@@ -211,7 +211,7 @@ test('an own date is never lost without being named', () => {
         if (movedIds.has(id) && !namedIds.includes(id)) expect(changedRow?.dueDate).toBe(dueDate);
       if (!command.startsWith('move')) continue;
       const { dueDate, ruleDate } = findById(after.assignments, anchor.id);
-      if (dueDate === ruleDate) movedIds.delete(anchor.id);
+      if (command === 'moveFollowing' || dueDate === ruleDate) movedIds.delete(anchor.id);
       else movedIds.add(anchor.id);
     }
   }

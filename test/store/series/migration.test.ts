@@ -72,6 +72,18 @@ test.each([
   expect(migrateRows(rule, rows).assignments.map(({ ruleDate }) => ruleDate.slice(-2))).toEqual(expectedDays);
 });
 
+test('only a moved occurrence has a pinned date', () => {
+  const { assignments } = migrateRows({}, [['01'], ['09']]);
+  expect(assignments.map(({ isDatePinned }) => isDatePinned)).toEqual([undefined, true]);
+});
+
+test('a last occurrence that was completed before a weekday change does not set the rule', () => {
+  const series = { id: 'weekly', frequency: 'weekly', weekdays: [5], startDate: '2027-03-05' };
+  const completed = { series, status: 'completed', completedAt: '2027-03-02T08:00:00.000Z' };
+  const tables = migrateRows({ ...series, weekdays: [4] }, [['05'], ['11'], ['18'], ['19', completed]]);
+  expect(tables.series[0].weekdays).toEqual([4]);
+});
+
 test('notes that differ every week stay out of the template', () => {
   const { series } = migrateRows({}, [
     ['01', { notes: 'List 1' }],

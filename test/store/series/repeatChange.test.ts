@@ -37,6 +37,13 @@ describe('changing a weekday', () => {
     expect(series.listDays()).toEqual(['03-12', '03-15']);
   });
 
+  test('moves an occurrence that the previous change could not move', async () => {
+    const series = await launchSeries({ ...FRIDAYS, lastDay: '03-19' });
+    series.changeRepeat('03-12', { weekdays: [1] });
+    series.changeRepeat('03-12', { weekdays: [4] });
+    expect(series.listDays()).toEqual(['03-11', '03-18']);
+  });
+
   test('keeps the order of two weekdays', async () => {
     const series = await launchSeries({ weekdays: [3, 4], firstDay: '03-17' });
     series.editOccurrence('03-24', { notes: 'First' });
@@ -142,6 +149,16 @@ describe('the announcement', () => {
       'Adds 2, due Thu 18 Mar and Thu 25 Mar.',
       'Moves 2 within their weeks, starting with Mon 15 Mar to Tue 16 Mar.',
       'Removes 2, due Mon 29 Mar and Mon 5 Apr.',
+    ]);
+  });
+
+  test('names a step date that only one occurrence has', async () => {
+    const step = { id: 'read', title: 'Read', done: false, date: '2027-03-14' };
+    const series = await launchSeries({ steps: [step] });
+    series.editOccurrence('03-29', { steps: [{ ...step, date: '2027-03-25' }] });
+    const { removed } = series.planChange('03-15', null);
+    expect(describeLostOverrides(removed, series.row, series.phone.state.formatter)).toEqual([
+      'Mon 29 Mar: its own steps',
     ]);
   });
 
