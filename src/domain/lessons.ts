@@ -35,6 +35,11 @@ export function getLessonWeekdays(subject: Subject, week: TimetableWeek, weekAPa
   return (subject.lessonDays ?? NO_LESSON_DAYS)[parity];
 }
 
+export function hasLessonDays(subject: Subject | undefined): boolean {
+  const { even, odd } = subject?.lessonDays ?? NO_LESSON_DAYS;
+  return even.length + odd.length > 0;
+}
+
 /** The first `count` lessons after `today`. Empty if the subject has no lesson days. */
 export function listLessonDates(subject: Subject | undefined, today: string, count: number): string[] {
   const lessonDays = subject?.lessonDays;

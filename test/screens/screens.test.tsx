@@ -23,6 +23,7 @@ test.each([
   ['Crop Photo', 'Focus', ['Background', 'Add a photo'], 'Crop photo'],
   ['More', 'More', [], 'Your studies'],
   ['Subjects', 'More', ['Subjects'], 'Add subject'],
+  ['Lesson Days', 'More', ['Subjects', /^Lesson days/], 'Two-week timetable'],
   ['Subject Edit', 'More', ['Subjects', 'Maths'], 'Edit subject'],
   ['Calendar Import', 'More', ['Import a school calendar', 'Choose a calendar file'], 'Import 2 items'],
   ['Achievements', 'More', ['Achievements'], 'Focus Marathon'],

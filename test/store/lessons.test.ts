@@ -1,5 +1,6 @@
 import { listLessonDates } from '@/domain/lessons';
 
+import { buildAssignment, buildSubjects } from '../support/builders';
 import { launchPhone } from '../support/FakePhone';
 
 const MONDAY = 1;
@@ -63,4 +64,15 @@ test('undo restores week B', async () => {
   phone.actions.undoLastAction();
   phone.actions.swapTimetableWeeks();
   expect(listMathsLessons(phone)).toEqual(['2027-03-18', '2027-03-22', '2027-04-01']);
+});
+
+test('late work moves to the next lesson of its own subject', async () => {
+  const assignments = ['maths', 'art'].map((id) =>
+    buildAssignment({ id, subjectId: id, dueDate: '2027-03-01' }),
+  );
+  const phone = await launchPhone({ subjects: buildSubjects('Maths', 'Art'), assignments });
+  phone.actions.toggleLessonDay('maths', THURSDAY, 'A');
+  phone.actions.toggleLessonDay('art', MONDAY, 'A');
+  phone.actions.moveToNextLesson(['maths', 'art']);
+  expect(phone.tables.assignments.map(({ dueDate }) => dueDate)).toEqual(['2027-03-11', '2027-03-15']);
 });

@@ -36,7 +36,8 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>): Re
     [],
   );
   // A notification's Done can remove a row while it is selected.
-  const selectedIds = overdue.map(({ id }) => id).filter((id) => selection.has(id));
+  const selectedRows = overdue.filter(({ id }) => selection.has(id));
+  const selectedIds = selectedRows.map(({ id }) => id);
   const isAllSelected = selectedIds.length === overdue.length;
 
   function applyAction(runAction: (ids: string[]) => boolean): void {
@@ -61,7 +62,7 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>): Re
     <Screen
       title={t('catchUp.title')}
       isScrollable={false}
-      footer={<CatchUpToolbar disabled={selectedIds.length === 0} onAction={applyAction} />}
+      footer={<CatchUpToolbar selection={selectedRows} onAction={applyAction} />}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1 pl-5 pr-4">
         <Text variant="detail" tone="muted">

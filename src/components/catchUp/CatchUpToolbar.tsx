@@ -3,16 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addDays } from '@/domain/dates';
+import { hasLessonDays } from '@/domain/lessons';
+import type { Assignment } from '@/domain/schema';
+import { collectIds } from '@/domain/tables';
 import { useToday } from '@/hooks/useClock';
-import { useActions } from '@/hooks/usePlanner';
+import { useActions, useTable } from '@/hooks/usePlanner';
 
+import { Button } from '../ui/Button';
 import { DateTimeTrigger } from '../ui/DateTimeTrigger';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text, type Tone } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 interface CatchUpToolbarProps {
-  disabled: boolean;
+  selection: Assignment[];
   /** Receives the chosen action, to run on the selection. */
   onAction: (runAction: (ids: string[]) => boolean) => void;
 }
@@ -34,15 +38,27 @@ function ToolbarButton({
   );
 }
 
-export function CatchUpToolbar({ disabled, onAction }: CatchUpToolbarProps): ReactNode {
+export function CatchUpToolbar({ selection, onAction }: CatchUpToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { completeAssignments, moveAssignments, deleteAssignments } = useActions();
+  const { completeAssignments, moveAssignments, moveToNextLesson, deleteAssignments } = useActions();
+  const subjectIdsWithLessons = collectIds(useTable('subjects').filter(hasLessonDays));
+  const disabled = selection.length === 0;
   const tomorrow = addDays(useToday(), 1);
   const moveSelection = (dueDate: string): void => onAction((ids) => moveAssignments(ids, dueDate));
 
   return (
     // Two pairs, so that large text wraps the buttons evenly.
     <View className="flex-row flex-wrap gap-2">
+      {subjectIdsWithLessons.size > 0 && (
+        <Button
+          variant="secondary"
+          icon="grid-outline"
+          label={t('lessons.moveToNext')}
+          disabled={disabled || selection.some(({ subjectId }) => !subjectIdsWithLessons.has(subjectId))}
+          onPress={() => onAction(moveToNextLesson)}
+          className="w-full"
+        />
+      )}
       <View className="grow flex-row gap-2">
         <ToolbarButton
           icon="checkmark-circle-outline"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -9,9 +9,11 @@ import { assignmentSchema } from '@/domain/schema';
 import { collapseWhitespace } from '@/domain/text';
 import { describeValidationError } from '@/locales/descriptions';
 
+import { DateShortcutChips } from '../assignmentForm/DateShortcutChips';
 import { DueButtons } from '../assignmentForm/DueButtons';
 import { SubjectField } from '../subjects/SubjectField';
 import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
@@ -43,6 +45,7 @@ function CorrectionForm({ item, onSave, onClose }: CorrectionDialogProps): React
   });
   const date = useController({ control: form.control, name: 'dueDate' });
   const time = useController({ control: form.control, name: 'dueTime' });
+  const chosenSubjectId = useWatch({ control: form.control, name: 'subjectId' });
 
   const submitForm = form.handleSubmit(({ title, dueDate, dueTime, subjectId }) => {
     onClose();
@@ -64,6 +67,13 @@ function CorrectionForm({ item, onSave, onClose }: CorrectionDialogProps): React
           onChangeDate={date.field.onChange}
           onChangeTime={time.field.onChange}
         />
+        <ChipGroup role="radiogroup" aria-label={t('assignmentForm.due')}>
+          <DateShortcutChips
+            subjectId={chosenSubjectId}
+            value={date.field.value}
+            onChange={date.field.onChange}
+          />
+        </ChipGroup>
       </Field>
       <SubjectField />
       {item.subjectId === null && (

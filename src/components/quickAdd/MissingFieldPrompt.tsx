@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { listLessonDates } from '@/domain/lessons';
+import { hasLessonDays } from '@/domain/lessons';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
@@ -26,7 +26,7 @@ function DateAnswers({ model, result }: QuickAddViewProps): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
   const { subjectId, suggestedDate } = result;
-  const hasLessonDays = listLessonDates(useSubject(subjectId), today, 1).length > 0;
+  const subject = useSubject(subjectId);
   const submitDate = (date: string): void => model.submitAnswer('dueDate', date);
 
   return (
@@ -38,7 +38,7 @@ function DateAnswers({ model, result }: QuickAddViewProps): ReactNode {
       <DateTimeTrigger mode="date" label={t('assignmentForm.dueDate')} value={today} onChange={submitDate}>
         {(openPicker) => <Chip icon="calendar-outline" text={t('quickAdd.pickDate')} onPress={openPicker} />}
       </DateTimeTrigger>
-      {!hasLessonDays && (
+      {!hasLessonDays(subject) && (
         <Chip
           icon="grid-outline"
           text={t('lessons.offer')}

@@ -68,6 +68,8 @@ export function QuickAddChips({ model, result }: QuickAddViewProps): ReactNode {
     return endDate ? t('quickAdd.repeat.until', { rule, date: formatDate(endDate) }) : rule;
   }
 
+  const typeChip = type && renderField('type', t(`type.${type}`));
+
   return (
     <>
       <ChipScroller>
@@ -78,10 +80,11 @@ export function QuickAddChips({ model, result }: QuickAddViewProps): ReactNode {
           )}
         {dueTime !== null && renderField('dueTime', formatTime(dueTime))}
         {subject && renderField('subjectId', describeSubject(subject), subject.color)}
+        {dueDate === null && typeChip}
       </ChipScroller>
       <ChipScroller>
         {repeat && renderField('dueDate', describeRepeat(repeat))}
-        {type && renderField('type', t(`type.${type}`))}
+        {dueDate !== null && typeChip}
         {priority && renderField('priority', t('priorityLabel.high'))}
         {alternativeTime !== null && renderOffer('dueTime', 'useAlternative', formatTime(alternativeTime))}
         {alternativeDate !== null && renderOffer('dueDate', 'useAlternative', formatDate(alternativeDate))}

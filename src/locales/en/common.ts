@@ -84,7 +84,6 @@ export const commonStrings = {
   },
   notice: {
     refused: 'That can’t be done, so nothing has changed.',
-    added: 'Added to {{subject}}, due {{due}}',
     completed: 'That assignment is already done',
     assignmentDeleted: 'That assignment has been deleted',
     saveFailed:

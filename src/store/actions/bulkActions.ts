@@ -1,7 +1,9 @@
 import { deleteAssignments } from '@/domain/assignments/deleteAssignments';
 import { editAssignment, setAssignmentStatus } from '@/domain/assignments/editing';
+import { toDateString } from '@/domain/dates';
+import { listLessonDates } from '@/domain/lessons';
 import type { Assignment } from '@/domain/schema';
-import { upsertRows } from '@/domain/tables';
+import { findById, upsertRows } from '@/domain/tables';
 import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
@@ -11,6 +13,8 @@ export interface BulkActions {
   completeAssignments(ids: string[]): boolean;
   /** Each assignment keeps its time of day. */
   moveAssignments(ids: string[], dueDate: string): boolean;
+  /** Moves each to the next lesson of its own subject. */
+  moveToNextLesson(ids: string[]): boolean;
   deleteAssignments(ids: string[]): boolean;
 }
 
@@ -55,6 +59,16 @@ export function createBulkActions({ store, updateTables }: StoreContext): BulkAc
       const date = store.getState().formatter.formatDate(dueDate);
       const message = t('undo.moved', { name: describeAssignments(rows), date });
       return updateAssignments(rows, (row, now) => editAssignment(row, { dueDate }, now), message);
+    },
+
+    moveToNextLesson(ids) {
+      const { subjects } = store.getState().tables;
+      const rows = findAssignments(ids);
+      function moveRow(row: Assignment, now: Date): Assignment {
+        const [dueDate] = listLessonDates(findById(subjects, row.subjectId), toDateString(now), 1);
+        return dueDate ? editAssignment(row, { dueDate }, now) : row;
+      }
+      return updateAssignments(rows, moveRow, t('lessons.moved', { name: describeAssignments(rows) }));
     },
 
     deleteAssignments: (ids) =>
