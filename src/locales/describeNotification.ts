@@ -1,7 +1,7 @@
 import { type Due, getTimeLeft } from '@/domain/assignments/due';
 import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
-import type { SummaryNotification, SummarySection } from '@/domain/reminders/summaries';
+import type { SummaryItem, SummaryNotification, SummarySection } from '@/domain/reminders/summaries';
 
 import { describeSubject } from './describeSubject';
 import { joinDetails } from './descriptions';
@@ -31,6 +31,10 @@ function describeSection<Item>(
   return count > items.length ? [...texts, t('summary.more', { count: count - items.length })] : texts;
 }
 
+function describeWork({ title, subjectName }: SummaryItem): string {
+  return subjectName ? t('summary.titleWithSubject', { title, subjectName }) : title;
+}
+
 function describeSummaryTitle({ dueToday, dueTomorrow }: SummaryNotification): string {
   const counts = [
     dueToday.count > 0 && t('summary.todayCount', { count: dueToday.count }),
@@ -40,11 +44,13 @@ function describeSummaryTitle({ dueToday, dueTomorrow }: SummaryNotification): s
 }
 
 function describeSummaryBody(summary: SummaryNotification): string {
-  const today = describeSection(summary.dueToday, ({ title }) => title).join(', ');
-  const tomorrow = describeSection(summary.dueTomorrow, ({ title }) => title).join(', ');
-  const steps = describeSection(summary.dueSteps, (step) => t('summary.step', step)).join(', ');
-  const advanceNotices = describeSection(summary.advanceNotices, (notice) =>
-    t('summary.advanceNotice', notice),
+  const today = describeSection(summary.dueToday, describeWork).join(', ');
+  const tomorrow = describeSection(summary.dueTomorrow, describeWork).join(', ');
+  const steps = describeSection(summary.dueSteps, ({ stepTitle, otherStepCount: count, ...work }) =>
+    t(count > 0 ? 'summary.stepAndMore' : 'summary.step', { stepTitle, count, title: describeWork(work) }),
+  ).join(', ');
+  const advanceNotices = describeSection(summary.advanceNotices, ({ daysLeft, ...work }) =>
+    t('summary.advanceNotice', { daysLeft, title: describeWork(work) }),
   );
   // A single list needs no label, because the title names its day.
   const deadlineLines =

@@ -2,7 +2,13 @@ import { listForecastEntries } from '@/domain/reminders/forecast';
 import { planReminders } from '@/domain/reminders/planReminders';
 import { describeNotification } from '@/locales/describeNotification';
 
-import { buildAssignment, buildAssignments, buildTables, getLocalDate } from '../support/builders';
+import {
+  buildAssignment,
+  buildAssignments,
+  buildSubjects,
+  buildTables,
+  getLocalDate,
+} from '../support/builders';
 import { listFireTimes } from '../support/FakePhone';
 
 const SETTINGS = buildTables({ settings: { homeworkTime: '17:00' } }).settings;
@@ -10,7 +16,8 @@ const OUTLINE = { id: 'outline', title: 'outline', done: false, date: '2027-03-1
 
 function planSummaries(fieldsList, settings = SETTINGS) {
   const assignments = buildAssignments(fieldsList.length, (index) => fieldsList[index]);
-  return planReminders(buildTables({ assignments, settings }), getLocalDate()).filter(
+  const subjects = buildSubjects('Maths', 'Art');
+  return planReminders(buildTables({ subjects, assignments, settings }), getLocalDate()).filter(
     ({ kind }) => kind === 'summary',
   );
 }
@@ -56,6 +63,24 @@ test('a long list names the ten most urgent and counts the rest', () => {
   const fieldsList = Array(13).fill({ dueDate: '2027-03-11' });
   const { body } = describeFirstSummary([...fieldsList, { dueDate: '2027-03-11', dueTime: '08:30' }]);
   expect(body).toMatch(/^Item 13, (Item \d+, ){9}and 4 more$/);
+});
+
+test('a title that two subjects share gets its subject', () => {
+  const { body } = describeFirstSummary([
+    { title: 'Worksheet', dueDate: '2027-03-11', dueTime: '09:00' },
+    { title: 'Worksheet', dueDate: '2027-03-11', dueTime: '10:00', subjectId: 'art' },
+    { title: 'Poster', dueDate: '2027-03-11', subjectId: 'art' },
+  ]);
+  expect(body).toBe('Worksheet (Maths), Worksheet (Art), Poster');
+});
+
+test.each([
+  [['2027-03-11'], 'outline'],
+  [['2027-03-10'], 'outline and 1 more step'],
+  [['2027-03-09', '2027-03-10'], 'outline and 2 more steps'],
+])('with further steps on %j, the summary says "%s"', (dates, text) => {
+  const steps = [OUTLINE, ...dates.map((date) => ({ id: date, title: 'draft', done: false, date }))];
+  expect(describeFirstSummary([{ dueDate: '2027-03-19', steps }]).body).toBe(`Today: ${text} for Item 0`);
 });
 
 test('titles that look like templates stay text', () => {

@@ -24,9 +24,13 @@ function getLatePeriodEnd({ dueDate, dueTime }: Due): number {
   return toTimestamp(addDays(dueDate, LATE_DAY_COUNT), dueTime ?? END_OF_DAY);
 }
 
-/** The first unticked step that is planned for `today` or earlier. */
+/** Whether the step is unticked and planned for `today` or earlier. */
+export function isStepDue({ done, date }: Step, today: string): boolean {
+  return !done && date !== undefined && date <= today;
+}
+
 export function findDueStep({ steps }: Pick<Assignment, 'steps'>, today: string): Step | undefined {
-  return steps?.find(({ done, date }) => !done && date !== undefined && date <= today);
+  return steps?.find((step) => isStepDue(step, today));
 }
 
 /** Why the work is up next at `now`, or null if it is not. The daily summary and the list share this rule. */

@@ -85,7 +85,7 @@ export function planReminders(
   const openAssignments = tables.assignments.filter(({ status }) => status === 'open');
   const plan: PlannedNotification[] = planFocusNotifications(findCurrentSession(tables.sessions));
   if (device.testReminderAt) plan.push(createAppNotification('test', Date.parse(device.testReminderAt)));
-  plan.push(...planSummaries(openAssignments, tables.settings.homeworkTime, now, cache.summaries));
+  plan.push(...planSummaries(openAssignments, tables, now, cache.summaries));
 
   for (const assignment of openAssignments) {
     const notifications = cache.reminders.get(assignment) ?? planAssignmentNotifications(assignment, tables);

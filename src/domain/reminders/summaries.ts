@@ -1,12 +1,30 @@
 import { compareByDue } from '../assignments/grouping';
-import { findDueStep, getUpNextDayRange, getUpNextReason, type UpNextSource } from '../assignments/upNext';
+import {
+  findDueStep,
+  getUpNextDayRange,
+  getUpNextReason,
+  isStepDue,
+  type UpNextSource,
+} from '../assignments/upNext';
 import { groupBy } from '../collections';
 import { addDays, countDaysBetween, toDateString, toInstant, toTimestamp } from '../dates';
-import type { Assignment } from '../schema';
+import type { Assignment, Subject, Tables } from '../schema';
+import { findById } from '../tables';
 
 /** A step can keep its work up next on every day until a deadline that is years away. */
 const HORIZON_DAY_COUNT = 366;
 const MAX_SECTION_ITEM_COUNT = 10;
+
+export interface SummaryItem {
+  title: string;
+  /** Set if work of another subject in the same section has the same title. */
+  subjectName: string | undefined;
+}
+
+interface DueStepDetails {
+  stepTitle: string;
+  otherStepCount: number;
+}
 
 /** The first of `count` items. */
 export interface SummarySection<Item> {
@@ -19,26 +37,43 @@ export interface SummaryNotification {
   id: string;
   assignmentId: null;
   fireAt: string;
-  dueToday: SummarySection<{ title: string }>;
-  dueTomorrow: SummarySection<{ title: string }>;
-  dueSteps: SummarySection<{ title: string; stepTitle: string }>;
-  advanceNotices: SummarySection<{ title: string; daysLeft: number }>;
+  dueToday: SummarySection<SummaryItem>;
+  dueTomorrow: SummarySection<SummaryItem>;
+  dueSteps: SummarySection<SummaryItem & DueStepDetails>;
+  advanceNotices: SummarySection<SummaryItem & { daysLeft: number }>;
   lateCount: number;
 }
 
 /** By date. An entry is valid while the homework time and the time zone stay the same. */
 export type SummaryCache = Map<string, { candidates: Assignment[]; summary: SummaryNotification | null }>;
 
-function createSection<Item>(
+function createSection<Details>(
   assignments: Assignment[] | undefined = [],
-  toItem: (assignment: Assignment) => Item,
-): SummarySection<Item> {
+  subjects: Subject[],
+  getDetails: (assignment: Assignment) => Details,
+): SummarySection<SummaryItem & Details> {
   const mostUrgent = [...assignments].sort(compareByDue).slice(0, MAX_SECTION_ITEM_COUNT);
-  return { count: assignments.length, items: mostUrgent.map(toItem) };
+  const items = mostUrgent.map((assignment) => {
+    const { title, subjectId } = assignment;
+    const isAmbiguous = mostUrgent.some((other) => other.title === title && other.subjectId !== subjectId);
+    const subjectName = isAmbiguous ? findById(subjects, subjectId)?.name : undefined;
+    return { title, subjectName, ...getDetails(assignment) };
+  });
+  return { count: assignments.length, items };
+}
+
+function getDueStepDetails({ steps = [] }: Assignment, date: string): DueStepDetails {
+  const [first, ...others] = steps.filter((step) => isStepDue(step, date));
+  return { stepTitle: first?.title ?? '', otherStepCount: others.length };
 }
 
 /** What is up next at the moment that the summary fires. Null if nothing is. */
-function createSummary(candidates: Assignment[], date: string, time: string): SummaryNotification | null {
+function createSummary(
+  candidates: Assignment[],
+  subjects: Subject[],
+  date: string,
+  time: string,
+): SummaryNotification | null {
   const timestamp = toTimestamp(date, time);
   const byReason = groupBy(candidates, (assignment) => getUpNextReason(assignment, timestamp));
   byReason.delete(null);
@@ -52,14 +87,10 @@ function createSummary(candidates: Assignment[], date: string, time: string): Su
     id: `summary:${date}`,
     assignmentId: null,
     fireAt: toInstant(timestamp),
-    dueToday: createSection(byReason.get('today'), ({ title }) => ({ title })),
-    dueTomorrow: createSection(byReason.get('tomorrow'), ({ title }) => ({ title })),
-    dueSteps: createSection(withDueStep, (assignment) => ({
-      title: assignment.title,
-      stepTitle: findDueStep(assignment, date)?.title ?? '',
-    })),
-    advanceNotices: createSection(byReason.get('advanceNotice'), ({ title, dueDate }) => ({
-      title,
+    dueToday: createSection(byReason.get('today'), subjects, () => ({})),
+    dueTomorrow: createSection(byReason.get('tomorrow'), subjects, () => ({})),
+    dueSteps: createSection(withDueStep, subjects, (assignment) => getDueStepDetails(assignment, date)),
+    advanceNotices: createSection(byReason.get('advanceNotice'), subjects, ({ dueDate }) => ({
       daysLeft: countDaysBetween(date, dueDate),
     })),
     lateCount: byReason.get('late')?.length ?? 0,
@@ -83,7 +114,7 @@ function haveSameRows(first: Assignment[], second: Assignment[]): boolean {
 /** A summary for each day that has work up next, from the day of `now` on. That day's may have passed. */
 export function planSummaries(
   openAssignments: Assignment[],
-  homeworkTime: string | null,
+  { subjects, settings: { homeworkTime } }: Tables,
   now: Date,
   cache: SummaryCache,
 ): SummaryNotification[] {
@@ -93,7 +124,7 @@ export function planSummaries(
     const date = addDays(today, day);
     const cached = cache.get(date);
     const isCached = cached !== undefined && haveSameRows(cached.candidates, candidates);
-    const summary = isCached ? cached.summary : createSummary(candidates, date, homeworkTime);
+    const summary = isCached ? cached.summary : createSummary(candidates, subjects, date, homeworkTime);
     cache.set(date, { candidates, summary });
     return summary ?? [];
   });

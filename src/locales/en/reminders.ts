@@ -58,12 +58,16 @@ export const reminderStrings = {
     dueTomorrow: 'Due tomorrow: {{list}}',
     steps: 'Today: {{list}}',
     step: '{{stepTitle}} for {{title}}',
+    stepAndMore_one: '{{stepTitle}} and {{count}} more step for {{title}}',
+    stepAndMore_other: '{{stepTitle}} and {{count}} more steps for {{title}}',
+    titleWithSubject: '{{title}} ({{subjectName}})',
     advanceNotice: '{{title}} in {{daysLeft}} days',
     late: '{{count}} to catch up on',
     more: 'and {{count}} more',
   },
   upcoming: {
     title: 'Upcoming reminders',
+    intro: 'You’ll get these if the work isn’t done by then. Tick it off and its reminders go.',
     overCapacity:
       'This phone holds {{capacity}} reminders at a time. Termlark adds the next ones whenever you open it, and tells you if it needs opening.',
     waiting: 'Not set yet',
