@@ -29,9 +29,9 @@ function UpcomingList(): ReactNode {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <UpcomingRow notification={item} isScheduled={scheduledIds.has(item.id)} />}
       ListHeaderComponent={
-        plan.length > capacity ? (
+        plan.length > 0 ? (
           <Text variant="detail" tone="muted">
-            {t('upcoming.overCapacity', { capacity })}
+            {t('upcoming.intro')} {plan.length > capacity && t('upcoming.overCapacity', { capacity })}
           </Text>
         ) : null
       }
@@ -56,7 +56,8 @@ export function UpcomingRemindersScreen(): ReactNode {
       {problem ? (
         <EmptyState
           icon="notifications-off-outline"
-          title={t('upcoming.emptyTitle')}
+          // While scheduling fails, the reminders that the device already holds still fire.
+          title={t(problem === 'off' ? 'upcoming.emptyTitle' : 'reminderProblem.failing.short')}
           message={t(`reminderProblem.${problem}.reminders`)}
         >
           {problem === 'off' && <Button label={t('permission.openSettings')} onPress={system.openSettings} />}
