@@ -29,6 +29,14 @@ test('a tap on the summary opens the list on Up next', async ({ app }) => {
   await expect(app.getRow('Poster')).toBeHidden();
 });
 
+test('the date picker of "Move to…" opens on today for late work', async ({ app, page }) => {
+  await app.launchWithTables({ assignments: [buildAssignment({ dueDate: '2027-02-18' })] });
+  await app.openQuickActions('Algebra sheet');
+  await app.tapButton('Move to…');
+  await app.tapButton('Pick a day');
+  await expect(page.locator('input.picker')).toHaveValue('2027-03-10');
+});
+
 test.describe('with work due tomorrow', () => {
   test.beforeEach(({ app }) => app.launchWithTables(TABLES));
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLatestDate } from '@/domain/dates';
 import { findById } from '@/domain/tables';
+import { useToday } from '@/hooks/useClock';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
 
 import { DateTimeTrigger } from '../ui/DateTimeTrigger';
@@ -21,6 +23,7 @@ interface QuickActionsProps extends QuickActionsTarget {
 export function QuickActions({ assignmentId, sheet, onSheetChange }: QuickActionsProps): ReactNode {
   const { t } = useTranslation();
   const { moveAssignments } = useActions();
+  const today = useToday();
   const assignment = usePlannerState(({ tables }) => findById(tables.assignments, assignmentId));
   if (!assignment) return null;
 
@@ -39,7 +42,7 @@ export function QuickActions({ assignmentId, sheet, onSheetChange }: QuickAction
       <DateTimeTrigger
         label={t('assignments.pickDay')}
         mode="date"
-        value={assignment.dueDate}
+        value={getLatestDate(assignment.dueDate, today)}
         onChange={moveAssignment}
       >
         {(openPicker) =>
