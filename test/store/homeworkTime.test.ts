@@ -1,5 +1,6 @@
 import { createDraft } from '@/domain/assignments/draft';
 import { addDays, getWeekday } from '@/domain/dates';
+import { createEntry } from '@/domain/quickAdd/entry';
 
 import { buildAssignment, buildAssignments } from '../support/builders';
 import { FakePhone, launchPhone, listFireTimes } from '../support/FakePhone';
@@ -127,6 +128,21 @@ describe('on an iPhone with four homeworks every school day', () => {
     await phone.advanceTo('2027-03-10T17:02');
     expect([phone.delivered.length, phone.pending.length]).toEqual([1, 60]);
   });
+});
+
+test.each([
+  ['Maths worksheet', 1],
+  ['Maths essay homework', 1],
+  ['Maths projectile questions', 1],
+  ['Maths essay', 3],
+  ['Maths group project', 3],
+  ['Maths lab report', 3],
+  ['Maths midterm', 7],
+])('"%s" from quick add is first announced %i days ahead', async (title, dayCount) => {
+  const phone = await launchPhone({ settings: { ...SETTINGS, defaultOffsets: [60] } });
+  phone.actions.submitQuickAdd(createEntry(`${title} due 24 March`, phone.clock.now()));
+  await phone.waitUntilIdle();
+  expect(listFireTimes(phone.pending)[0]).toBe(`${addDays('2027-03-24', -dayCount)} 17:00`);
 });
 
 test('a new install reminds an hour before, and at 17:00', async () => {

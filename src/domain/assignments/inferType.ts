@@ -25,6 +25,14 @@ const TYPE_PATTERNS: [AssignmentType, RegExp][] = [
   ['assignment', /\bassignment(?![a-z])/i],
 ];
 
+const MULTI_DAY_WORK =
+  /\b(?:essay|project|coursework|presentation|report|portfolio|dissertation|thesis|(?:research|term) paper)s?\b/i;
+
 export function inferAssignmentType(title: string): AssignmentType | null {
   return TYPE_PATTERNS.find(([, pattern]) => pattern.test(title))?.[0] ?? null;
+}
+
+/** For a title that names no type. Work that takes several days is an assignment, which gets advance notice. */
+export function getDefaultType(title: string): AssignmentType {
+  return MULTI_DAY_WORK.test(title) ? 'assignment' : 'homework';
 }

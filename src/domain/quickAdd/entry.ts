@@ -1,4 +1,5 @@
 import { type AssignmentDraft, createDraft } from '../assignments/draft';
+import { getDefaultType } from '../assignments/inferType';
 import { getDefaultEndDate } from '../assignments/recurrence';
 import type { WallClock } from '../dates';
 import { MAX_TITLE_LENGTH } from '../schema';
@@ -115,7 +116,7 @@ export function createEntryDraft(
     title: truncateText(title, MAX_TITLE_LENGTH),
     notes: title.length > MAX_TITLE_LENGTH ? collapseWhitespace(entry.text) : defaults.notes,
     dueTime,
-    type: type ?? defaults.type,
+    type: type ?? getDefaultType(title),
     priority: priority ?? defaults.priority,
     extraReminders: entry.extraReminders,
     repeat: repeat && { ...repeat, endDate: repeat.endDate ?? getDefaultEndDate(dueDate) },
