@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UpcomingRow } from '@/components/reminders/UpcomingRow';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { collectIds } from '@/domain/tables';
 import { useNow } from '@/hooks/useClock';
 import { usePlannerState, useServices } from '@/hooks/usePlanner';
 import { useReminderProblem } from '@/hooks/useReminderProblem';
-import { Button } from '@/components/ui/Button';
 
 function UpcomingList(): ReactNode {
   const { t } = useTranslation();
