@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Repeat } from '@/domain/assignments/recurrence';
 import { toggleNumber } from '@/domain/collections';
@@ -9,7 +10,7 @@ import { useFormatter } from '@/hooks/usePlanner';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { DateTimeButton } from '../../ui/DateTimeButton';
-import { Field } from '../../ui/Field';
+import { Text } from '../../ui/Text';
 
 interface RepeatFieldsProps {
   value: Repeat | null;
@@ -18,11 +19,12 @@ interface RepeatFieldsProps {
   onChange: (repeat: Repeat | null) => void;
 }
 
+/** Compact, so that the preview below it is in view on a small screen. */
 export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday, locale } = useFormatter();
   return (
-    <>
+    <View className="gap-1">
       <ChipGroup role="radiogroup" aria-label={t('series.repeat')}>
         <Chip role="radio" text={t('frequency.never')} isSelected={!value} onPress={() => onChange(null)} />
         {FREQUENCIES.map((frequency) => (
@@ -36,31 +38,33 @@ export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsPro
         ))}
       </ChipGroup>
       {value && value.frequency !== 'monthly' && (
-        <Field label={t('series.weekdays')}>
-          <ChipGroup className="flex-row flex-wrap gap-x-1">
-            {listWeekdays(locale.firstWeekday).map((weekday) => (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                text={formatWeekday(weekday, 'narrowWeekday')}
-                label={formatWeekday(weekday, 'longWeekday')}
-                isSelected={value.weekdays.includes(weekday)}
-                onPress={() => onChange({ ...value, weekdays: toggleNumber(value.weekdays, weekday) })}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <ChipGroup role="group" aria-label={t('series.weekdays')} className="flex-row flex-wrap gap-x-1">
+          {listWeekdays(locale.firstWeekday).map((weekday) => (
+            <Chip
+              key={weekday}
+              role="checkbox"
+              text={formatWeekday(weekday, 'narrowWeekday')}
+              label={formatWeekday(weekday, 'longWeekday')}
+              isSelected={value.weekdays.includes(weekday)}
+              onPress={() => onChange({ ...value, weekdays: toggleNumber(value.weekdays, weekday) })}
+            />
+          ))}
+        </ChipGroup>
       )}
       {value && (
-        <Field label={t('series.until')}>
+        <View className="flex-row items-center gap-3">
+          <Text variant="detail" weight="semibold" tone="muted">
+            {t('series.until')}
+          </Text>
           <DateTimeButton
+            isBorderless
             mode="date"
             label={t('series.until')}
             value={value.endDate}
             onChange={(endDate) => onChange({ ...value, endDate })}
           />
-        </Field>
+        </View>
       )}
-    </>
+    </View>
   );
 }
