@@ -7,8 +7,11 @@ export interface FormExit {
   isConfirmingDiscard: boolean;
   confirmDiscard(): void;
   cancelDiscard(): void;
-  /** Runs `commit` and leaves without asking. Later calls do nothing, because the screen takes input while it closes. */
-  commitAndClose(commit: () => void, closeScreen?: () => void): void;
+  /**
+   * Runs `commit` and leaves without asking. If it returns false, the store refused the change and the form
+   * stays open. Calls after a commit do nothing, because the screen takes input while it closes.
+   */
+  commitAndClose(commit: () => boolean, closeScreen?: () => void): void;
 }
 
 /** Intercepts every way of leaving a form screen while it has unsaved changes. */
@@ -32,9 +35,8 @@ export function useFormExit(isDirty: boolean): FormExit {
     cancelDiscard: () => setBlockedAction(null),
     commitAndClose(commit, closeScreen = () => navigation.goBack()) {
       if (hasCommitted.current) return;
-      hasCommitted.current = true;
-      commit();
-      closeScreen();
+      hasCommitted.current = commit();
+      if (hasCommitted.current) closeScreen();
     },
   };
 }

@@ -48,7 +48,10 @@ export function describeValidationError(message: string | undefined): string | u
 }
 
 export function describeRefusedChange(error: unknown): string {
-  const messageKey = error instanceof InputError ? error.variant : undefined;
+  if (!(error instanceof InputError)) return t('notice.refused');
+  // An undo can remove the subject that an open form refers to.
+  const lacksSubject = error.code === 'missingReference' && error.variant === 'subjects';
+  const messageKey = lacksSubject ? 'subjectRequired' : error.variant;
   const reason = messageKey && isValidationKey(messageKey) ? t(`validation.${messageKey}`) : '';
   return `${t('notice.refused')} ${reason}`.trim();
 }

@@ -23,7 +23,7 @@ export function MarkRow({ mark }: { mark: Mark }): ReactNode {
     t('marks.weightValue', { weight: mark.weight }),
     formatDate(mark.date),
   ]);
-  const deleteMark = (): void => actions.deleteMark(mark.id);
+  const deleteMark = (): boolean => actions.deleteMark(mark.id);
 
   return (
     <SwipeableRow leftSwipe={{ label: t('common.delete'), icon: 'trash-outline', onCommit: deleteMark }}>

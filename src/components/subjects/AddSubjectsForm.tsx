@@ -27,7 +27,7 @@ export function AddSubjectsForm(): ReactNode {
   const exit = useFormExit(form.formState.isDirty || tickedNames.length > 0);
 
   function saveAndReset(draft: SubjectDraft): void {
-    actions.addSubjects(tickedNames, draft);
+    if (!actions.addSubjects(tickedNames, draft)) return;
     setTickedNames([]);
     form.setFocus('name');
     form.reset(toFormValues(store.getState().tables.subjects), { keepFieldsRef: true });

@@ -17,7 +17,10 @@ function NewSubjectForm({ onCreated }: { onCreated: (subjectId: string) => void 
   const { t } = useTranslation();
   const { addSubject } = useActions();
   const form = useSubjectForm();
-  const submitForm = form.handleSubmit((draft) => onCreated(addSubject(draft)));
+  const submitForm = form.handleSubmit((draft) => {
+    const subjectId = addSubject(draft);
+    if (subjectId) onCreated(subjectId);
+  });
 
   return (
     <FormProvider {...form}>

@@ -14,13 +14,14 @@ import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
 
+/** A boolean result is false if `updateTables` refused the change. */
 export interface AssignmentActions {
-  addAssignment(draft: AssignmentDraft): void;
+  addAssignment(draft: AssignmentDraft): boolean;
   /** `changes` holds only the fields that the student edited. */
-  updateAssignment(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): void;
+  updateAssignment(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): boolean;
   /** Both changes share one Undo. */
-  updateAndToggleCompleted(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): void;
-  deleteAssignment(id: string, scope: SeriesScope): void;
+  updateAndToggleCompleted(id: string, changes: Partial<AssignmentDraft>, scope: SeriesScope): boolean;
+  deleteAssignment(id: string, scope: SeriesScope): boolean;
   toggleCompleted(id: string): void;
   duplicateAssignment(id: string): void;
   postponeAssignment(id: string): void;
@@ -57,16 +58,16 @@ export function createAssignmentActions({ store, services, updateTables }: Store
 
     updateAssignment(id, changes, scope) {
       const original = findAssignment(id);
-      if (!original || Object.keys(changes).length === 0) return;
-      updateTables((tables, write) => applyEdit(tables, original, changes, scope, write), {
+      if (!original || Object.keys(changes).length === 0) return true;
+      return updateTables((tables, write) => applyEdit(tables, original, changes, scope, write), {
         message: t('undo.changed', { name: changes.title ?? original.title }),
       });
     },
 
     updateAndToggleCompleted(id, changes, scope) {
       const original = findAssignment(id);
-      if (!original) return;
-      updateTables(
+      if (!original) return true;
+      return updateTables(
         (tables, write) => {
           const edited = applyEdit(tables, original, changes, scope, write);
           const assignments = edited.assignments.map((row) =>
@@ -80,11 +81,11 @@ export function createAssignmentActions({ store, services, updateTables }: Store
 
     deleteAssignment(id, scope) {
       const assignment = findAssignment(id);
-      if (!assignment) return;
+      if (!assignment) return true;
       const { assignments } = store.getState().tables;
       const following = scope === 'following' ? listOpenFollowingOccurrences(assignments, assignment) : [];
       const ids = [id, ...following.map((occurrence) => occurrence.id)];
-      updateTables((tables) => deleteAssignments(tables, ids), {
+      return updateTables((tables) => deleteAssignments(tables, ids), {
         deletedName: assignment.title,
         otherCount: following.length,
       });

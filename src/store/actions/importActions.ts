@@ -18,8 +18,8 @@ export interface ImportActions {
   /** Resolves to an empty string if there is no text, or the system refuses. */
   readClipboard(): Promise<string>;
   readList(text: string): PickResult<ImportSource>;
-  /** Applies `review` as one change with one undo. */
-  importDeadlines(review: ImportReview, selection: ImportSelection): void;
+  /** Applies `review` as one change with one undo. Returns false if `updateTables` refused it. */
+  importDeadlines(review: ImportReview, selection: ImportSelection): boolean;
 }
 
 export function readCalendarFile(
@@ -68,11 +68,12 @@ export function createImportActions(context: StoreContext, persistence: Persiste
       ]
         .filter(Boolean)
         .join(', ');
-      updateTables(
+      const isSaved = updateTables(
         (tables, write) => applyImport(tables, review, selection, SUBJECT_COLORS, write),
         message === '' ? undefined : { message },
       );
       persistence.requestCopy();
+      return isSaved;
     },
   };
 }

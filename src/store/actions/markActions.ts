@@ -5,16 +5,17 @@ import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
 
+/** A boolean result is false if `updateTables` refused the change. */
 export interface MarkActions {
   /** Adds a mark when `id` is undefined. */
-  saveMark(id: string | undefined, draft: MarkDraft): void;
-  deleteMark(id: string): void;
+  saveMark(id: string | undefined, draft: MarkDraft): boolean;
+  deleteMark(id: string): boolean;
 }
 
 export function createMarkActions({ store, updateTables }: StoreContext): MarkActions {
   return {
     saveMark(id, draft) {
-      updateTables(
+      return updateTables(
         ({ marks, assignments }, { createId }) => {
           // The linked assignment can be deleted while the form is open.
           const assignmentId = findById(assignments, draft.assignmentId)?.id ?? null;
@@ -26,7 +27,8 @@ export function createMarkActions({ store, updateTables }: StoreContext): MarkAc
 
     deleteMark(id) {
       const mark = findById(store.getState().tables.marks, id);
-      if (mark) updateTables((tables) => deleteRows(tables, 'marks', [id]), { deletedName: mark.title });
+      if (!mark) return true;
+      return updateTables((tables) => deleteRows(tables, 'marks', [id]), { deletedName: mark.title });
     },
   };
 }

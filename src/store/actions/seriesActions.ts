@@ -13,9 +13,10 @@ import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';
 
+/** A boolean result is false if `updateTables` refused the change. */
 export interface SeriesActions {
   /** Applies from this occurrence on. A null `repeat` stops the series and keeps this one as a single assignment. */
-  changeRepeat(occurrenceId: string, repeat: Repeat | null): void;
+  changeRepeat(occurrenceId: string, repeat: Repeat | null): boolean;
   extendSeries(occurrenceId: string): void;
 }
 
@@ -29,20 +30,18 @@ export function createSeriesActions({ store, services, updateTables }: StoreCont
       : undefined;
   }
 
-  function saveRepeat(target: SeriesAnchor, repeat: Repeat | null, message: string): void {
-    updateTables(
+  function saveRepeat(target: SeriesAnchor, repeat: Repeat | null, message: string): boolean {
+    return updateTables(
       (tables, write) => applyRepeatPlan(tables, planRepeatChange(target, repeat, write.now), write),
-      {
-        message,
-      },
+      { message },
     );
   }
 
   return {
     changeRepeat(occurrenceId, repeat) {
       const target = findAnchor(occurrenceId);
-      if (!target) return;
-      saveRepeat(
+      if (!target) return true;
+      return saveRepeat(
         target,
         repeat,
         t(repeat ? 'series.changed' : 'series.stopped', { name: target.series.title }),

@@ -15,16 +15,17 @@ import { SUBJECT_COLORS } from '@/theme/colors';
 
 import type { StoreContext } from '../context';
 
+/** A boolean result is false if `updateTables` refused the change. */
 export interface SubjectActions {
-  /** Returns the new subject's id. It has no undo, because an open form then refers to the subject. */
-  addSubject(draft: SubjectDraft): string;
+  /** Returns the new subject's id, or null if refused. It has no undo, because an open form then refers to the subject. */
+  addSubject(draft: SubjectDraft): string | null;
   /** Adds `draft` unless its name is blank, and a subject for each of `names`. */
-  addSubjects(names: string[], draft: SubjectDraft): void;
-  updateSubject(id: string, draft: SubjectDraft): void;
+  addSubjects(names: string[], draft: SubjectDraft): boolean;
+  updateSubject(id: string, draft: SubjectDraft): boolean;
   moveSubject(fromIndex: number, toIndex: number): void;
   /** Moves the subject's items to `targetId`, or deletes them if it is null. */
-  deleteSubject(id: string, targetId: string | null): void;
-  startNewTerm(draft: NewTermDraft, workOutcomes: WorkOutcomes): void;
+  deleteSubject(id: string, targetId: string | null): boolean;
+  startNewTerm(draft: NewTermDraft, workOutcomes: WorkOutcomes): boolean;
 }
 
 export function createSubjectActions({
@@ -38,8 +39,7 @@ export function createSubjectActions({
       // The Return key and the button can both submit a name before the form validates again.
       const subject =
         findSubjectByName(subjects, draft.name) ?? createSubject(subjects, draft, createWriteContext());
-      updateTables(() => ({ subjects: upsertRows(subjects, [subject]) }));
-      return subject.id;
+      return updateTables(() => ({ subjects: upsertRows(subjects, [subject]) })) ? subject.id : null;
     },
 
     addSubjects(names, draft) {
@@ -50,15 +50,15 @@ export function createSubjectActions({
         createWriteContext(),
       );
       const added = subjects.slice(existing.length);
-      if (added[0])
-        updateTables(() => ({ subjects }), {
-          message: t('subjects.added', { name: added[0].name, count: added.length }),
-        });
+      if (!added[0]) return true;
+      return updateTables(() => ({ subjects }), {
+        message: t('subjects.added', { name: added[0].name, count: added.length }),
+      });
     },
 
     updateSubject(id, draft) {
       const fields = toSubjectFields(draft);
-      updateTables(
+      return updateTables(
         ({ subjects }) => ({ subjects: updateWhere(subjects, (subject) => subject.id === id, fields) }),
         { message: t('undo.changed', { name: describeSubject(fields) }) },
       );
@@ -69,10 +69,10 @@ export function createSubjectActions({
 
     deleteSubject(id, targetId) {
       const subject = findById(store.getState().tables.subjects, id);
-      if (subject)
-        updateTables((tables) => deleteSubject(tables, id, targetId), {
-          deletedName: describeSubject(subject),
-        });
+      if (!subject) return true;
+      return updateTables((tables) => deleteSubject(tables, id, targetId), {
+        deletedName: describeSubject(subject),
+      });
     },
 
     startNewTerm: (draft, workOutcomes) =>

@@ -47,8 +47,8 @@ export function SeriesRepeatSheet({
   const warning = <OverrideWarning heading={t('series.lost')} lines={lostOverrides} />;
 
   function saveRepeat(): void {
+    if (!changeRepeat(anchor.id, repeat)) return;
     onClose();
-    changeRepeat(anchor.id, repeat);
     // With unsaved edits, the form asks before it closes.
     if (removed.some(({ id }) => id === anchor.id)) navigation.goBack();
   }
