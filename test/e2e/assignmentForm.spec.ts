@@ -193,6 +193,23 @@ test('Start focus opens the timer with the subject', async ({ app }) => {
   await expect(app.getByRole('heading', /· Maths$/)).toBeVisible();
 });
 
+test('Start focus saves unsaved edits', async ({ app }) => {
+  await openEssay(app);
+  await app.fillField('Title', 'Poetry essay');
+  await app.tapButton('Start focus');
+  await app.openTab('Assignments');
+  await expect(app.getRow('Poetry essay')).toBeVisible();
+});
+
+test('Start focus uses the subject that the form shows', async ({ app }) => {
+  await openEssay(app, { subjects: buildSubjects('Maths', 'Art') });
+  await app.tapButton('Subject: Maths');
+  await app.tapRadio('Art');
+  await app.tapButton('Start focus');
+  await app.tapButton('Start');
+  await expect(app.getByRole('heading', /· Art$/)).toBeVisible();
+});
+
 test('a linked mark is shown and opens', async ({ app }) => {
   await openEssay(app, { marks: [buildMark({ assignmentId: ESSAY.id })] });
   await app.tapButton('Mark: 80/100 · 80.0%');

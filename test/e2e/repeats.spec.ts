@@ -101,6 +101,24 @@ test('a new weekday is announced, saved by the sheet and shown in the open form'
   await expect(app.getByRole('button', /^Spelling, .*Tue 16 Mar/)).toBeVisible();
 });
 
+test('the announcement is in view on a small screen', async ({ app, page }) => {
+  await addWeeklySeries(app);
+  await openOccurrence(app, '18 Mar');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.tapButton(/^Repeat: /);
+  await app.tapCheckbox('Tuesday');
+  await expect(app.getText(/^Adds 2/)).toBeInViewport({ ratio: 1 });
+});
+
+test('Start focus asks the scope of unsaved edits, then opens the timer', async ({ app }) => {
+  await addWeeklySeries(app);
+  await openOccurrence(app, '18 Mar');
+  await app.fillField('Notes', 'List 7');
+  await app.tapButton('Start focus');
+  await app.tapButton('This one');
+  await expect(app.getByRole('button', 'Start')).toBeVisible();
+});
+
 test('removing the weekday of the open occurrence closes its form', async ({ app }) => {
   await startWeeklyRepeat(app);
   await app.tapCheckbox('Monday');

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AssignmentFields } from '@/components/assignmentForm/AssignmentFields';
+import { AssignmentDetails, AssignmentFields } from '@/components/assignmentForm/AssignmentFields';
 import { DeleteAssignmentButton } from '@/components/assignmentForm/DeleteAssignmentButton';
 import { useAssignmentForm } from '@/components/assignmentForm/useAssignmentForm';
 import { Dialog } from '@/components/ui/Dialog';
@@ -16,12 +16,20 @@ import { usePlanner, usePlannerState } from '@/hooks/usePlanner';
 
 import type { ScreenProps } from '../navigation/routes';
 
-interface Submission {
-  changes: Partial<AssignmentDraft>;
-  togglesStatus: boolean;
+interface SubmitOptions {
+  togglesStatus?: boolean;
+  /** Replaces going back. */
+  closeScreen?: () => void;
 }
 
-export function AssignmentEditScreen({ route: { params } }: ScreenProps<'AssignmentEdit'>): ReactNode {
+interface Submission extends SubmitOptions {
+  changes: Partial<AssignmentDraft>;
+}
+
+export function AssignmentEditScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'AssignmentEdit'>): ReactNode {
   const { t } = useTranslation();
   const { store, actions } = usePlanner();
   const original = usePlannerState((state) => findById(state.tables.assignments, params.assignmentId));
@@ -30,17 +38,29 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
   const [pendingSubmission, setPendingSubmission] = useState<Submission | null>(null);
   const isOpen = original?.status === 'open';
 
-  function commitEdit(id: string, { changes, togglesStatus }: Submission, scope: SeriesScope): void {
+  function commitEdit(
+    id: string,
+    { changes, togglesStatus, closeScreen }: Submission,
+    scope: SeriesScope,
+  ): void {
     const update = togglesStatus ? actions.updateAndToggleCompleted : actions.updateAssignment;
-    exit.commitAndClose(() => update(id, changes, scope));
+    exit.commitAndClose(() => update(id, changes, scope), closeScreen);
   }
 
-  function submitDraft(draft: AssignmentDraft, togglesStatus: boolean): void {
+  function submitDraft(draft: AssignmentDraft, options: SubmitOptions = {}): void {
     if (!original) return exit.commitAndClose(() => actions.addAssignment(draft));
-    const submission = { changes: getDraftChanges(toDraft(original), draft), togglesStatus };
+    const submission = { changes: getDraftChanges(toDraft(original), draft), ...options };
     if (needsScope(store.getState().tables.assignments, original, submission.changes))
       setPendingSubmission(submission);
     else commitEdit(original.id, submission, 'single');
+  }
+
+  function submitAndOpenTimer(draft: AssignmentDraft): void {
+    const { subjectId } = draft;
+    submitDraft(draft, {
+      closeScreen: () =>
+        navigation.navigate('Tabs', { screen: 'Focus', params: { subjectId } }, { pop: true }),
+    });
   }
 
   return (
@@ -48,7 +68,7 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
       title={t(params.assignmentId ? 'assignmentForm.editTitle' : 'assignmentForm.newTitle')}
       form={form}
       exit={exit}
-      onSave={(draft) => submitDraft(draft, false)}
+      onSave={(draft) => submitDraft(draft)}
       secondaryButton={
         original && (
           <SubmitButton
@@ -56,12 +76,21 @@ export function AssignmentEditScreen({ route: { params } }: ScreenProps<'Assignm
             label={t(isOpen ? 'assignmentForm.markDone' : 'assignmentForm.reopen')}
             icon={isOpen ? 'checkmark' : 'arrow-undo-outline'}
             className="shrink grow"
-            onSubmit={(draft: AssignmentDraft) => submitDraft(draft, true)}
+            onSubmit={(draft: AssignmentDraft) => submitDraft(draft, { togglesStatus: true })}
           />
         )
       }
     >
       <AssignmentFields original={original} isNew={!params.assignmentId} />
+      {isOpen && (
+        <SubmitButton
+          variant="secondary"
+          icon="timer-outline"
+          label={t('assignmentForm.startFocus')}
+          onSubmit={submitAndOpenTimer}
+        />
+      )}
+      <AssignmentDetails original={original} />
       {original && (
         <DeleteAssignmentButton
           assignment={original}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import { isOccurrence } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
 
-import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { LinkedMarkRow, PriorityRow, RemindersRow, TypeRow } from './DetailRows';
 import { DueFields } from './DueFields';
@@ -29,12 +27,6 @@ export const AssignmentFields = memo(function AssignmentFields({
   isNew,
 }: AssignmentFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function openFocusTimer(subjectId: string): void {
-    navigation.navigate('Tabs', { screen: 'Focus', params: { subjectId } }, { pop: true });
-  }
-
   return (
     <>
       {!isNew && original?.status !== 'open' && <StatusLine assignment={original} />}
@@ -49,23 +41,22 @@ export const AssignmentFields = memo(function AssignmentFields({
         label={t('assignmentForm.notes')}
         placeholder={t('assignmentForm.notesPlaceholder')}
       />
-      <View>
-        <StepsField original={original} />
-        {original?.status === 'open' && (
-          <Button
-            variant="secondary"
-            icon="timer-outline"
-            label={t('assignmentForm.startFocus')}
-            onPress={() => openFocusTimer(original.subjectId)}
-            className="my-3"
-          />
-        )}
-        {original && <LinkedMarkRow assignmentId={original.id} />}
-        <RemindersRow original={original} />
-        <TypeRow />
-        <PriorityRow />
-        {original && isOccurrence(original) ? <SeriesRepeatRow occurrence={original} /> : <DraftRepeatRow />}
-      </View>
+      <StepsField original={original} />
     </>
+  );
+});
+
+/** Memoised for the same reason as `AssignmentFields`. */
+export const AssignmentDetails = memo(function AssignmentDetails({
+  original,
+}: Pick<AssignmentFieldsProps, 'original'>): ReactNode {
+  return (
+    <View>
+      {original && <LinkedMarkRow assignmentId={original.id} />}
+      <RemindersRow original={original} />
+      <TypeRow />
+      <PriorityRow />
+      {original && isOccurrence(original) ? <SeriesRepeatRow occurrence={original} /> : <DraftRepeatRow />}
+    </View>
   );
 });
