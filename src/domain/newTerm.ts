@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { deleteAssignments } from './assignments/deleteAssignments';
-import { getDueTimestamp } from './assignments/due';
 import { setAssignmentStatus } from './assignments/editing';
+import { isOverdue } from './assignments/grouping';
 import { moveAssignmentsToSubject } from './assignments/moveAssignments';
 import {
   type Assignment,
@@ -18,7 +18,8 @@ import { collectIds, upsertRows } from './tables';
 export const SUBJECT_OUTCOMES = ['continue', 'restart', 'end'] as const;
 /** `move` applies to the work of restarted subjects. That of the others is kept. */
 export const WORK_OUTCOMES = ['complete', 'move', 'keep', 'delete'] as const;
-export const WORK_GROUPS = ['overdue', 'upcoming'] as const;
+/** `overdue` and `upcoming` are the open work of the subjects that are archived. */
+export const WORK_GROUPS = ['overdue', 'upcoming', 'continuedOverdue'] as const;
 
 export type SubjectOutcome = (typeof SUBJECT_OUTCOMES)[number];
 export type WorkOutcome = (typeof WORK_OUTCOMES)[number];
@@ -64,17 +65,20 @@ export function createNewTermSchema(subjects: Subject[]): z.ZodType<NewTermDraft
 }
 
 export function groupOpenWork(
-  assignments: Assignment[],
-  subjects: Subject[],
+  { assignments, subjects }: Tables,
+  draft: NewTermDraft,
   now: number,
 ): Record<WorkGroup, Assignment[]> {
-  const subjectIds = collectIds(subjects);
-  const openWork = assignments.filter(
-    ({ status, subjectId }) => status === 'open' && subjectIds.has(subjectId),
-  );
+  function listOpenWork(...outcomes: SubjectOutcome[]): Assignment[] {
+    const subjectIds = collectIds(listSubjectsWithOutcome(subjects, draft, ...outcomes));
+    return assignments.filter(({ status, subjectId }) => status === 'open' && subjectIds.has(subjectId));
+  }
+
+  const archivedWork = listOpenWork('restart', 'end');
   return {
-    overdue: openWork.filter((assignment) => getDueTimestamp(assignment) < now),
-    upcoming: openWork.filter((assignment) => getDueTimestamp(assignment) >= now),
+    overdue: archivedWork.filter((assignment) => isOverdue(assignment, now)),
+    upcoming: archivedWork.filter((assignment) => !isOverdue(assignment, now)),
+    continuedOverdue: listOpenWork('continue').filter((assignment) => isOverdue(assignment, now)),
   };
 }
 

@@ -76,3 +76,24 @@ test('carrying every subject on says that nothing would change', async ({ app })
   await app.tapButton('Next');
   await expect(app.getText(/^Every subject carries on/)).toBeVisible();
 });
+
+test.describe('overdue work of a continued subject', () => {
+  test.beforeEach(async ({ app }) => {
+    await chooseOption(app, 'Maths', 'Carry on');
+    await app.tapButton('Next');
+  });
+
+  test('stays open by default', async ({ app }) => {
+    await app.tapButton('Start the new term');
+    await app.restart();
+    await expect(app.getRow('Algebra sheet')).toContainText('88 days late');
+  });
+
+  test('is completed on request', async ({ app }) => {
+    await chooseOption(app, '1 overdue in a subject that carries on', 'Mark done');
+    await app.tapButton('Start the new term');
+    await app.restart();
+    await expect(app.getByRole('button', 'Completed, 1')).toBeVisible();
+    await expect(app.getRow('Algebra sheet')).toBeHidden();
+  });
+});

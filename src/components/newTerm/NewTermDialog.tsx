@@ -22,19 +22,20 @@ interface NewTermDialogProps {
   onClose: () => void;
 }
 
-/** Summarises the draft, and asks what happens to the open work of the subjects that it archives. */
+/** Summarises the draft, and asks what happens to the open work of the term that ends. */
 export function NewTermDialog({ draft, onConfirm, onClose }: NewTermDialogProps): ReactNode {
   const { t } = useTranslation();
   // A snapshot, so that work which becomes overdue meanwhile stays in the group that was shown.
   const [{ tables, now }] = useState(usePlanner().store.getState);
   const endedSubjects = listSubjectsWithOutcome(tables.subjects, draft, 'restart', 'end');
   const restartedIds = collectIds(listSubjectsWithOutcome(tables.subjects, draft, 'restart'));
-  const openWork = groupOpenWork(tables.assignments, endedSubjects, now);
+  const openWork = groupOpenWork(tables, draft, now);
   const countMovable = (group: WorkGroup): number =>
     openWork[group].filter(({ subjectId }) => restartedIds.has(subjectId)).length;
   const [outcomes, setOutcomes] = useState<Record<WorkGroup, WorkOutcome>>({
     overdue: 'complete',
     upcoming: countMovable('upcoming') > 0 ? 'move' : 'keep',
+    continuedOverdue: 'keep',
   });
 
   function confirmOutcomes(): void {
