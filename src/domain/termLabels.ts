@@ -1,6 +1,6 @@
 import { toDateString, toWallClock } from './dates';
-import type { Tables } from './schema';
-import { listActiveSubjects } from './subjects';
+import type { Subject, Tables } from './schema';
+import { findSubjectByName, listActiveSubjects } from './subjects';
 import { collectIds } from './tables';
 
 /** August. */
@@ -14,16 +14,27 @@ function getSchoolYearStart(date: string): number {
   return getYear(date) - (Number(date.slice(5, 7)) < SCHOOL_YEAR_START_MONTH ? 1 : 0);
 }
 
-/** The dates up to today on which the active subjects were created, had work due or got a mark, sorted. */
+/** The latest day on which an active subject replaced an archived one of the same name. */
+function findTermStart(subjects: Subject[]): string | undefined {
+  return subjects
+    .filter(({ archived }) => archived)
+    .flatMap(({ name }) => findSubjectByName(subjects, name) ?? [])
+    .map(({ createdAt }) => toWallClock(createdAt).date)
+    .sort()
+    .at(-1);
+}
+
+/** The dates of this term on which the active subjects were created, had work due or got a mark, sorted. */
 function listActivityDates({ subjects, assignments, marks }: Tables, today: string): string[] {
   const activeSubjects = listActiveSubjects(subjects);
   const activeIds = collectIds(activeSubjects);
+  const termStart = findTermStart(subjects);
   return [
     ...activeSubjects.map(({ createdAt }) => toWallClock(createdAt).date),
     ...assignments.filter(({ subjectId }) => activeIds.has(subjectId)).map(({ dueDate }) => dueDate),
     ...marks.filter(({ subjectId }) => activeIds.has(subjectId)).map(({ date }) => date),
   ]
-    .filter((date) => date <= today)
+    .filter((date) => date <= today && (termStart === undefined || date >= termStart))
     .sort();
 }
 
@@ -39,7 +50,7 @@ function formatPeriod(firstDate: string, lastDate: string): string {
     : formatYears(getYear(firstDate), getYear(lastDate));
 }
 
-/** An unused label for the period that the active subjects cover. A year's later terms are numbered from 2. */
+/** An unused label for the term that is ending. A year's later terms are numbered from 2. */
 export function suggestTermLabel(
   tables: Tables,
   now: number,

@@ -34,3 +34,15 @@ test('later terms of the same year are numbered', () => {
     '2026–27 #3',
   );
 });
+
+test('the label leaves out the earlier term of a continued subject', () => {
+  const tables = buildTables({
+    subjects: [
+      buildSubject({ id: 'art', name: 'Art', createdAt: '2026-09-01T10:00:00.000Z' }),
+      buildSubject({ id: 'archived', archived: true, termLabel: '2026–27' }),
+      buildSubject({ createdAt: '2027-09-06T10:00:00.000Z' }),
+    ],
+    assignments: [buildAssignment({ dueDate: '2028-06-10' })],
+  });
+  expect(suggestTermLabel(tables, getLocalDate('2028-09-04T12:00').getTime(), String)).toBe('2027–28');
+});
