@@ -7,7 +7,12 @@ import { buildAssignment, buildSubjects, getLocalDate } from '../support/builder
 
 const ASSIGNMENTS = [
   buildAssignment({ id: 'title', title: 'Résumé (draft)', status: 'completed', dueDate: '2027-03-10' }),
-  buildAssignment({ id: 'notes', notes: 'Ask about Søren’s PROOF', type: 'exam', dueDate: '2027-04-19' }),
+  buildAssignment({
+    id: 'notes',
+    notes: 'Ask about Søren’s PROOF, pages 4–6',
+    type: 'exam',
+    dueDate: '2027-04-19',
+  }),
   buildAssignment({
     id: 'step',
     steps: [{ id: '1', title: 'Proofread Ohms law', done: false }],
@@ -41,6 +46,7 @@ test.each([
   ['(draft', ['title']],
   ["soren's", ['notes']],
   ['sorens', ['notes']],
+  ['4-6', ['notes']],
   ['ohm’s', ['step']],
   ['ohm´s', ['step']],
   ['próof', ['notes', 'step']],

@@ -3,6 +3,7 @@ import type { Assignment } from '../schema';
 import { foldText } from '../text';
 
 const APOSTROPHES = /['‘’ʼ`´]/g;
+const DASHES = /[‐‑–—]/g;
 const WORD_SEPARATORS = /[\s,·]+/;
 
 /** The localised text that a row shows beside its title. */
@@ -13,7 +14,7 @@ export interface RowLabels {
 }
 
 function normalizeText(text: string): string {
-  return foldText(text.replace(APOSTROPHES, ''));
+  return foldText(text.replace(APOSTROPHES, '').replace(DASHES, '-'));
 }
 
 function splitWords(text: string): string[] {
