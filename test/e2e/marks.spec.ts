@@ -116,3 +116,10 @@ test('a secured target says so until an input changes', async ({ app }) => {
   await app.fillField('Target (%)', '90');
   await expect(app.getText('Target already secured')).toBeHidden();
 });
+
+test('without marks, the Marks tab has one button that adds one', async ({ app }) => {
+  await app.launchWithTables();
+  await app.openTab('Marks');
+  await expect(app.getText('No marks yet')).toBeVisible();
+  await expect(app.getByRole('button', /^Add .*mark$/)).toHaveCount(1);
+});

@@ -55,7 +55,9 @@ export function MarksScreen(): ReactNode {
         initialNumToRender={1}
         ListHeaderComponent={header}
       />
-      <FloatingAddButton label={t('marks.add')} onPress={() => navigation.navigate('MarkEdit', {})} />
+      {active.markCount > 0 && (
+        <FloatingAddButton label={t('marks.add')} onPress={() => navigation.navigate('MarkEdit', {})} />
+      )}
     </Screen>
   );
 }

@@ -29,10 +29,12 @@ export function SubjectMarksScreen({ navigation, route }: ScreenProps<'SubjectMa
           <AverageCard subjectId={subjectId} average={weightedAverage(marks)} markCount={marks.length} />
         }
       />
-      <FloatingAddButton
-        label={t('marks.add')}
-        onPress={() => navigation.navigate('MarkEdit', { subjectId })}
-      />
+      {marks.length > 0 && (
+        <FloatingAddButton
+          label={t('marks.add')}
+          onPress={() => navigation.navigate('MarkEdit', { subjectId })}
+        />
+      )}
     </Screen>
   );
 }

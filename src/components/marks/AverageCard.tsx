@@ -35,7 +35,7 @@ export function AverageCard({ average, markCount, subjectId }: AverageCardProps)
           </Text>
           <Button
             icon="add"
-            label={t('marks.addFirst')}
+            label={t('marks.add')}
             className="-mb-2 mt-3 self-stretch"
             onPress={() => navigation.navigate('MarkEdit', { subjectId })}
           />

@@ -9,7 +9,6 @@ export const markStrings = {
     weightValue: 'Weight {{weight}}',
     emptyTitle: 'No marks yet',
     emptyMessage: 'Add one when you get a result back, and your average will show here.',
-    addFirst: 'Add a mark',
   },
   markForm: {
     newTitle: 'New mark',
