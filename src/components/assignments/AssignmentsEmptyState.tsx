@@ -29,14 +29,14 @@ function FirstAssignmentPrompt({ onAdd }: Pick<EmptyStateHandlers, 'onAdd'>): Re
       message={t(subject ? 'assignments.nothingYet.exampleIntro' : 'assignments.nothingYet.message')}
     >
       {subject && (
-        <View className="mb-4 max-w-full rounded-field border border-dashed border-controlOutline px-4 py-2.5">
+        <View className="mb-1 max-w-full rounded-field border border-dashed border-controlOutline px-4 py-2.5">
           <Text className="text-center">
             {t('assignments.nothingYet.example', { subject: subject.name })}
           </Text>
         </View>
       )}
       <Button icon="add" label={t('assignments.add')} onPress={onAdd} />
-      <Text variant="caption" tone="muted" className="mt-8 text-center">
+      <Text variant="caption" tone="muted" className="mt-4 text-center">
         {t('assignments.nothingYet.importIntro')}
       </Text>
       <View className="max-w-full flex-row flex-wrap justify-center gap-x-2">
