@@ -86,8 +86,11 @@ export function CropEditor({
             <View aria-hidden pointerEvents="none" className="absolute" style={imageStyle}>
               <Image source={{ uri: photo.uri }} cachePolicy="memory" style={{ flex: 1 }} />
             </View>
-            <View aria-hidden pointerEvents="none" className="flex-1 items-center justify-center bg-scrim">
-              <ClockDigits seconds={TIMER_PRESETS[0].focusMinutes * 60} pageWidth={frameWidth} />
+            <View aria-hidden pointerEvents="none" className="flex-1 bg-scrim">
+              {/* On the Focus tab, the controls push the clock above the centre. */}
+              <View className="h-4/5 items-center justify-center">
+                <ClockDigits seconds={TIMER_PRESETS[0].focusMinutes * 60} pageWidth={frameWidth} />
+              </View>
             </View>
           </View>
         </GestureDetector>
