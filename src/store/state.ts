@@ -30,8 +30,8 @@ export type NavigationRequest =
 export interface TickHold {
   /** The table as it was before the ticks. */
   listedAssignments: Assignment[];
-  /** The table that the latest tick produced. */
-  storedAssignments: Assignment[];
+  /** The table that the latest tick produced. Null while that tick is being written. */
+  storedAssignments: Assignment[] | null;
   toggledIds: string[];
   /** True while the rows animate out. */
   isExiting: boolean;

@@ -4,7 +4,8 @@ import type { PlannerState, TickHold } from './state';
 
 /** Any other change to the assignments, such as an undo, ends the hold. */
 export function getActiveTickHold({ tickHold, tables }: PlannerState): TickHold | null {
-  return tickHold?.storedAssignments === tables.assignments ? tickHold : null;
+  const stored = tickHold?.storedAssignments;
+  return stored === null || stored === tables.assignments ? tickHold : null;
 }
 
 export function getListedAssignments(state: PlannerState): Assignment[] {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import Toast from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, usePlannerState, useServices } from '@/hooks/usePlanner';
+import type { PlannerState } from '@/store/state';
 import type { UndoEntry } from '@/store/undoStack';
 import { FLOATING_SHADOW } from '@/theme/colors';
 import { TRANSITION } from '@/theme/motion';
@@ -14,6 +15,11 @@ import { UnlockBanner } from '../achievements/UnlockBanner';
 import { Button } from '../ui/Button';
 import { Text, type Tone } from '../ui/Text';
 import { ToastPositioner } from './ToastPositioner';
+
+/** The change that a toast reports is painted before the toast. */
+function useDeferredState<Value>(selector: (state: PlannerState) => Value): Value {
+  return useDeferredValue(usePlannerState(selector));
+}
 
 function ToastMessage({
   message,
@@ -48,7 +54,7 @@ function ToastMessage({
   );
 }
 
-function UndoMessage({ entry: { label } }: { entry: UndoEntry }): ReactNode {
+const UndoMessage = memo(function UndoMessage({ entry: { label } }: { entry: UndoEntry }): ReactNode {
   const { t } = useTranslation();
   const { undoLastAction } = useActions();
   const message =
@@ -64,7 +70,7 @@ function UndoMessage({ entry: { label } }: { entry: UndoEntry }): ReactNode {
       <Button variant="plain" label={t('common.undo')} onPress={undoLastAction} />
     </ToastMessage>
   );
-}
+});
 
 function NoticeMessage({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
@@ -87,11 +93,11 @@ function NoticeMessage({ message }: { message: string }): ReactNode {
 /** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
 function ToastStack({ onResize }: { onResize: (height: number) => void }): ReactNode {
   const { t } = useTranslation();
-  const notice = usePlannerState((state) => state.notice);
+  const notice = useDeferredState((state) => state.notice);
   const hasSaveFailed = usePlannerState((state) => state.hasSaveFailed);
   const unlockedKey = usePlannerState((state) => state.pendingUnlocks[0]);
-  const undoEntry = usePlannerState((state) => state.undoStack.at(-1));
-  const undoCount = usePlannerState((state) => state.undoStack.length);
+  const undoStack = useDeferredState((state) => state.undoStack);
+  const undoEntry = undoStack.at(-1);
 
   return (
     <View
@@ -103,16 +109,13 @@ function ToastStack({ onResize }: { onResize: (height: number) => void }): React
       {hasSaveFailed && <ToastMessage tone="danger" message={t('notice.saveFailed')} />}
       {notice !== null && <NoticeMessage message={notice} />}
       {/* A new key mounts a new alert, so a second action with the same text is announced too. */}
-      {undoEntry && <UndoMessage key={`${undoCount}:${undoEntry.expiresAt}`} entry={undoEntry} />}
+      {undoEntry && <UndoMessage key={`${undoStack.length}:${undoEntry.expiresAt}`} entry={undoEntry} />}
     </View>
   );
 }
 
-/** The store decides what shows and for how long. The library slides it in. */
-export function ToastHost(): ReactNode {
-  const [stackHeight, setStackHeight] = useState(0);
-  const duration = useReducedMotion() ? 0 : TRANSITION.duration;
-  const isVisible = usePlannerState(
+function ToastVisibility(): ReactNode {
+  const isVisible = useDeferredState(
     (state) =>
       state.hasSaveFailed ||
       state.notice !== null ||
@@ -124,6 +127,14 @@ export function ToastHost(): ReactNode {
     if (isVisible) Toast.show({});
     else Toast.hide();
   }, [isVisible]);
+
+  return null;
+}
+
+/** The store decides what shows and for how long. The library slides it in. */
+export function ToastHost(): ReactNode {
+  const [stackHeight, setStackHeight] = useState(0);
+  const duration = useReducedMotion() ? 0 : TRANSITION.duration;
 
   return (
     <ToastPositioner toastHeight={stackHeight}>
@@ -138,6 +149,7 @@ export function ToastHost(): ReactNode {
         avoidKeyboard={false}
         bottomOffset={0}
       />
+      <ToastVisibility />
     </ToastPositioner>
   );
 }

@@ -28,16 +28,19 @@ export function createTickActions(
       const before = store.getState();
       const activeHold = getActiveTickHold(before);
       const extendedHold = activeHold?.isExiting ? null : activeHold;
-      toggleCompleted(id);
-      const storedAssignments = store.getState().tables.assignments;
-      if (storedAssignments === before.tables.assignments) return;
-
-      const tickHold = {
+      const pendingHold = {
         listedAssignments: extendedHold?.listedAssignments ?? before.tables.assignments,
-        storedAssignments,
+        storedAssignments: null,
         toggledIds: toggleItem(extendedHold?.toggledIds ?? [], id),
         isExiting: false,
       };
+      // The hold starts before the write, so that no list sees the new table and schedules a render.
+      store.setState({ tickHold: pendingHold });
+      toggleCompleted(id);
+
+      const storedAssignments = store.getState().tables.assignments;
+      if (storedAssignments === before.tables.assignments) return store.setState({ tickHold: activeHold });
+      const tickHold = { ...pendingHold, storedAssignments };
       store.setState({ tickHold });
       timer.start(() => startExit(tickHold), TICK_HOLD_MS);
     },
