@@ -25,7 +25,7 @@ export function useRowSource(): (assignment: Assignment) => RowSource {
     return (assignment) => ({
       assignment,
       subject: subjectsById.get(assignment.subjectId),
-      isOverdue: isOverdue(assignment, now),
+      isOverdue: assignment.dueDate <= today && isOverdue(assignment, now),
       isLastOccurrence: lastOccurrenceIds.has(assignment.id),
       today,
       formatter,

@@ -1,5 +1,7 @@
 import { createInstance } from 'i18next';
 
+import { memoize } from '@/domain/collections';
+
 import { en } from './en';
 
 declare module 'i18next' {
@@ -18,5 +20,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside React. Components use `useTranslation`. */
-export const t = i18n.t;
+type Translate = (key: string, options?: object) => string;
+
+const translate = i18n.t as Translate;
+const translateKey = memoize((key: string) => translate(key));
+
+/** For code outside React, and for list rows. The language never changes, so strings without values are cached. */
+export const t = ((key: string, options?: object) =>
+  options ? translate(key, options) : translateKey(key)) as typeof i18n.t;

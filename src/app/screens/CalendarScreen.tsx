@@ -20,6 +20,9 @@ import { useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
 import { getListedAssignments } from '@/store/tickHold';
 
+/** The rows that fit under the month grid on a phone. */
+const VISIBLE_ROW_COUNT = 4;
+
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,6 +52,7 @@ export function CalendarScreen(): ReactNode {
     <Screen isTab isScrollable={false}>
       <AssignmentList
         items={items}
+        initialItemCount={VISIBLE_ROW_COUNT}
         header={
           <>
             <MonthSwitcher date={selectedDate} onChange={setPickedDate} />

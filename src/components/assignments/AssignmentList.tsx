@@ -13,6 +13,9 @@ import { QuickActions, type QuickActionsTarget } from './QuickActions';
 
 interface AssignmentListProps {
   items: ListItem[];
+  /** How many items the first frame has. The rest follow. */
+  initialItemCount: number;
+  getItemKey?: (item: ListItem) => string;
   /** The assignments whose rows are about to be removed from `items`. */
   exitingIds?: string[];
   header?: ReactElement | null;
@@ -22,6 +25,8 @@ interface AssignmentListProps {
 
 export function AssignmentList({
   items,
+  initialItemCount,
+  getItemKey,
   exitingIds,
   header,
   renderSectionItem,
@@ -68,6 +73,8 @@ export function AssignmentList({
       <List
         ref={ref}
         data={items}
+        initialNumToRender={initialItemCount}
+        keyExtractor={getItemKey}
         renderItem={renderItem}
         ListHeaderComponent={header}
         onScrollBeginDrag={Keyboard.dismiss}

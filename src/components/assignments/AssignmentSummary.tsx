@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
 import type { RowText } from '@/locales/listDescriptions';
@@ -7,6 +7,22 @@ import type { RowText } from '@/locales/listDescriptions';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Countdown } from './Countdown';
+
+// Rows mount by the dozen, so their views skip NativeWind's wrapper.
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  completedTitle: { textDecorationLine: 'line-through' },
+  detailLine: { flexDirection: 'row', gap: 6 },
+  dot: { marginTop: 4, width: 10, height: 10, borderRadius: 5 },
+  details: { flex: 1 },
+});
 
 interface AssignmentSummaryProps {
   assignment: Assignment;
@@ -22,24 +38,22 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="grow basis-3/5 flex-row items-center gap-1.5">
-          {type === 'exam' && <Icon name="school" size={18} tone={typeTone} />}
-          {type === 'assessment' && <Icon name="school-outline" size={18} tone={typeTone} />}
-          <Text
-            weight="semibold"
-            tone={isCompleted ? 'muted' : 'ink'}
-            numberOfLines={3}
-            className={`shrink ${isCompleted ? 'line-through' : 'no-underline'}`}
-          >
-            {title}
-          </Text>
-        </View>
+      <View cssInterop={false} style={styles.titleLine}>
+        {type === 'exam' && <Icon name="school" size={18} tone={typeTone} />}
+        {type === 'assessment' && <Icon name="school-outline" size={18} tone={typeTone} />}
+        <Text
+          weight="semibold"
+          tone={isCompleted ? 'muted' : 'ink'}
+          numberOfLines={3}
+          style={[styles.title, isCompleted && styles.completedTitle]}
+        >
+          {title}
+        </Text>
         {!isCompleted && <Countdown assignment={assignment} />}
       </View>
-      <View className="flex-row gap-1.5">
-        <View className="mt-1 h-2.5 w-2.5 rounded-full" style={{ backgroundColor: subjectColor }} />
-        <Text variant="caption" tone="muted" className="flex-1">
+      <View cssInterop={false} style={styles.detailLine}>
+        <View cssInterop={false} style={[styles.dot, { backgroundColor: subjectColor }]} />
+        <Text variant="caption" tone="muted" style={styles.details}>
           {text.details}
         </Text>
         {priority === 'high' && <Icon name="flag" size={16} tone="danger" />}

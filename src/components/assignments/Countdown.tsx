@@ -17,7 +17,7 @@ function getUrgencyTone(assignment: Assignment, now: number): Tone {
 export function Countdown({ assignment }: { assignment: Assignment }): ReactNode {
   const now = useCurrentMinute();
   return (
-    <Text variant="caption" weight="semibold" tone={getUrgencyTone(assignment, now)} className="text-right">
+    <Text variant="caption" weight="semibold" tone={getUrgencyTone(assignment, now)}>
       {describeCountdown(assignment, now)}
     </Text>
   );

@@ -7,6 +7,7 @@ import { type AssignmentFilter, isFilterActive } from '@/domain/assignments/filt
 import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
 import { useAssignmentList } from '@/hooks/useAssignmentList';
 import { usePlannerState } from '@/hooks/usePlanner';
+import { SCREEN_ITEM_COUNT, useRecycledItems } from '@/hooks/useRecycledItems';
 import { getExitingIds } from '@/store/tickHold';
 
 import { Disclosure } from '../ui/Disclosure';
@@ -29,12 +30,13 @@ export function GroupedAssignments({
   const navigation = useNavigation();
   const listRef = useRef<FlatList<ListItem>>(null);
   const { items, emptyReason, toggleExpanded } = useAssignmentList(filter, query);
+  const recycledItems = useRecycledItems(items, filter);
   const exitingIds = usePlannerState(getExitingIds);
   const openCatchUp = useCallback(() => navigation.navigate('CatchUp', { filter }), [navigation, filter]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [filter, query]);
 
   function renderHeader(): ReactElement | null {
     if (emptyReason) return <AssignmentsEmptyState reason={emptyReason} {...emptyStateHandlers} />;
@@ -67,10 +69,9 @@ export function GroupedAssignments({
 
   return (
     <AssignmentList
-      // A filter replaces most rows. A new list paints one screen of them first, instead of its whole window.
-      key={JSON.stringify(filter)}
       ref={listRef}
-      items={items}
+      {...recycledItems}
+      initialItemCount={SCREEN_ITEM_COUNT}
       exitingIds={exitingIds}
       header={renderHeader()}
       renderSectionItem={renderSectionItem}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DaySummary } from '@/domain/assignments/daySummary';
 import type { Formatter } from '@/locales/formatter';
@@ -11,6 +11,12 @@ import { Touchable } from '../ui/Touchable';
 import { DayStatusIcon } from './DayStatusIcon';
 
 const MAX_DOT_COUNT = 3;
+
+// A month has up to a hundred dots, so they skip NativeWind's wrapper.
+const styles = StyleSheet.create({
+  dots: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: 2 },
+  dot: { width: 7, height: 7, borderRadius: 3.5, borderWidth: 1.5 },
+});
 
 interface DayCellProps {
   date: string;
@@ -49,12 +55,12 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
         {Number(date.slice(8))}
       </Text>
       {summary && (
-        <View className="h-3 flex-row items-center gap-0.5 pt-0.5">
+        <View cssInterop={false} style={styles.dots}>
           {summary.subjects.slice(0, MAX_DOT_COUNT).map(({ subject: { id, color }, hasOpenWork }) => (
             <View
               key={id}
-              className="h-[7px] w-[7px] rounded-full border-[1.5px]"
-              style={{ borderColor: color, backgroundColor: hasOpenWork ? color : undefined }}
+              cssInterop={false}
+              style={[styles.dot, { borderColor: color, backgroundColor: hasOpenWork ? color : undefined }]}
             />
           ))}
           {summary.subjects.length > MAX_DOT_COUNT && <Icon name="add" size={11} />}

@@ -95,7 +95,7 @@ export function SwipeableRow({
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View ref={containerRef} collapsable={false}>
+      <View ref={containerRef} cssInterop={false} collapsable={false}>
         {direction !== 0 && revealedAction && (
           <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
         )}
