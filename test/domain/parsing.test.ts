@@ -41,7 +41,9 @@ describe('findDates', () => {
 
 describe('matchSubject', () => {
   const subjects = buildSubjects(
+    'Algebra 2',
     'AP Biology',
+    'AP US History',
     'Calculus I',
     'Calculus II',
     'CHEM 101',
@@ -49,6 +51,7 @@ describe('matchSubject', () => {
     'English Language',
     'Graphics',
     'IT',
+    'Modern Studies',
     'Physics',
     'Physical Education',
     'Thermodynamics',
@@ -56,6 +59,9 @@ describe('matchSubject', () => {
 
   test.each([
     ['bio poster', 'AP Biology'],
+    ['algebra 3.4 worksheet', 'Algebra 2'],
+    ['APUSH ch 7', 'AP US History'],
+    ['englit essay', 'English Literature'],
     ['calc 2 set', 'Calculus II'],
     ['chemistry lab', 'CHEM 101'],
     ['eng lit essay', 'English Literature'],
@@ -73,6 +79,7 @@ describe('matchSubject', () => {
     'CHEM 102 lab',
     'graph the results',
     'finish it',
+    'read most of the book',
     'biography of Darwin',
   ])('"%s" names no single subject', (text) => {
     expect(matchSubject(text, subjects)).toBeUndefined();

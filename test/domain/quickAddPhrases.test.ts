@@ -22,6 +22,7 @@ test.each([
   ['tonight at 8', '03-10', '20:00'],
   ['tonight 9:30', '03-10', '21:30'],
   ['by 11:59 tonight', '03-10', '23:59'],
+  ['today before 5', '03-10', '17:00'],
   ['today by 9', '03-10', '21:00'],
   ['tonight at 12', '03-10', '23:59'],
   ['tonight 1am', '03-11', '01:00'],
@@ -62,6 +63,10 @@ test.each([
   ['Maths test friday 2nd period', 'Maths test 2nd period', '03-12'],
   ['Maths exam fri 9am room 204', 'Maths exam room 204', '03-12'],
   ['Maths Homework Friday', 'Maths Homework', '03-12'],
+  ['Read Macbeth Friday', 'Read Macbeth', '03-12'],
+  ['Essay on Animal Farm Mon 5pm', 'Essay on Animal Farm', '03-15'],
+  ['Email Mr Jones Tomorrow', 'Email Mr Jones', '03-11'],
+  ['Paint a still life sun', 'Paint a still life', '03-14'],
   ['Maths - fri - sheet', 'Maths - sheet', '03-12'],
   ['Quiz 1 March 16', 'Quiz 1', '03-16'],
   ['Sheet 4 - 19 March', 'Sheet 4', '03-19'],
@@ -140,7 +145,8 @@ test.each([
   ['Maths simplify 3/4', '03-04'],
   ['Spanish poem for March 8', '03-08'],
   ['Read Friday Night Lights', '03-12'],
-  ['Notes on Casual Friday', '03-12'],
+  ['Design Casual Friday poster', '03-12'],
+  ['Notes on Black Friday', '03-12'],
   ['Art of War by Sun Tzu', '03-14'],
   ["revise for tomorrow's test", '03-11'],
   ['draft mon, final fri', '03-12'],
@@ -157,8 +163,17 @@ test.each([
   });
 });
 
-test('suggests a doubtful time without taking it', () => {
-  expect(parseLine('Ratios 2:30 fri')).toMatchObject({ dueTime: null, suggestedTime: '14:30' });
+test.each([
+  ['Ratios 2:30 fri', '14:30'],
+  ['Spanish mock 9.30 on the 22nd', '09:30'],
+  ['Maths worksheet 3.10 tomorrow', '15:10'],
+  ['Maths test at 9 in room 4 friday', '09:00'],
+])('suggests the time in "%s" without taking it', (text, suggestedTime) => {
+  expect(parseLine(text)).toMatchObject({ dueTime: null, suggestedTime });
+});
+
+test('a labelled section number is not a time', () => {
+  expect(parseLine('Maths ex 4.10 tomorrow')).toMatchObject({ dueTime: null, suggestedTime: null });
 });
 
 test.each([
@@ -242,17 +257,30 @@ describe('with Maths lessons on Monday and Thursday', () => {
     expect(parseLine(text, options)).toMatchObject({ title: 'Maths p42', dueDate });
   });
 
+  test.each(['Maths in the 19th century', 'Maths 2nd sheet', 'Maths revise for 20 minutes'])(
+    '"%s" defaults to the next lesson',
+    (text) => {
+      expect(parseLine(text, options).dueDate).toBe('2027-03-11');
+    },
+  );
+
   test('on a lesson day, the next lesson is the following one', () => {
     const now = getLocalDate('2027-03-11T09:00');
     expect(parseLine('Maths p42', { ...options, now }).dueDate).toBe('2027-03-15');
   });
 
-  test.each(['Maths midterm 3/24', 'Maths exam 4/5/0227', 'Maths exam 4pm', 'Maths project after half term'])(
-    '"%s" does not default to the next lesson',
-    (text) => {
-      expect(parseLine(text, options).dueDate).toBeNull();
-    },
-  );
+  test.each([
+    'Maths midterm 3/24',
+    'Maths exam 4/5/0227',
+    'Maths exam 4pm',
+    'Maths project after half term',
+    'Maths sheet by 20.03',
+    'Maths sheet for the 20',
+    'Maths test 20th bring a ruler',
+    'Maths project 2wks',
+  ])('"%s" does not default to the next lesson', (text) => {
+    expect(parseLine(text, options).dueDate).toBeNull();
+  });
 });
 
 test('a line over the limit is not parsed', () => {

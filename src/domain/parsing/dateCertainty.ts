@@ -13,7 +13,10 @@ const MAX_IMPLIED_YEAR_DAYS = 300;
 const MAX_DAYS_AHEAD = 5 * 366;
 
 const TIME = `(?:(?:[01]?\\d|2[0-3])[:.]?[0-5]\\d\\b|[\\d:.–-]{1,11} ?${MERIDIEM}|noon|midday|midnight)`;
-const TIME_FOLLOWS = new RegExp(`^,? (?:(?:at |by |@ ?)\\d|(?:at |by )?${TIME}|${PART_OF_DAY}$)`, 'i');
+const TIME_FOLLOWS = new RegExp(
+  `^,? (?:(?:at |by |before |@ ?)\\d|(?:at |by )?${TIME}|${PART_OF_DAY}$)`,
+  'i',
+);
 const TIME_PRECEDES = new RegExp(`(?:\\d ?${MERIDIEM}|\\d:\\d\\d|noon|midnight),? $`, 'i');
 const LEADING_NAMED_TIME = new RegExp(`^ (?:${PART_OF_DAY}|noon|midnight)\\b`, 'i');
 const SEPARATOR_PRECEDES = /(?:^|[,;:|([>→–—-]) ?$/;
@@ -39,9 +42,9 @@ const BINDING_WORD = createWordPattern(
 const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
 const TOPIC_NOUN = createWordPattern('essay|report|paper|notes|article|research|documentary');
 const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;
-/** Capitals mark a name. These idioms are also common without them. */
+/** At the end of a line, form cannot tell these from a title and its deadline: "Read Macbeth Friday". */
 const IDIOM = createWordPattern(
-  '(?:black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today',
+  '(?:black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today|(?:in|orbits|around|rising|setting|midnight) sun',
 );
 
 /** A date phrase with everything that the rules look at. `before` ends ahead of `preposition`. */
@@ -118,13 +121,14 @@ function isCertainNumericDate(candidate: DateCandidate, daysAhead: number): bool
   return !isSimpleFraction(phrase) && isDelimited && (preposition !== '' || SEPARATOR_PRECEDES.test(before));
 }
 
-/** "Black Friday", "Sunday Times", "The Day After Tomorrow". A line's first word is capitalised anyway. */
+/** "Casual Friday poster", "Sunday Times", "Half of a Yellow Sun", "The Day After Tomorrow". */
 function isPartOfName(candidate: DateCandidate): boolean {
   const { phrase, before, after, preposition, subjects } = candidate;
   if (/^The [A-Z]/.test(phrase)) return true;
   if (!TITLE_CASE.test(phrase)) return false;
-  const followsOneWordTitle = !before.trim().includes(' ') && endsClause(candidate);
-  const previousWord = preposition || followsOneWordTitle ? '' : getPreviousWord(before);
+  // Many titles end in a capitalised word, and many names in "Sun". A line's first word is capitalised anyway.
+  const followsTitle = endsClause(candidate) && (phrase !== 'Sun' || !before.trim().includes(' '));
+  const previousWord = preposition || followsTitle ? '' : getPreviousWord(before);
   const nextWord = getNextWord(after.replace(LEADING_NAMED_TIME, ''));
   return [previousWord, nextWord].some(
     (word) => /^[A-Z]../.test(word) && !ANY_FUNCTION_WORD.test(word) && !isWorkWord(word, subjects),
@@ -146,9 +150,10 @@ function isCertainDayName(candidate: DateCandidate): boolean {
   const precedesWork = isWorkWord(getNextWord(after), subjects);
   if (!HOMOGRAPH.test(phrase))
     return !precedesNoun(candidate) || preposition !== '' || startsClause || followsWork || precedesWork;
-  const isNoun =
-    /^sun$/i.test(phrase) || (/^sat$/i.test(phrase) && (preposition === 'for' || !endsClause(candidate)));
-  if (isNoun) return (followsWork || startsClause) && !precedesNoun(candidate);
+  const canBeNoun =
+    /^(?:on sun|for sat)$/i.test(`${preposition} ${phrase}`) ||
+    (/^(?:sun|sat)$/i.test(phrase) && !endsClause(candidate));
+  if (canBeNoun) return (followsWork || startsClause) && !precedesNoun(candidate);
   return !precedesNoun(candidate) || precedesWork;
 }
 

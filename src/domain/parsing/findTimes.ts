@@ -2,7 +2,7 @@ import { casual as chrono } from 'chrono-node/en';
 
 import { END_OF_DAY } from '../assignments/due';
 import { padTwoDigits } from '../dates';
-import { getPreviousWord } from './neighbors';
+import { getNextWord, getPreviousWord } from './neighbors';
 import { getMatchSpan, getSpanContext, maskSpans, scanText, type Span, type SpanContext } from './spans';
 import {
   createPhrasePattern,
@@ -10,6 +10,7 @@ import {
   DUE_WORD,
   FUNCTION_WORD,
   MERIDIEM,
+  NUMBER_LABEL,
   PART_OF_DAY,
   WORK_NOUN,
 } from './vocabulary';
@@ -53,6 +54,7 @@ const GAP_BEFORE = /[ ,.@(–-]{0,3}$/;
 const GAP_AFTER = /^[ ,]{0,2}/;
 const LEADING_PART_OF_DAY = new RegExp(`^ ${PART_OF_DAY}`, 'i');
 const WORK_WORD = createWordPattern(WORK_NOUN);
+const LABEL_WORD = createWordPattern(NUMBER_LABEL);
 const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 /** Unlike "3:16" and "2:30", these are neither verses nor ratios. */
 const UNMISTAKABLE_CLOCK = /^(?:(?:0\d|1[3-9]|2\d):\d[05]|\d+:(?:00|59))/;
@@ -96,21 +98,22 @@ function resolveTime({ kind, phrase }: TimeCandidate): Pick<TimeMatch, 'time' | 
     : { time: morning, alternativeTime: afternoon };
 }
 
+function isDottedClock({ kind, phrase }: TimeCandidate): boolean {
+  return kind === 'clock' && phrase.includes('.');
+}
+
 /** False for a number or word that nobody would read as a time, so that it is not even offered. */
-function looksLikeTime({
-  kind,
-  phrase,
-  preposition,
-  after,
-  followsDate,
-  precedesDate,
-}: TimeCandidate): boolean {
+function looksLikeTime(candidate: TimeCandidate): boolean {
+  const { kind, phrase, preposition, before, after, followsDate, precedesDate } = candidate;
   if (kind === 'partOfDay') return followsDate;
   if (kind === 'hour') {
-    const countsNoun = !followsDate && !precedesDate && /^ [a-z]/i.test(after);
+    const precedesNoun = /^ [a-z]/i.test(after) && !ANY_FUNCTION_WORD.test(getNextWord(after));
+    const countsNoun = !followsDate && !precedesDate && precedesNoun;
     if (/clock|in the/i.test(phrase) || (followsDate && (after === '' || /[–-]/.test(phrase)))) return true;
     return preposition !== '' && preposition !== 'from' && !countsNoun;
   }
+  if (isDottedClock(candidate) && precedesDate)
+    return !LABEL_WORD.test(getPreviousWord(before)) || preposition !== '';
   // "Sheet 1 - 5pm" is not a range, and "exercise 4.10" is not a clock time.
   const needsMarker =
     kind === 'range' ? /^\d+ [–t-]/.test(phrase) : kind === 'clock' && !phrase.includes(':');
@@ -128,6 +131,8 @@ function isCertainTime(candidate: TimeCandidate): boolean {
   // A capital marks a name: "High Noon".
   if (kind === 'named') return preposition === 'by' || (precedesDate && !/^[A-Z][a-z]/.test(phrase));
   if (UNMISTAKABLE_CLOCK.test(phrase) || (preposition !== '' && phrase.includes(':'))) return true;
+  // "worksheet 3.10 tomorrow" may name a section.
+  if (isDottedClock(candidate) && preposition === '') return false;
   return precedesDate && (WORK_WORD.test(previousWord) || /^ (?:on|toni|today|tom|tm)/i.test(after));
 }
 

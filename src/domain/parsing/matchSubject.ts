@@ -2,10 +2,11 @@ import type { Subject } from '../schema';
 import { foldText } from '../text';
 import { createWordPattern, FUNCTION_WORD, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
 
-/** Letters and digits are separate words, so "cs101" equals "CS 101". "re-read" and "you're" are one word. */
-const WORD = /(?:\b[a-z]{2}-(?=[a-z]{2}))?[\p{L}\p{M}]+(?:['’](?:re|ll|ve))?\+*|\p{N}+/giu;
+/** Letters and digits are separate words, so "cs101" equals "CS 101". "re-read", "you're" and "3.4" are one word. */
+const WORD = /(?:\b[a-z]{2}-(?=[a-z]{2}))?[\p{L}\p{M}]+(?:['’](?:re|ll|ve))?\+*|\d\.\d+|\p{N}+/giu;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv'];
 const MIN_ABBREVIATION_LENGTH = 3;
+const MIN_CONTRACTION_LENGTH = 4;
 
 const NUMBER = /^\d+$/;
 const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
@@ -85,6 +86,20 @@ function getInitials(nameKeys: string[]): string | null {
   return initials.length > 1 && !WORK_WORD.test(initials) ? initials : null;
 }
 
+/** Whether `key` concatenates a prefix of each of `nameKeys`, in order. */
+function concatenatesPrefixes(key: string, [nameKey, ...otherKeys]: string[]): boolean {
+  if (nameKey === undefined) return key === '';
+  for (let length = 1; length <= key.length && nameKey.startsWith(key.slice(0, length)); length += 1) {
+    if (concatenatesPrefixes(key.slice(length), otherKeys)) return true;
+  }
+  return false;
+}
+
+/** "compsci", "ochem", and "apush" for AP US History. */
+function isContraction(key: string, nameKeys: string[]): boolean {
+  return key.length >= MIN_CONTRACTION_LENGTH && concatenatesPrefixes(key, nameKeys) && !WORK_WORD.test(key);
+}
+
 /** The length of the longest run from `words[start]` that follows consecutive words of the name. */
 function measureRun(words: Word[], start: number, nameKeys: string[]): number {
   const lengths = nameKeys.map((_, nameStart) => {
@@ -109,7 +124,10 @@ function findMentions(words: Word[], subject: Subject): Mention[] {
   const initials = getInitials(nameKeys);
   return words.flatMap(({ key }, start) => {
     const end = start + (key === initials ? 1 : measureRun(words, start, nameKeys));
-    if (end === start) return [];
+    if (end === start) {
+      const isContracted = isContraction(key, nameKeys) && isSubjectPosition(words, start);
+      return isContracted ? [{ subject, start, end: start + 1, strength: STRENGTH.positional }] : [];
+    }
     const run = words.slice(start, end);
     const hasCourseNumber = run.some((word) => NUMBER.test(word.key));
     if (!hasCourseNumber && isOtherCourseNumber(words[end]?.key ?? '', nameKeys)) return [];

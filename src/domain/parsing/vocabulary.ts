@@ -29,7 +29,7 @@ export const NUMBER_LABEL =
 
 /** Kinds of work. They only ever confirm a reading, so a missing one costs a question, not a wrong result. */
 export const WORK_NOUN =
-  '(?:homework|hwk?|prep|(?:work)?sheet|essay|report|paper|project|poster|presentation|assignment|coursework|assessment|test|quiz|exam|midterm|final|mock|lab|practical|pset|problem|reading|revision|review|notes|vocab|spelling|draft|outline|discussion|post|response|lecture)s?';
+  '(?:homework|hwk?|prep|(?:work)?sheet|essay|report|paper|project|poster|presentation|assignment|coursework|assessment|test|quiz|exam|midterm|final|mock|lab|practical|pset|problem|reading|revision|review|notes|vocab|spelling|draft|outline|discussion|post|response|lecture|seminar|tutorial)s?';
 
 /** Articles, pronouns, prepositions, conjunctions and auxiliaries: the closed classes of English. */
 export const FUNCTION_WORD =

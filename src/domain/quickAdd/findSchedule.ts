@@ -13,9 +13,12 @@ const LESSON_PHRASE = createPhrasePattern(
 );
 /** Words that speak of a deadline which the finder could not read: "due after half term". */
 const UNREAD_DEADLINE = new RegExp(
-  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
+  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|fortnight|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
   'i',
 );
+/** Numbers that may be such a deadline: "by 20.10", "test 20th bring a ruler", "2wks". */
+const UNREAD_NUMBER =
+  /\b(?:by|for|on) (?:the )?\d\d?(?!\w| [a-z])|\b\d\d(?:st|nd|rd|th)\b(?![ -]century)|\dw(?:ee)?ks?\b/i;
 
 export interface QuickRepeat extends Pick<RepeatMatch, 'frequency' | 'weekdays'> {
   /** Null for the default length. */
@@ -73,7 +76,11 @@ export function applyLessonDays(
   now: Date,
 ): Schedule {
   const [match] = line.matchAll(LESSON_PHRASE);
-  const mentionsDeadline = schedule.mentionsDate || schedule.dueTime !== null || UNREAD_DEADLINE.test(line);
+  const mentionsDeadline =
+    schedule.mentionsDate ||
+    schedule.dueTime !== null ||
+    UNREAD_DEADLINE.test(line) ||
+    UNREAD_NUMBER.test(line);
   if (schedule.repeat || (!match && mentionsDeadline)) return schedule;
 
   const lesson = match?.groups?.isSecond ? 'lessonAfter' : 'nextLesson';
