@@ -43,7 +43,7 @@ export const assignmentFormStrings = {
   series: {
     repeat: 'Repeat',
     until: 'Until',
-    weekdays: 'On',
+    weekdays: 'Days of the week',
     apply: 'Set repeat',
     save: 'Save repeat',
     saveAndRemove: 'Save and remove {{count}}',
