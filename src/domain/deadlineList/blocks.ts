@@ -1,6 +1,15 @@
+import { groupBy } from '../collections';
 import { findColumnRole } from './columns';
 import { hasDate, hasTitle, isCourse, listClauses, type Row, type RowClause } from './rows';
-import { hasUndecidedDate, isProse, isWorkHeading, namesNumberedWork, namesWork } from './vocabulary';
+import {
+  hasUndecidedDate,
+  isProse,
+  isWorkHeading,
+  namesExam,
+  namesNumberedWork,
+  namesWork,
+  startsWithSessionLabel,
+} from './vocabulary';
 
 /** A dated row with the undated rows on either side. */
 export interface Block {
@@ -8,6 +17,10 @@ export interface Block {
   above: Row[];
   below: Row[];
 }
+
+/** The most lines from a title to its date. */
+const MAX_TITLE_DISTANCE = 6;
+const NAME_LABEL = /^\W*(?:name|title|task|assignment|homework)$/i;
 
 export function splitBlocks(rows: Row[]): Block[] {
   const blocks: Block[] = [];
@@ -24,26 +37,42 @@ export function splitBlocks(rows: Row[]): Block[] {
   return blocks;
 }
 
+function getFieldLabel(text: string): string | undefined {
+  return /^([^:]+):./.exec(text)?.[1];
+}
+
+/** The rows whose text or label the list repeats, such as "Instructions" and "Link: …". */
+export function selectRepeatedRows(rows: Row[]): Set<Row> {
+  const groups = groupBy(rows, ({ line: { text } }) => {
+    const label = getFieldLabel(text);
+    return label === undefined || NAME_LABEL.test(label) ? text : label;
+  });
+  return new Set([...groups.values()].filter((group) => group.length > 1).flat());
+}
+
 /** Whether `text` is a sentence, or a field such as "Weight: 5%". */
 function isDescription(text: string): boolean {
-  const label = /^([^:]+):./.exec(text)?.[1];
+  const label = getFieldLabel(text);
   return (
     isProse(text) ||
     text.endsWith('.') ||
-    (label !== undefined && !['unknown', 'work'].includes(findColumnRole(label)))
+    (label !== undefined && !NAME_LABEL.test(label) && !['unknown', 'work'].includes(findColumnRole(label)))
   );
+}
+
+function isWorkName({ line: { text } }: Row): boolean {
+  return namesWork(text) && !isWorkHeading(text) && !isDescription(text);
 }
 
 function rateAsTitle(row: Row | undefined): number {
   if (!row || !listClauses(row).some(hasTitle)) return 0;
   if (isDescription(row.line.text)) return 1;
-  return namesWork(row.line.text) && !isWorkHeading(row.line.text) ? 3 : 2;
+  return isWorkName(row) ? 3 : 2;
 }
 
-/** Positive if the dates belong to the text above them, negative if to the text below, judging by blank lines and the list's ends. */
+/** Positive if the dates belong to the text above them, negative if to the text below, judging by blank lines and adjacent lines. */
 function rateTitlesAbove(blocks: Block[]): number {
-  const rowAboveFirst = blocks[0]?.above.at(-1);
-  if (!rowAboveFirst) return -1;
+  if (!blocks[0]?.above.length) return -1;
   const countBlocks = (predicate: (block: Block) => boolean | undefined): number =>
     blocks.filter(predicate).length;
   if (countBlocks(({ below }) => below.length === 0) * 2 >= blocks.length) return 1;
@@ -51,33 +80,57 @@ function rateTitlesAbove(blocks: Block[]): number {
     countBlocks(({ below }) => below[0]?.line.followsBlankLine) -
     countBlocks(({ row }) => row.line.followsBlankLine);
   if (Math.abs(spacing) * 2 >= blocks.length) return spacing;
-  return rateAsTitle(rowAboveFirst) - rateAsTitle(blocks.at(-1)?.below[0]);
+  return blocks.reduce((sum, { above, below }) => sum + rateAsTitle(above.at(-1)) - rateAsTitle(below[0]), 0);
+}
+
+/** Whether the row is like "Due Mar 16. Show your working.", where no name comes with the date. */
+function hasOnlyMarkedDate({ row }: Block): boolean {
+  const clauses = listClauses(row);
+  const index = clauses.findIndex((clause) => clause.marker && !hasTitle(clause));
+  const neighbors = row.cells.length > 1 ? clauses : clauses.slice(0, index);
+  return index !== -1 && neighbors.every((clause) => !hasTitle(clause) || isProse(clause.title));
+}
+
+/** The date of a week or lesson heads what follows, so it does not count. */
+function hasOnlyBareDate({ row, above }: Block): boolean {
+  const isSessionLabel = (other: Row): boolean =>
+    startsWithSessionLabel(other.line.cells.join(' ')) && !listClauses(other).some(hasTitle);
+  return (
+    !listClauses(row).some((clause) => hasTitle(clause) || clause.marker) &&
+    ![row, ...above.slice(-1)].some(isSessionLabel)
+  );
 }
 
 /** The blocks whose row has only a date, and is named by the text above it. */
 export function selectBlocksBelowTitles(blocks: Block[]): Set<Block> {
-  const untitled = blocks.filter(
-    ({ row }) =>
-      !listClauses(row).some((clause) => hasTitle(clause) || clause.column) && !row.line.text.endsWith(':'),
+  const plainBlocks = blocks.filter(
+    ({ row }) => !listClauses(row).some(({ column }) => column) && !row.line.text.endsWith(':'),
   );
-  const isMarked = ({ row }: Block): boolean => listClauses(row).some(({ marker }) => marker);
-  const marked = untitled.filter(isMarked);
-  const bare = untitled.filter((block) => !isMarked(block));
+  const marked = plainBlocks.filter(hasOnlyMarkedDate);
+  const bare = plainBlocks.filter(hasOnlyBareDate);
+  const startsWithWork = marked[0]?.above.slice(-MAX_TITLE_DISTANCE).some(isWorkName);
   // "Due Mar 16" usually follows its title, and a bare date usually heads what follows.
   return new Set([
-    ...(rateTitlesAbove(marked) >= 0 ? marked : []),
+    ...(startsWithWork || rateTitlesAbove(marked) >= 0 ? marked : []),
     ...(rateTitlesAbove(bare) > 0 ? bare : []),
   ]);
 }
 
-/** The clause of `rows` that names the work below them. A line that the list repeats is a label instead. */
-export function findTitleAbove(rows: Row[], repeatedTexts: Set<string>): RowClause | undefined {
-  const clauses = rows
-    .flatMap((row) => listClauses(row).slice(0, 1))
-    .filter(({ line }) => !hasUndecidedDate(line.text));
-  const titled = clauses.filter((clause) => hasTitle(clause) && !isCourse(clause));
-  const names = titled.filter(({ line }) => !repeatedTexts.has(line.text) && !isDescription(line.text));
-  return (
-    names.findLast(({ title }) => namesNumberedWork(title)) ?? names.at(-1) ?? titled.at(-1) ?? clauses.at(-1)
-  );
+function listLeadingClauses(rows: Row[]): RowClause[] {
+  return rows
+    .filter(({ line }) => !hasUndecidedDate(line.text))
+    .flatMap((row) => listClauses(row).slice(0, 1));
+}
+
+/** The clause of `rows` that names the work below them. */
+export function findNameAbove(rows: Row[], repeatedRows: Set<Row>): RowClause | undefined {
+  const nameRows = rows.filter((row) => !repeatedRows.has(row) && !isDescription(row.line.text));
+  const names = listLeadingClauses(nameRows).filter((clause) => hasTitle(clause) && !isCourse(clause));
+  return names.findLast(({ title }) => namesNumberedWork(title) || namesExam(title)) ?? names.at(-1);
+}
+
+/** The nearest clause of `rows` that can serve as a title where none is a name. */
+export function findTextAbove(rows: Row[]): RowClause | undefined {
+  const clauses = listLeadingClauses(rows);
+  return clauses.findLast((clause) => hasTitle(clause) && !isCourse(clause)) ?? clauses.at(-1);
 }

@@ -18,6 +18,7 @@ export interface Candidate {
 
 /** Up to this many lines below a date are a to-do list. More are the description of a lesson. */
 const MAX_TO_DO_COUNT = 4;
+const NAME_BEFORE_STAGE = /^(.+?)(?::| [–—-]) /;
 
 export function getMarker({ marker, column }: RowClause): Marker | null {
   return marker ?? (column?.role === 'due' || column?.role === 'notDue' ? column.role : null);
@@ -37,14 +38,21 @@ function findNameClause(entry: Entry): RowClause | undefined {
     findByRole('work') ?? findByRole('title') ?? unlabelled.find(({ title }) => namesNumberedWork(title));
   const hasDueDate = clauses.some((clause) => clause.isDateFirst && getMarker(clause) === 'due');
   return (
-    (hasDueDate ? namedWork : undefined) ??
+    (hasDueDate || clauses[0]?.column?.role === 'work' ? namedWork : undefined) ??
     findByRole('topic') ??
     findByRole('work') ??
     findByRole('title') ??
     unlabelled[0] ??
     titled[0] ??
-    entry.body.find(hasTitle)
+    (clauses.some(({ column }) => column?.role === 'work') ? undefined : entry.body.find(hasTitle))
   );
+}
+
+/** In "Essay 2: draft due Mar 16, final due Mar 23", both clauses are about "Essay 2". */
+function findSharedName(previous: RowClause, clause: RowClause): RowClause | undefined {
+  const title = NAME_BEFORE_STAGE.exec(previous.title)?.[1];
+  const isContinuation = previous.text.endsWith(',') && !NAME_BEFORE_STAGE.test(clause.title);
+  return title && isContinuation && namesWork(title) ? { ...previous, title } : undefined;
 }
 
 /** Pairs each date with the last title in its cell, or else with the entry's name. */
@@ -59,13 +67,14 @@ function pairDatedClauses(entry: Entry, nameClause: RowClause | undefined): Cand
       // After a name, the words in "Mar 18 in the hall" are a remark.
       const hasOwnTitle = hasTitle(clause) && !(isNameLed && clause.isDateFirst && !namesWork(clause.title));
       const isAside = cellTitleClause !== undefined && clause.marker === 'notDue' && !namesWork(clause.title);
+      const sharedName = cellTitleClause && findSharedName(cellTitleClause, clause);
       if (hasOwnTitle && !isAside) cellTitleClause = clause;
       if (!hasDate(clause) || getMarker(clause) === 'notDue') return [];
       const referenceClause = hasFullDate(clause) ? undefined : (rowDateClause ?? entry.dateHeading);
       // A weekday in a cell of its own repeats the row's date.
       if (referenceClause && rowDateClause && !cellTitleClause && !getMarker(clause)) return [];
-      const parentClause =
-        hasStages && hasOwnTitle && !namesNumberedWork(clause.title) ? nameClause : undefined;
+      const workClause = hasStages ? nameClause : sharedName;
+      const parentClause = hasOwnTitle && !namesNumberedWork(clause.title) ? workClause : undefined;
       return [
         {
           entry,
@@ -79,10 +88,12 @@ function pairDatedClauses(entry: Entry, nameClause: RowClause | undefined): Cand
   });
 }
 
-/** Of one title's dates, a moved date beats a due date, which beats the others. */
+/** Of one title's dates, a moved date beats a due date, then that of the date column, then the others. */
 function selectDueDates(candidates: Candidate[]): Candidate[] {
-  for (const marker of ['moved', 'due']) {
-    const marked = candidates.filter(({ dateClause }) => getMarker(dateClause) === marker);
+  for (const label of ['moved', 'due', 'date']) {
+    const marked = candidates.filter(
+      ({ dateClause }) => (getMarker(dateClause) ?? dateClause.column?.role) === label,
+    );
     if (marked.length > 0) return marked;
   }
   // Unmarked dates on one line say when the work is set, and then when it is due.
@@ -107,16 +118,19 @@ function pairUndatedClauses(entry: Entry): Candidate[] {
   let dateClause = rowDates.find(hasFullDate) ?? rowDates[0];
   if (!dateClause) return [];
 
-  const isShortBody = entry.body.length <= MAX_TO_DO_COUNT && entry.body.every(({ column }) => !column);
-  const isToDoList =
-    !clauses.some(hasTitle) && (dateClause.marker === 'due' || (isShortBody && !dateClause.group?.isRange));
+  const bodyItems = entry.body.filter((clause) => hasTitle(clause) && !isCourse(clause));
+  const isShortBody = bodyItems.length <= MAX_TO_DO_COUNT && bodyItems.every(({ column }) => !column);
+  const referenceClause = hasFullDate(dateClause) ? undefined : entry.dateHeading;
+  const isDueHeading =
+    dateClause.marker === 'due' && (!referenceClause || dateClause.line.text.endsWith(':'));
+  const isToDoList = !clauses.some(hasTitle) && (isDueHeading || (isShortBody && !dateClause.group?.isRange));
   const isTimetableRow = isDateLed(entry);
   const candidates: Candidate[] = [];
   for (const clause of getMarker(dateClause) ? entry.body : [...clauses, ...entry.body]) {
     if (hasFullDate(clause) && clause.isDateFirst && !getMarker(clause)) dateClause = clause;
     if (hasDate(clause) || !hasTitle(clause) || !(isTimetableRow || getMarker(clause))) continue;
-    if (isWorkItem(clause) || (isToDoList && !clause.marker))
-      candidates.push({ entry, titleClause: clause, dateClause });
+    if (isWorkItem(clause) || (isToDoList && !clause.marker && !isCourse(clause)))
+      candidates.push({ entry, titleClause: clause, dateClause, referenceClause });
   }
   return candidates;
 }

@@ -48,6 +48,7 @@ const DATED_CLAUSE_END = new RegExp(
   `${DATE}(?=[^${DATE}]+${DATE})(?:[ ,(]{0,3}${TIME}+\\)?)?(?:[^${DATE},(]*?(?:,| and |(?=\\()))?`,
   'g',
 );
+const TIME_BEFORE_CAPITAL = new RegExp(`${TIME}(?= [A-Z][a-z]* [a-z])`, 'g');
 const BRACKETS = /\([^()]*\)/g;
 const MARKER_END = `(?= ?(?:$|[:.,;!()@–${DATE}${TIME}-]|on |at |from ))`;
 const MARKER = new RegExp(
@@ -58,6 +59,8 @@ const DUE_WORD = new RegExp(`\\b(?:${DUE_WORDS})\\b`, 'i');
 const DEADLINE_WORD = new RegExp(`\\b(?:${DUE_WORDS}|${MOVED_WORDS})\\b(?! from)`, 'i');
 /** After a date, "(Week 9)" and "on Canvas" name nothing. */
 const ONLY_REMARK = /^[ ,)]*(?:\([^()]*\)[ .:]*$|(?:on|in|at|by|to|via|through|before) )/;
+/** In "Essay is due via Canvas on", the words after the due word are no part of the title. */
+const SUBMISSION_DETAILS = /\bdue ((?:on|in|at|by|via|through|before|with|online|no later) .*)/i;
 
 function fillSpans(text: string, spans: Span[], mask: string): string {
   const characters = text.split('');
@@ -76,6 +79,11 @@ function maskDatedRemarks(masked: string, text: string): string {
       ? maskRemark(brackets)
       : brackets;
   });
+}
+
+/** The last full stop of "5 p.m." also ends the sentence if a capital follows. */
+function restoreFullStops(masked: string, text: string): string {
+  return masked.replace(TIME_BEFORE_CAPITAL, (mask, index: number) => (text[index] === '.' ? '.' : mask));
 }
 
 function splitSpan(masked: string, { start, end }: Span, boundary: RegExp): Span[] {
@@ -99,16 +107,18 @@ function splitTitle(
   before: string,
   after: string,
 ): Pick<Clause, 'title' | 'remark'> & { isTitleAfter: boolean } {
-  const titleBefore = cleanTitle(before);
+  const [, submissionDetails = ''] = SUBMISSION_DETAILS.exec(before) ?? [];
+  const titleBefore = cleanTitle(before.replace(SUBMISSION_DETAILS, ''));
+  const remark = cleanRemark(`${cleanTitle(submissionDetails)}${after}`);
   const titleAfter = ONLY_REMARK.test(after) ? '' : cleanTitle(after);
   const continuesSentence = /^,? [a-z]/.test(after) && !namesWork(titleBefore) && namesWork(titleAfter);
   if (isTitle(titleAfter) && (!isTitle(titleBefore) || continuesSentence)) {
     return { title: titleAfter, remark: titleBefore, isTitleAfter: true };
   }
-  if (isTitle(titleBefore)) return { title: titleBefore, remark: cleanRemark(after), isTitleAfter: false };
+  if (isTitle(titleBefore)) return { title: titleBefore, remark, isTitleAfter: false };
   return {
     title: '',
-    remark: startsWithSessionLabel(titleBefore) ? titleBefore : cleanRemark(after),
+    remark: startsWithSessionLabel(titleBefore) ? titleBefore : remark,
     isTitleAfter: false,
   };
 }
@@ -127,7 +137,10 @@ export function parseClauses(text: string, findDateGroups: DateGroupFinder): Cla
   const times = findListTimes(text, groups);
   const groupsByStart = new Map(groups.map((group) => [group.start, group]));
   const timesByStart = new Map(times.map((time) => [time.start, time]));
-  const masked = maskDatedRemarks(fillSpans(fillSpans(text, times, TIME), groups, DATE), text);
+  const masked = restoreFullStops(
+    maskDatedRemarks(fillSpans(fillSpans(text, times, TIME), groups, DATE), text),
+    text,
+  );
   const textWithoutTimes = fillSpans(text, times, ' ');
 
   function toClause(span: Span): Clause {

@@ -22,19 +22,20 @@ const MAX_COLUMN_COUNT = 30;
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   [
     'notDue',
-    /^(?:date )?set(?: on| date)?$|\b(?:out|assigned|released?|posted|issued?|given|available|opens?|starts?|late|feedback|returned|solutions?)\b(?!.*\bdue\b)(?<!\bdue\b.*)|^late\b/i,
+    /^(?:date )?(?:set|submitted)(?: on| date)?$|\b(?:out|assigned|released?|posted|issued?|given|available|opens?|starts?|late|feedback|returned|solutions?)\b(?!.*\bdue\b)(?<!\bdue\b.*)|^late\b/i,
   ],
   ['due', /\b(?:due|deadlines?|hand[- ]?in|submit by|submission dates?|closes?)\b|^in$/i],
   ['date', /\b(?:dates?|when)\b/i],
   ['week', /^(?:week|wk)\b/i],
+  ['detail', /\b(?:type|category|weight(?:ing)?|points|status)$/i],
   ['course', /^(?:course|subject|class|module)(?: name| code| title)?$/i],
-  ['topic', /\b(?:topics?|lectures?|lessons?|themes?|content|agenda|events?)\b/i],
+  ['topic', /\b(?:topics?|lectures?|lessons?|themes?|content|objectives?|agenda|events?)\b/i],
   ['topic', WEEKDAY_LABEL],
   ['work', /^(?:work|to[- ]do)$/i],
   ['title', /\b(?:title|name|description|details?|item|activity|what)\b/i],
   [
     'detail',
-    /^(?:#|%|no\.?|number|day|time|weight(?:ing)?|worth|points|marks|grade|score|status|type|notes?|readings?|slides|materials?|room|location|teacher)$/i,
+    /^(?:#|%|no\.?|number|day|time|worth|marks|grade|score|notes?|readings?|slides|materials?|room|location|teacher)$/i,
   ],
 ];
 const DATE_ROLES: ColumnRole[] = ['notDue', 'due', 'date'];
@@ -67,15 +68,27 @@ export function toColumn(label: string): Column {
   };
 }
 
+function hasLabel({ name, role }: Column): boolean {
+  return name !== '' || role !== 'unknown';
+}
+
 /** Whether `columns` are the header of a table with dates. */
 export function isHeader(columns: Column[]): boolean {
   const unknownCount = columns.filter(({ role, name }) => role === 'unknown' && name !== '').length;
   const knownCount = columns.filter(({ role }) => role !== 'unknown').length;
   const hasDates = columns.some((column) => isDateColumn(column) || column.role === 'week');
-  return columns.length > 1 && hasDates && knownCount >= unknownCount;
+  return columns.slice(1).some(hasLabel) && hasDates && knownCount >= unknownCount;
+}
+
+/** A grid with a column for each weekday often has no label above its weeks. */
+function addWeekColumn(columns: Column[]): Column[] {
+  const labelled = columns.filter(hasLabel);
+  const isGrid = labelled.length > 1 && labelled.every(({ weekday }) => weekday !== undefined);
+  return isGrid ? [toColumn('Week'), ...labelled] : columns;
 }
 
 export function parseHeader(labels: string[]): Column[] | null {
   const columns = labels.length > MAX_COLUMN_COUNT ? [] : labels.map(toColumn);
-  return isHeader(columns) ? columns : null;
+  const header = addWeekColumn(columns);
+  return isHeader(header) ? header : null;
 }

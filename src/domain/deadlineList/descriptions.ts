@@ -15,7 +15,7 @@ export interface Description {
 
 const MAX_DETAIL_COUNT = 10;
 const LEADING_NAME = /^(.{3,60}?)(?: [-–—]|:) (.+)/;
-const ITEM_NUMBER = /^#?\d{1,2}[a-z]?$/;
+const ITEM_NUMBER = /^#?\d{1,2}(?:[a-z]|\.\d{1,2})?$/;
 
 function joinTitles(...titles: (string | undefined)[]): string {
   return titles.filter(Boolean).join(': ');
@@ -42,7 +42,7 @@ function isNote(clause: RowClause): boolean {
     isCourse(clause) ||
     clause.column?.role === 'notDue' ||
     clause.column?.role === 'topic';
-  return !isOtherField && (hasTitle(clause) || clause.text.includes('%'));
+  return !isOtherField && (hasTitle(clause) || /%|\d, ?\d/.test(clause.text));
 }
 
 function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[] {

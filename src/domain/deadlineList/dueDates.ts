@@ -12,6 +12,7 @@ interface DueDate {
 
 /** An older date is that of a source or of a historical event. */
 const MAX_PAST_DAYS = 366;
+const MAX_ALTERNATIVE_DAYS = 2;
 
 /** The date with its year, or undefined if there is no such day. */
 function completeDate({ date, isYearMissing }: ListDate, yearStart: string): string | undefined {
@@ -24,28 +25,43 @@ function selectDates({ dateClause: { group }, titleClause }: Candidate): ListDat
   return namesExam(titleClause?.title ?? '') ? group.dates.slice(0, 1) : group.dates.slice(-1);
 }
 
-/** In a timetable, "due Friday" and a column headed "Friday" count from the date of their row. */
+/** In a timetable, "due Friday", "due today" and a column headed "Friday" count from the date of their row. */
 function findDateByWeekday(
   { referenceClause, dateClause, titleClause }: Candidate,
   yearStart: string,
+  today: string,
 ): string | undefined {
-  const weekday = referenceClause ? dateClause.group?.dates[0]?.weekday : titleClause?.column?.weekday;
+  const relativeDate = referenceClause && dateClause.group?.dates[0];
+  const weekday = relativeDate ? relativeDate.weekday : titleClause?.column?.weekday;
   const rowDate = (referenceClause ?? dateClause).group?.dates[0];
   const startDate = rowDate && completeDate(rowDate, yearStart);
+  if (relativeDate?.date === today && weekday === null) return startDate;
   if (!startDate || typeof weekday !== 'number') return undefined;
   return addDays(startDate, (weekday - getWeekday(startDate) + 7) % 7);
 }
 
+/** In "due Oct 26/27", each group of students has one of the days. */
+function markAlternatives(dueDates: DueDate[]): DueDate[] {
+  return dueDates.map(({ dueDate, isDoubtful }, index) => {
+    const previous = dueDates[index - 1];
+    const isAlternative =
+      previous !== undefined && Math.abs(countDaysBetween(previous.dueDate, dueDate)) <= MAX_ALTERNATIVE_DAYS;
+    return { dueDate, isDoubtful: isDoubtful || isAlternative };
+  });
+}
+
 /** The days that a candidate is due on, without any that do not exist. */
 export function listDueDates(candidate: Candidate, yearStart: string, today: string): DueDate[] {
-  const weekdayDate = findDateByWeekday(candidate, yearStart);
+  const weekdayDate = findDateByWeekday(candidate, yearStart, today);
   if (weekdayDate) return [{ dueDate: weekdayDate, isDoubtful: false }];
 
-  return selectDates(candidate).flatMap((listDate) => {
+  const dueDates = selectDates(candidate).flatMap((listDate) => {
     const dueDate = completeDate(listDate, yearStart);
     if (!dueDate) return [];
     const hasWrongWeekday = listDate.weekday !== null && listDate.weekday !== getWeekday(dueDate);
     const isOld = countDaysBetween(dueDate, today) > MAX_PAST_DAYS;
     return { dueDate, isDoubtful: listDate.isDoubtful || hasWrongWeekday || isOld };
   });
+  const isDue = [candidate.dateClause, candidate.titleClause].some((clause) => clause?.marker === 'due');
+  return isDue ? markAlternatives(dueDates) : dueDates;
 }

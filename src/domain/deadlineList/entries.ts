@@ -1,5 +1,11 @@
-import { groupBy } from '../collections';
-import { type Block, findTitleAbove, selectBlocksBelowTitles, splitBlocks } from './blocks';
+import {
+  type Block,
+  findNameAbove,
+  findTextAbove,
+  selectBlocksBelowTitles,
+  selectRepeatedRows,
+  splitBlocks,
+} from './blocks';
 import { type Column, isDateColumn, toColumn } from './columns';
 import {
   type Cell,
@@ -12,7 +18,13 @@ import {
   type RowClause,
 } from './rows';
 import { assignColumns } from './tables';
-import { hasUndecidedDate, isProse, isWorkHeading, startsWithSessionLabel } from './vocabulary';
+import {
+  hasUndecidedDate,
+  isProse,
+  isWorkHeading,
+  startsWithSessionLabel,
+  startsWithWeekNumber,
+} from './vocabulary';
 
 /** A dated row, with the undated lines that belong to it. */
 export interface Entry {
@@ -23,8 +35,6 @@ export interface Entry {
   heading?: RowClause;
   /** The date of the week or day that the row is listed under. */
   dateHeading?: RowClause;
-  /** The last line above that is only a subject's name. */
-  subjectHeading?: RowClause;
 }
 
 const MIN_LAST_BODY_LENGTH = 2;
@@ -44,6 +54,12 @@ function readBody(rows: Row[]): RowClause[] {
   });
 }
 
+/** Between a table and the next dated row, only a line that says "due" can belong to the table's last row. */
+function extendBody(entry: Entry, rows: Row[], nextRow: Row): void {
+  const isTableEnd = entry.cells.length === entry.columns?.length && nextRow.columns !== entry.columns;
+  entry.body.push(...readBody(rows).filter(({ marker }) => !isTableEnd || marker === 'due'));
+}
+
 /** In a timetable, the line above a row more often ends the previous day than starts a section. */
 function findHeading({ row, above }: Block, isInTimetable: boolean): RowClause | undefined {
   const clause = above.at(-1)?.cells[0]?.[0];
@@ -56,11 +72,16 @@ function findHeading({ row, above }: Block, isInTimetable: boolean): RowClause |
     : undefined;
 }
 
-function findDateHeading({ cells }: Entry): RowClause | undefined {
-  const clause = cells[0]?.[0];
-  const isHeading =
-    clause && hasFullDate(clause) && (!hasTitle(clause) || startsWithSessionLabel(clause.title));
-  return isHeading ? clause : undefined;
+/** A weekday passes on the date of its week. */
+function findDateHeading(entry: Entry): RowClause | undefined {
+  const clause = listClauses(entry).find(hasFullDate);
+  if (!clause) return entry.dateHeading;
+  return !hasTitle(clause) || startsWithSessionLabel(clause.title) ? clause : undefined;
+}
+
+/** Whether the entry says only when its work is released or marked. */
+function lacksDueDate(entry: Entry): boolean {
+  return entry.cells.every((cell) => cell.every(({ group, marker }) => !group || marker === 'notDue'));
 }
 
 /** What follows the last date is often the rest of the page, so it gets about as many lines as the others. */
@@ -74,8 +95,7 @@ function listLastBodyRows(blocks: Block[]): Row[] {
 export function groupEntries(rows: Row[]): Entry[] {
   const blocks = splitBlocks(rows);
   const blocksBelowTitles = selectBlocksBelowTitles(blocks);
-  const rowsByText = [...groupBy(rows, ({ line }) => line.text)];
-  const repeatedTexts = new Set(rowsByText.filter(([, group]) => group.length > 1).map(([text]) => text));
+  const repeatedRows = selectRepeatedRows(rows);
 
   const entries: Entry[] = [];
   let dateLedEntry: Entry | undefined;
@@ -83,28 +103,26 @@ export function groupEntries(rows: Row[]): Entry[] {
     const { row, above } = block;
     const previous = entries.at(-1);
     const isBelowTitle = blocksBelowTitles.has(block);
-    if (isBelowTitle && above.length === 0) {
-      previous?.cells.push(...row.cells);
+    const name = isBelowTitle ? findNameAbove(above, repeatedRows) : undefined;
+    if (isBelowTitle && previous && !name && (above.length === 0 || lacksDueDate(previous))) {
+      previous.cells.push(...row.cells);
       continue;
     }
 
-    const title = isBelowTitle ? findTitleAbove(above, repeatedTexts) : undefined;
+    const title = isBelowTitle ? (name ?? findTextAbove(above)) : undefined;
     const heading = isBelowTitle ? undefined : findHeading(block, dateLedEntry !== undefined);
-    dateLedEntry?.body.push(...readBody(above.filter(({ line }) => line !== (title ?? heading)?.line)));
+    const bodyRows = above.filter(({ line }) => line !== (title ?? heading)?.line);
+    if (dateLedEntry) extendBody(dateLedEntry, bodyRows, row);
 
-    const keepsSubject = !heading || isWorkHeading(heading.title);
     const entry = {
       cells: title ? [[title], ...row.cells] : [...row.cells],
       columns: row.columns,
       body: [],
       heading: heading ?? previous?.heading,
       dateHeading: dateLedEntry && findDateHeading(dateLedEntry),
-      subjectHeading:
-        above.flatMap(listClauses).findLast(isCourse) ??
-        (keepsSubject ? previous?.subjectHeading : undefined),
     };
     entries.push(entry);
-    if (heading) dateLedEntry = undefined;
+    if (heading || above.some(({ line }) => startsWithWeekNumber(line.text))) dateLedEntry = undefined;
     if (isDateLed(entry) && (listClauses(row).some(hasFullDate) || !listClauses(row).some(hasTitle)))
       dateLedEntry = entry;
   }

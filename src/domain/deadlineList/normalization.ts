@@ -7,7 +7,7 @@ const SHORT_WEEKDAY = '(?:[mtwrf]|mo|tu|we|th|fr|sa|su)';
 const DATE_REWRITES: [RegExp, string][] = [
   [
     new RegExp(
-      `(?<=^|[\\t(]|[|:,-] |due )${SHORT_WEEKDAY}[.,]? (?=${MONTH}\\.? \\d|\\d\\d?(?:/\\d| ${MONTH}))`,
+      `(?<=^|[\\t(]|[|:,-] |due | on )${SHORT_WEEKDAY}[.,]? (?=${MONTH}\\.? \\d|\\d\\d?(?:/\\d| ${MONTH}))`,
       'gim',
     ),
     '',
@@ -15,11 +15,16 @@ const DATE_REWRITES: [RegExp, string][] = [
   [/(?<=\d-\d\d)T(?=\d\d:)/g, ' '],
   [/(?<=\d(?:st|nd|rd|th)) & /g, ' and '],
   [new RegExp(`\\b(${MONTH}\\.? \\d\\d?(?:st|nd|rd|th)?)/(?=\\d\\d?(?!\\d))`, 'gi'), '$1 and '],
-  [new RegExp(`\\b(${MONTH}\\.? \\d\\d?)-(?=${MONTH})`, 'gi'), '$1 - '],
+  [new RegExp(`\\b(${MONTH}\\.? \\d\\d?(?:st|nd|rd|th)?)-(?=${MONTH})`, 'gi'), '$1 - '],
 ];
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** What a chat app puts in front of each copied message: "[10/03/2027, 15:02] Name: ". */
 const CHAT_PREFIX = /^\[[\d/.:, \u202fapm]{10,30}\] [^:\n]{1,40}: /gim;
+/** Moodle's timeline has a line each for the time, the name, and "Assignment is due · History". */
+const MOODLE_ITEM =
+  /^(\d\d?:\d\d(?: [AP]M)?)\r?\n(?:Activity event\r?\n)?(.+)\r?\n[\w ]+ (is due|closes|opens) · /gm;
+/** Canvas's course summary puts the kind of work in front of each name: "Quiz Quiz 1". */
+const CANVAS_KIND = /(?<=^|\t)(?:Assignment|Quiz|Discussion Topic) (?=[A-Z]\w[^\t\n]*\tdue by \d)/gm;
 const MONTH_HEADING = new RegExp(`^[#* ]{0,8}(${MONTH})(?: \\d{4})?[:*\\s]*$`, 'i');
 const MONTH_OR_NUMERIC_DATE = new RegExp(`\\b${MONTH}\\b|\\d/\\d`, 'i');
 const LEADING_DAY = new RegExp(`^\\W{0,4}(?:${WEEKDAY},? )?\\d\\d?(?:st|nd|rd|th)?(?=[:\\s])`, 'i');
@@ -38,6 +43,8 @@ export function normalizeLines(text: string): string[] {
   const plainText = text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(CHAT_PREFIX, '')
+    .replace(CANVAS_KIND, '')
+    .replace(MOODLE_ITEM, '$2 $3 $1\n')
     .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));
   const rewrittenText = DATE_REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

@@ -6,14 +6,15 @@ import { listActiveSubjects } from '../subjects';
 
 import { findCandidates } from './candidates';
 import { selectDeadlineCandidates } from './classification';
+import { mapCourseLines } from './courseLines';
 import { createDateGroupFinder } from './dateGroups';
 import { describeCandidates, type Description } from './descriptions';
 import { listDueDates } from './dueDates';
 import { findDueTime, isTimeRule, mapDefaultTimes, toLocalDue } from './dueTimes';
 import { groupEntries } from './entries';
 import { addSourceKeys, type ListedDeadline, mergeDuplicates, type UnkeyedDeadline } from './identity';
-import { splitLines } from './lines';
-import { listClauses, type Row, type RowClause, toRow } from './rows';
+import { type Line, splitLines } from './lines';
+import { listClauses, parseRows, type Row, type RowClause } from './rows';
 import { readTables } from './tables';
 import { inferYearStart } from './years';
 
@@ -33,10 +34,17 @@ interface DeadlineList {
   unreadLines: string[];
 }
 
+interface ResolvedDescription extends Description {
+  courseLine?: Line;
+}
+
 /** An unknown course gives no subject, whatever the title says. */
-function findSubject({ candidate, title, course }: Description, subjects: Subject[]): Subject | undefined {
-  const { subjectHeading, heading } = candidate.entry;
-  const statedName = course ?? subjectHeading?.text;
+function findSubject(
+  { candidate, title, course, courseLine }: ResolvedDescription,
+  subjects: Subject[],
+): Subject | undefined {
+  const { heading } = candidate.entry;
+  const statedName = course ?? courseLine?.cells[0];
   if (statedName) return matchSubject(statedName, subjects);
   return (
     matchSubject(title.slice(0, MAX_TITLE_LENGTH), subjects) ?? matchSubject(heading?.title ?? '', subjects)
@@ -47,19 +55,20 @@ function readRows(text: string, options: ListOptions): Row[] {
   const lines = splitLines(text);
   const cells = lines.flatMap((line) => line.cells);
   const findDateGroups = createDateGroupFinder(cells, options);
-  return readTables(lines.map((line) => toRow(line, findDateGroups, options.subjects)));
+  return readTables(parseRows(lines, findDateGroups, options.subjects));
 }
 
-function listUnreadLines(clauses: RowClause[], descriptions: Description[]): string[] {
+function listUnreadLines(clauses: RowClause[], descriptions: ResolvedDescription[]): string[] {
   const readClauses = descriptions.flatMap(({ candidate, details }) => {
-    const { titleClause, dateClause, parentClause, referenceClause, entry } = candidate;
-    return [titleClause, dateClause, parentClause, referenceClause, entry.subjectHeading, ...details];
+    const { titleClause, dateClause, parentClause, referenceClause } = candidate;
+    return [titleClause, dateClause, parentClause, referenceClause, ...details];
   });
-  const unreadLines = new Set(clauses.map(({ line }) => line));
-  for (const clause of [...readClauses, ...clauses.filter(isTimeRule)]) {
-    if (clause) unreadLines.delete(clause.line);
-  }
-  return [...unreadLines].map(({ text }) => text);
+  const readLines = new Set([
+    ...[...readClauses, ...clauses.filter(isTimeRule)].map((clause) => clause?.line),
+    ...descriptions.map(({ courseLine }) => courseLine),
+  ]);
+  const lines = new Set(clauses.map(({ line }) => line));
+  return [...lines].filter((line) => !readLines.has(line)).map(({ text }) => text);
 }
 
 /**
@@ -79,10 +88,12 @@ export function readDeadlineList(text: string, options: ListOptions): DeadlineLi
   const yearStart = inferYearStart(dates, today);
   const defaultTimes = mapDefaultTimes(clauses);
   const candidates = findCandidates(groupEntries(rows));
-  const deadlineCandidates = selectDeadlineCandidates(candidates);
+  const deadlineCandidates = selectDeadlineCandidates(candidates, rows);
+  const courseLines = mapCourseLines(rows, candidates);
   const descriptions = describeCandidates(candidates)
     .map((description) => ({
       ...description,
+      courseLine: courseLines.get(description.candidate),
       dueDates: listDueDates(description.candidate, yearStart, today),
     }))
     .filter(({ dueDates }) => dueDates.length > 0);

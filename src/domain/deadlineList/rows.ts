@@ -45,16 +45,24 @@ function isSubjectName(text: string, subjects: Subject[]): boolean {
   return !namesWork(text) && matchSubject(text, candidates) !== undefined;
 }
 
-export function toRow(line: Line, findDateGroups: DateGroupFinder, subjects: Subject[]): Row {
-  const texts =
-    line.cells.length > 1 ? line.cells : splitAtAdjacentDates(line.cells.join(''), findDateGroups);
-  const cells = texts.map((text) => {
-    if (text === '') return [];
+export function parseRows(lines: Line[], findDateGroups: DateGroupFinder, subjects: Subject[]): Row[] {
+  // A long table repeats its dates, times and courses, which are the slowest cells to parse.
+  const cache = new Map<string, Omit<RowClause, 'line'>[]>([['', []]]);
+
+  function parseCell(text: string): Omit<RowClause, 'line'>[] {
     const clauses = parseClauses(text, findDateGroups);
     const column = !clauses.some(hasDate) && isSubjectName(text, subjects) ? COURSE_COLUMN : undefined;
-    return clauses.map((clause) => ({ ...clause, line, column }));
+    const cell = clauses.map((clause) => ({ ...clause, column }));
+    cache.set(text, cell);
+    return cell;
+  }
+
+  return lines.map((line) => {
+    const texts =
+      line.cells.length > 1 ? line.cells : splitAtAdjacentDates(line.cells.join(''), findDateGroups);
+    const cells = texts.map((text) => cache.get(text) ?? parseCell(text));
+    return { line, cells: cells.map((cell) => cell.map((clause) => ({ ...clause, line }))) };
   });
-  return { line, cells };
 }
 
 export function listClauses({ cells }: { cells: Cell[] }): RowClause[] {
@@ -77,8 +85,9 @@ export function hasFullDate({ group }: Clause): boolean {
   return group?.dates[0]?.isRelative === false;
 }
 
-export function isCourse({ column }: RowClause): boolean {
-  return column?.role === 'course';
+/** A column headed "Class" or "Module" can hold lesson numbers instead. */
+export function isCourse({ column, text }: RowClause): boolean {
+  return column?.role === 'course' && !/^\d{1,2}$/.test(text);
 }
 
 export function isDateCell([first]: Cell): boolean {

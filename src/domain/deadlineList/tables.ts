@@ -1,7 +1,7 @@
 import { type Column, hasTwoDateRoles, isDateColumn, parseHeader } from './columns';
 import { getCellText, hasDate, hasFullDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
 import { joinStackedTables } from './stackedTables';
-import { namesWork } from './vocabulary';
+import { isWorkHeading, namesWork } from './vocabulary';
 import { joinWrappedCells } from './wrappedCells';
 
 interface Table {
@@ -25,7 +25,7 @@ function readHeader(row: Row): Column[] | null {
 function isConfirmedHeader(columns: Column[], nextRow: Row | undefined): boolean {
   return columns.some(({ role, name }, index) =>
     role === 'due'
-      ? !namesWork(name) || nextRow?.cells[index]?.some(hasDate)
+      ? !(namesWork(name) || isWorkHeading(name)) || nextRow?.cells[index]?.some(hasDate)
       : role === 'date' || role === 'week',
   );
 }
@@ -38,6 +38,18 @@ function splitAtHeaders(rows: Row[]): Table[] {
     else tables.at(-1)?.rows.push(row);
   }
   return tables;
+}
+
+/** A date column can have any label, such as "Class", or none. Its cells show what it is. */
+function markDateColumn(columns: Column[], rows: Row[]): Column[] {
+  if (columns.some(({ role }) => role === 'date')) return columns;
+  const firstRow = rows.find(({ cells }) => cells.length === columns.length && cells.some(isDateCell));
+  const dateIndex = firstRow?.cells.findIndex(isDateCell);
+  return columns.map((column, index) =>
+    index === dateIndex && ['unknown', 'course', 'detail'].includes(column.role)
+      ? { ...column, role: 'date' }
+      : column,
+  );
 }
 
 /** Repeats a date whose cell is merged over several rows, or left empty in all but the first. */
@@ -86,9 +98,10 @@ export function assignColumns<T extends Pick<Row, 'cells' | 'columns'>>(row: T):
 
 /** Turns lines into table rows whose clauses know their column. Headers are left out. */
 export function readTables(lineRows: Row[]): Row[] {
-  return splitAtHeaders(joinStackedTables(lineRows)).flatMap(({ columns, rows }) => {
-    const joinedRows = joinWrappedCells(rows, columns);
-    if (!columns) return joinedRows;
+  return splitAtHeaders(joinStackedTables(lineRows)).flatMap((table) => {
+    const joinedRows = joinWrappedCells(table.rows, table.columns);
+    if (!table.columns) return joinedRows;
+    const columns = markDateColumn(table.columns, joinedRows);
     return fillDownDates(joinedRows, columns).map((row) => {
       const isPlainText = row.cells.length === 1 && listClauses(row).some(hasTitle);
       return isPlainText ? row : assignColumns({ ...row, columns });

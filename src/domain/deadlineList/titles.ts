@@ -4,13 +4,13 @@ import { DUE_WORDS, MOVED_WORDS, NOT_DUE_WORDS } from './vocabulary';
 const MARKER_WORDS = `(?:${MOVED_WORDS}|${NOT_DUE_WORDS}|${DUE_WORDS})`;
 const PUNCTUATION = '[ ,.:;!@=>|/&–—→-]';
 const LEADING_FILLER = new RegExp(
-  `^(?:${PUNCTUATION}|[)\\]]|${MARKER_WORDS} ?[:–-]|(?:${DUE_WORDS})(?: for)?\\b|(?:date|when):|` +
-    `(?:and|also|please|(?:just )?(?:a )?(?:quick )?reminder|remember|note|don['’]t forget)\\b(?: that| to\\b)?|` +
+  `^(?:${PUNCTUATION}|[)\\]]|${MARKER_WORDS} ?[:–-]|(?:${DUE_WORDS})(?: for)?\\b|(?:date|when|name|title|status):|` +
+    `(?:and|also|additionally|then|please|(?:just )?(?:a )?(?:quick )?reminder|remember|note|don['’]t forget)\\b(?: that| to\\b)?|` +
     `(?:we|you)(?: will|['’]ll)? (?:also )?(?:have|take)(?: an?| the| our)? |there(?: is| will be)(?: an?)? |(?:your|our) )+`,
   'i',
 );
 const TRAILING_FILLER = new RegExp(
-  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before) class|scheduled|held|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
+  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before)[ -]class|scheduled|held|(?<=- )time|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
   'i',
 );
 const FILE_EXTENSION = /\.(?:pdf|docx?|zip)$/i;
@@ -32,7 +32,7 @@ function removeTrailingFiller(text: string): string {
 
 /** Removes the words and punctuation that join a title to its date: "Your essay is due on" gives "Essay". */
 export function cleanTitle(text: string): string {
-  const words = collapseWhitespace(text.replace(EMPTY_BRACKETS, ''));
+  const words = collapseWhitespace(text.replace(EMPTY_BRACKETS, '').replace(/ (?:is )?due(?= \()/i, ''));
   const filler = LEADING_FILLER.exec(words)?.[0] ?? '';
   const title = removeTrailingFiller(words.slice(filler.length))
     .replace(FILE_EXTENSION, '')

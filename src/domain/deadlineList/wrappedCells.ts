@@ -1,3 +1,4 @@
+import { splitBlocks } from './blocks';
 import { type Column, isDateColumn } from './columns';
 import { hasDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
 import { namesNumberedWork } from './vocabulary';
@@ -61,8 +62,25 @@ function estimateColumnCount(rows: Row[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.length), medianTabCount + 1);
 }
 
+/** A first cell with several lines is copied above its row, and without its tab. */
+function joinFirstCells(rows: Row[], columns: Column[] | null): Row[] {
+  const startsWithDate = ({ line, cells }: Row): boolean => line.hasTabs && isDateCell(cells[0] ?? []);
+  const firstTabbedIndex = rows.findIndex(({ line }) => line.hasTabs);
+  const isNameFirst = ['title', 'work'].includes(columns?.[0]?.role ?? '');
+  if (!isNameFirst || firstTabbedIndex < 1 || rows.findIndex(startsWithDate) !== firstTabbedIndex)
+    return rows;
+
+  return splitBlocks(rows).flatMap(({ above, row, below }, index, blocks) => {
+    const joined = startsWithDate(row)
+      ? [{ ...row, cells: [above.flatMap(listClauses), ...row.cells] }]
+      : [...above, row];
+    return index === blocks.length - 1 ? [...joined, ...below] : joined;
+  });
+}
+
 /** Joins the lines of each table row. A browser copies a line break inside a cell as it is. */
-export function joinWrappedCells(rows: Row[], columns: Column[] | null): Row[] {
+export function joinWrappedCells(lineRows: Row[], columns: Column[] | null): Row[] {
+  const rows = joinFirstCells(lineRows, columns);
   const columnCount = columns?.length ?? estimateColumnCount(rows);
   const joinedRows: Row[] = [];
   for (const [index, row] of rows.entries()) {

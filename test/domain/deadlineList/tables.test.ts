@@ -44,6 +44,9 @@ describe('the same table', () => {
       'with file names and text below',
       'No.→Deadline→File⏎1→16 Mar→Sheet 1.pdf⏎2→23 Mar→Sheet 2.pdf⏎Homework is handed in on paper.',
     ],
+    ['with a type column', 'Due→Title→Assignment type⏎Mar 16→Sheet 1→Homework⏎Mar 23→Sheet 2→Homework'],
+    ['with a topic column', 'Homework→Topic→Date⏎Sheet 1→Waves→Mar 16⏎Sheet 2→Optics→Mar 23'],
+    ['with other dates in a cell', 'Task→Date→Covers⏎Sheet 1→3/16→3/2, 3/4⏎Sheet 2→3/23→3/9, 3/11'],
     ['with a weekday column', 'Day→Date→Task⏎Tue→Mar 16→Sheet 1⏎Tue→Mar 23→Sheet 2'],
   ])('%s', (_, text) => {
     expect(summarizeList(text)).toEqual(SHEETS);
@@ -138,6 +141,42 @@ describe('a timetable', () => {
       'Date→Topic→Notes⏎Mar 16→Waves⏎slides→Essay due⏎Mar 18→Optics→',
       ['Essay @ 03-16', '? Optics @ 03-18'],
     ],
+    [
+      'reads a grid whose week column has no label',
+      'Tuesday→Thursday⏎3/15 - 3/19→Waves→Quiz 1⏎3/22 - 3/26→Sheet 1 due→Light',
+      ['Quiz 1 @ 03-18', 'Sheet 1 @ 03-23'],
+    ],
+    [
+      'aligns short rows by a date column without a label',
+      'Week→→Due→Topic⏎9→Mar 16→→Waves⏎Mar 18→Prism→Optics',
+      ['? Waves @ 03-16', 'Prism @ 03-18'],
+    ],
+    [
+      'does not take a plural in a broken row for a header',
+      'Date→Topic→Notes⏎Mar 16→Waves⏎Proposals due→⏎Mar 18→Optics→',
+      ['Proposals @ 03-16', '? Optics @ 03-18'],
+    ],
+    [
+      'does not take a note about a quiz for a quiz',
+      'Mar 16→Waves→Quiz 1→Bring a ruler for the quiz',
+      ['Quiz 1 @ 03-16'],
+    ],
+    [
+      'ticks a test on homework',
+      'Mar 16→Waves→Sheet 1 due⏎Mar 18→Optics→Test 1 on HW 1',
+      ['Sheet 1 @ 03-16', 'Test 1 on HW 1 @ 03-18'],
+    ],
+    [
+      'ticks a request to submit',
+      'Mar 16→Waves⏎Mar 18→Submit the bridge⏎Mar 23→Optics',
+      ['? Waves @ 03-16', 'Submit the bridge @ 03-18', '? Optics @ 03-23'],
+    ],
+    [
+      'does not give its last date to the next heading',
+      'Date→Topic⏎Mar 16→Waves⏎Midterm⏎The midterm is on March 25',
+      ['? Waves @ 03-16', 'The midterm @ 03-25'],
+    ],
+    ['reads a range of ordinal days', 'March 29th-April 2nd→Waves', ['? Waves @ 04-02']],
     ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
     ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],

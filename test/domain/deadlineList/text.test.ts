@@ -36,6 +36,15 @@ describe('the same list', () => {
       'from Canvas',
       'Upcoming Assignments⏎Assignment⏎Sheet 1⏎Available until Mar 20⏎Due Mar 16⏎-/10 pts⏎Assignment⏎Castle poster⏎Due Mar 23⏎8/10 pts',
     ],
+    [
+      'with dated status fields',
+      'Name: Sheet 1⏎Status: Graded Mar 9⏎Code: 7⏎Due: Mar 16⏎Name: Castle poster⏎Status: Graded Mar 8⏎Code: 8⏎Due: Mar 23',
+    ],
+    [
+      'with sentences that refer to a heading',
+      'Sheet 1⏎The assignment is due via the portal on Mar 16⏎Castle poster⏎Due Mar 23. You should label every tower.',
+    ],
+    ['with a weekday initial', 'Sheet 1 on T 3/16⏎Castle poster on T 3/23'],
     ['from Classroom', 'assignment⏎Sheet 1⏎Maths⏎Due Mar 16⏎assignment⏎Castle poster⏎History⏎Due Mar 23'],
   ])('%s', (_, text) => {
     expect(summarizeList(text)).toEqual(['Sheet 1 @ 03-16', 'Castle poster @ 03-23']);
@@ -75,6 +84,22 @@ describe('headings', () => {
       ['Quiz 2 @ 04-07', 'Lab report @ 04-09'],
     ],
     [
+      'give their week to weekday headings',
+      'Week 1 (4/5)⏎Tuesday:⏎Quiz 1⏎Friday: Sheet 1 due⏎Week 2 (4/12)⏎Tuesday:⏎Quiz 2',
+      ['Quiz 1 @ 04-06', 'Sheet 1 @ 04-09', 'Quiz 2 @ 04-13'],
+    ],
+    ['give their date to "due today"', 'April 6⏎Due today⏎Sheet 1', ['Sheet 1 @ 04-06']],
+    [
+      'leave weekdays unticked if they are weeks without dates',
+      'Week 4⏎Monday: Essay due⏎Week 6⏎Thursday: Quiz 1',
+      ['? Essay @ 03-15', '? Quiz 1 @ 03-11'],
+    ],
+    [
+      'separate tests from events',
+      'Mar 15 Holiday⏎Mar 17 Zoo trip⏎Mar 19 Disco⏎Tests⏎Mar 16 Fractions',
+      ['? Holiday @ 03-15', '? Zoo trip @ 03-17', '? Disco @ 03-19', 'Fractions @ 03-16'],
+    ],
+    [
       'can be weekdays',
       'Thursday⏎Sheet 1⏎Friday⏎Spelling test',
       ['Sheet 1 @ 03-11', 'Spelling test @ 03-12'],
@@ -97,6 +122,23 @@ describe('a message', () => {
       ['Sheet 1 @ 03-11', 'Sheet 2 @ 03-15'],
     ],
     ['can name the work after the date', 'On March 23 we will have a unit test.', ['Unit test @ 03-23']],
+    [
+      'can name two stages of one piece of work',
+      'Essay 2: Draft due Mar 16, Final due Mar 23',
+      ['Essay 2: Draft @ 03-16', 'Essay 2: Final @ 03-23'],
+    ],
+    [
+      'can end a sentence with "p.m."',
+      'Mar 16. Castle poster due by 4 p.m. Leave it on my desk.',
+      ['Castle poster @ 03-16 16:00'],
+    ],
+    ['can name work by its problem numbers', '2.4 1,5,9 March 16', ['2.4 1,5,9 @ 03-16']],
+    ['ticks the first of two alternative days', 'Essay due Mar 16/17', ['Essay @ 03-16', '? Essay @ 03-17']],
+    [
+      'offers the other dates of a sentence unticked',
+      'The midterm is on March 18 and covers lessons up to March 11.',
+      ['The midterm @ 03-18', '? covers lessons up to @ 03-11'],
+    ],
     ['can refer back to the work', 'Castle poster. It is due on March 23.', ['Castle poster @ 03-23']],
   ])('%s', (_, text, expected) => {
     expect(summarizeList(text)).toEqual(expected);
@@ -109,6 +151,13 @@ describe('a doubtful row is offered unticked', () => {
     ['Feedback: March 29', '? Feedback @ 03-29'],
     ['Weekly homework is due on Friday', '? Weekly homework @ 03-12'],
     ['Spring break: March 29', '? Spring break @ 03-29'],
+    ['If you miss the exam, tell me by March 12', '? If you miss the exam, tell me @ 03-12'],
+    ['Add/drop deadline: March 16', '? Add/drop @ 03-16'],
+    ['March 16: Start essay 2', '? Start essay 2 @ 03-16'],
+    [
+      'The hall is small.⏎Seats are free.⏎Doors will be open.⏎Town history talk, March 16',
+      '? Town history talk @ 03-16',
+    ],
     ['No homework due March 16', '? No homework @ 03-16'],
     ['Late work accepted until March 30', '? Late work accepted @ 03-30'],
     ['Beveridge Report, 1 December 2012', '? Beveridge Report @ 2012-12-01'],

@@ -1,0 +1,72 @@
+import { type Candidate, getMarker } from './candidates';
+import type { Entry } from './entries';
+import { hasTitle, isDateLed, listClauses } from './rows';
+import {
+  deniesWork,
+  isSentence,
+  isWorkHeading,
+  isWorkInProgress,
+  namesEvent,
+  namesExam,
+  namesWork,
+  requestsSubmission,
+  startsWithSessionLabel,
+} from './vocabulary';
+
+/** What a candidate's own row says about it. */
+type Kind = 'due' | 'exam' | 'work' | 'event' | 'unknown';
+
+export interface ClassifiedCandidate {
+  candidate: Candidate;
+  kind: Kind;
+  /** Whether it has the date that leads its row, as in a timetable. */
+  hasRowDate: boolean;
+}
+
+export function isInWorkSection({ columns, heading }: Entry): boolean {
+  const roles = columns?.map(({ role }) => role) ?? [];
+  return !roles.includes('topic') && (roles.includes('work') || isWorkHeading(heading?.text ?? ''));
+}
+
+function isEvent({ titleClause, dateClause }: Candidate): boolean {
+  const { title = '', marker } = titleClause ?? {};
+  if (deniesWork(title)) return true;
+  if (marker) return false;
+  return (namesEvent(title) && !namesWork(title)) || (isWorkInProgress(title) && !dateClause.column);
+}
+
+function isMarkedDue({ titleClause, dateClause }: Candidate): boolean {
+  const { title = '', text = '', column } = titleClause ?? {};
+  // "If you are away, tell me by Friday" has a due word, but names no work.
+  if (!column && isSentence(title) && !namesWork(title) && !/\bdue\b/i.test(text)) return false;
+  return (
+    getMarker(dateClause) !== null ||
+    (titleClause !== undefined && getMarker(titleClause) === 'due') ||
+    requestsSubmission(title)
+  );
+}
+
+function getKind(candidate: Candidate, hasDueCell: boolean): Kind {
+  const { titleClause, dateClause, parentClause, entry } = candidate;
+  const { title = '', marker, column } = titleClause ?? {};
+  if (isEvent(candidate)) return 'event';
+  if (hasDueCell || isMarkedDue(candidate)) return 'due';
+  if (marker === 'notDue') return 'unknown';
+  if (namesExam(title)) return 'exam';
+  if (column?.role === 'topic') return 'unknown';
+  if (column?.role === 'work' || namesWork(title) || namesWork(parentClause?.title ?? '')) return 'work';
+  if (titleClause?.line === dateClause.line && isWorkHeading(title)) return 'work';
+  return isInWorkSection(entry) && !startsWithSessionLabel(title) ? 'work' : 'unknown';
+}
+
+export function classifyEntry([entry, candidates]: [Entry, Candidate[]]): ClassifiedCandidate[] {
+  const hasDueCell = listClauses(entry).some(
+    (clause) => clause.marker === 'due' && !clause.group && !hasTitle(clause),
+  );
+  const isEntryDateLed = isDateLed(entry);
+  return candidates.map((candidate) => ({
+    candidate,
+    kind: getKind(candidate, hasDueCell),
+    hasRowDate: isEntryDateLed && candidate.dateClause.isDateFirst && !getMarker(candidate.dateClause),
+  }));
+}
