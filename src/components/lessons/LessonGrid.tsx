@@ -44,6 +44,12 @@ export function LessonGrid({ subjects }: { subjects: Subject[] }): ReactNode {
       <Text variant="detail" tone="muted">
         {t('lessons.intro')}
       </Text>
+      <SwitchRow
+        label={t('lessons.twoWeeks')}
+        detail={t('lessons.twoWeeksDetail')}
+        value={weekAParity !== undefined}
+        onChange={toggleTwoWeekTimetable}
+      />
       {weekAParity && (
         <>
           <SwitchRow
@@ -76,12 +82,6 @@ export function LessonGrid({ subjects }: { subjects: Subject[] }): ReactNode {
           />
         ))}
       </View>
-      <SwitchRow
-        label={t('lessons.twoWeeks')}
-        detail={t('lessons.twoWeeksDetail')}
-        value={weekAParity !== undefined}
-        onChange={toggleTwoWeekTimetable}
-      />
       {!needsWeekend && (
         <SwitchRow label={t('lessons.showWeekend')} value={wantsWeekend} onChange={setWantsWeekend} />
       )}
