@@ -61,7 +61,7 @@ describe('matchSubject', () => {
     ['bio poster', 'AP Biology'],
     ['algebra 3.4 worksheet', 'Algebra 2'],
     ['APUSH ch 7', 'AP US History'],
-    ['englit essay', 'English Literature'],
+    ['englit flashcards', 'English Literature'],
     ['calc 2 set', 'Calculus II'],
     ['chemistry lab', 'CHEM 101'],
     ['eng lit essay', 'English Literature'],
@@ -79,7 +79,7 @@ describe('matchSubject', () => {
     'CHEM 102 lab',
     'graph the results',
     'finish it',
-    'read most of the book',
+    'most of the book',
     'biography of Darwin',
   ])('"%s" names no single subject', (text) => {
     expect(matchSubject(text, subjects)).toBeUndefined();

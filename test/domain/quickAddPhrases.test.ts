@@ -23,6 +23,9 @@ test.each([
   ['tonight 9:30', '03-10', '21:30'],
   ['by 11:59 tonight', '03-10', '23:59'],
   ['today before 5', '03-10', '17:00'],
+  ['2nite at 8', '03-10', '20:00'],
+  ['fri 8:30p', '03-12', '20:30'],
+  ['fri at 9p', '03-12', '21:00'],
   ['today by 9', '03-10', '21:00'],
   ['tonight at 12', '03-10', '23:59'],
   ['tonight 1am', '03-11', '01:00'],
@@ -67,6 +70,9 @@ test.each([
   ['Essay on Animal Farm Mon 5pm', 'Essay on Animal Farm', '03-15'],
   ['Email Mr Jones Tomorrow', 'Email Mr Jones', '03-11'],
   ['Paint a still life sun', 'Paint a still life', '03-14'],
+  ['Maths retake thursday after school', 'Maths retake after school', '03-11'],
+  ['Exam fri 2pm Central Hall', 'Exam Central Hall', '03-12'],
+  ['Look at 4a and 4b fri', 'Look at 4a and 4b', '03-12'],
   ['Maths - fri - sheet', 'Maths - sheet', '03-12'],
   ['Quiz 1 March 16', 'Quiz 1', '03-16'],
   ['Sheet 4 - 19 March', 'Sheet 4', '03-19'],
@@ -129,6 +135,8 @@ test('a time without a day leaves the date missing', () => {
 test.each([
   ['America/New_York', 'EST', '2027-03-19', '23:59'],
   ['America/Chicago', 'EST', '2027-03-19', '22:59'],
+  ['America/New_York', 'Pacific', '2027-03-20', '02:59'],
+  ['America/Chicago', '(Eastern Time)', '2027-03-19', '22:59'],
   ['America/Phoenix', 'MST', '2027-03-19', '23:59'],
   ['America/New_York', 'PT', '2027-03-20', '02:59'],
 ])('in %s, reads 11:59 PM %s on the local clock', (timeZone, abbreviation, dueDate, dueTime) => {
@@ -165,6 +173,7 @@ test.each([
 
 test.each([
   ['Ratios 2:30 fri', '14:30'],
+  ['Quiz due mon 9a', '09:00'],
   ['Spanish mock 9.30 on the 22nd', '09:30'],
   ['Maths worksheet 3.10 tomorrow', '15:10'],
   ['Maths test at 9 in room 4 friday', '09:00'],

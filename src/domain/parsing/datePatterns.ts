@@ -52,7 +52,7 @@ const SOURCES: [DateKind, string][] = [
   ['relative', `${WEEKDAY} (?:after next|week(?! \\w))|(?:the )?week after next`],
   ['weekday', `${WEEKDAY},? (?:of )?(?:this|${NEXT}) ${WEEK}`],
   ['weekday', `(?:(?:this|${NEXT}) (?:${WEEK},? (?:on |by )?)?|(?:this )?coming |last )?${WEEKDAY}`],
-  ['relative', `(?:(?:the )?day after )?${TOMORROW}|today|tdy|2day|toni(?:ght|te)|yesterday`],
+  ['relative', `(?:(?:the )?day after )?${TOMORROW}|today|tdy|2day|(?:to|2)ni(?:ght|te)|yesterday`],
   [
     'relative',
     `this (?:morning|afternoon|evening)|(?:with)?in ${COUNT} ?(?:days?|${WEEKS}|months?)(?:['’]?s? time)?`,

@@ -33,13 +33,16 @@ const NAMED_TIMES: Partial<Record<string, string>> = {
 type TimeKind = 'range' | 'meridiem' | 'named' | 'clock' | 'hour' | 'partOfDay';
 
 const DIGITS = '\\d{1,2}(?:[:.]\\d\\d){0,2}';
-const ZONE = '(?: \\(?(?<zone>[ECMP][SD]?T|GMT|UTC|BST|CES?T|AE[SD]T|AoE)(?:(?<=\\(\\w+)\\))?)?';
+/** Not the start of a place or a topic: "2pm Central Hall". */
+const ZONE_NAME = '(?:Eastern|Central|Mountain|Pacific) Time|(?:Eastern|Pacific)(?! \\w)';
+const ZONE_ABBREVIATION = '[ECMP][SD]?T|GMT|UTC|BST|CES?T|AE[SD]T|AoE';
+const ZONE = `(?: \\(?(?:(?<zoneName>${ZONE_NAME})|(?<zoneAbbreviation>${ZONE_ABBREVIATION}))(?:(?<=\\([a-z ]+)\\))?)?`;
 const SOURCES: [TimeKind, string][] = [
   ['range', `${DIGITS}(?: ?${MERIDIEM})?(?: ?[–-] ?| to )${DIGITS}(?: ?${MERIDIEM}|(?<=:\\d\\d))`],
   ['meridiem', `(?:${DIGITS}|\\d{3,4}) ?${MERIDIEM}|\\d{1,2}:\\d\\d[ap]`],
   ['named', '(?:12 )?(?:noon|midday|midnight)|eod|end of day'],
   ['clock', '\\d{1,2}(?::\\d\\d){1,2}|\\d{1,2}\\.(?:\\d[05]|59)|[0-2]\\d(?:[03]0|59)(?! \\w)'],
-  ['hour', `\\d{1,2}(?: ?o['’]?clock|ish|[–-]\\d{1,2}| in the ${PART_OF_DAY})?`],
+  ['hour', `\\d{1,2}(?: ?o['’]?clock|ish|[ap]|[–-]\\d{1,2}| in the ${PART_OF_DAY})?`],
   ['partOfDay', `(?:in the )?${PART_OF_DAY}`],
 ];
 const TIME_RULES = SOURCES.map(([kind, source]) => ({
@@ -83,8 +86,12 @@ function resolveTime({ kind, phrase }: TimeCandidate): Pick<TimeMatch, 'time' | 
   const namedTime = NAMED_TIMES[phrase.toLowerCase().replace(/^(?:12|in the) /, '')];
   if (namedTime) return { time: namedTime, alternativeTime: null };
 
-  const clock = kind === 'hour' ? `${parseInt(phrase, 10)}:00` : phrase.replace(/^(\d\d?)(\d\d)/, '$1:$2');
-  const start = chrono.parse(`at ${clock}`, new Date(0))[0]?.start;
+  const clock =
+    kind === 'hour'
+      ? phrase.replace(/^(\d+)([ap]?).*/i, '$1:00$2')
+      : phrase.replace(/^(\d\d?)(\d\d)/, '$1:$2');
+  // chrono-node rejects a one-letter meridiem, as in "11:59p".
+  const start = chrono.parse(`at ${clock.replace(/[ap]$/i, '$&m')}`, new Date(0))[0]?.start;
   if (!start?.isCertain('hour')) return null;
   const hour = start.get('hour') ?? 0;
   const formatHour = (value: number): string =>
@@ -124,9 +131,9 @@ function isCertainTime(candidate: TimeCandidate): boolean {
   const { kind, phrase, preposition, before, after, followsDate, precedesDate } = candidate;
   const previousWord = getPreviousWord(before);
   if (/due|deadline/.test(preposition) || /clock|in the/i.test(phrase)) return true;
-  // "fri 9-11" may list questions.
+  // "fri 9-11" and "fri 9a" may name questions.
   if (followsDate) return kind !== 'hour' || preposition !== '';
-  if (/\d ?[ap]/i.test(phrase))
+  if (kind !== 'hour' && /\d ?[ap]/i.test(phrase))
     return preposition !== '' || precedesDate || !ANY_FUNCTION_WORD.test(previousWord);
   // A capital marks a name: "High Noon".
   if (kind === 'named') return preposition === 'by' || (precedesDate && !/^[A-Z][a-z]/.test(phrase));
@@ -151,7 +158,8 @@ export function findTimes(text: string, dates: Span[]): TimeMatch[] {
   );
 
   return scanText(maskSpans(text, dates), TIME_RULES, (match, { kind }) => {
-    const { phrase = '', zone = null } = match.groups ?? {};
+    const { phrase = '', zoneName, zoneAbbreviation = null } = match.groups ?? {};
+    const zone = zoneName ? `${zoneName.charAt(0)}T` : zoneAbbreviation;
     const phraseSpan = getMatchSpan(match);
     const [prefix = ''] = PREPOSITION.exec(getSpanContext(text, phraseSpan).before) ?? [];
     const span = { ...phraseSpan, start: phraseSpan.start - prefix.length };

@@ -60,6 +60,11 @@ function isSubjectPosition(words: Word[], index: number): boolean {
   return index === 0 || (words[index - 1]?.key === 'for' && words[index]?.key !== 'it');
 }
 
+/** The first word of "compsci flowchart", but not of "most of the book". */
+function isLeadingLabel(words: Word[], index: number): boolean {
+  return index === 0 && !ANY_FUNCTION_WORD.test(words[1]?.key ?? '');
+}
+
 /** How surely `run` names the subject whose words are `nameKeys`. Null if it does not. */
 function rateRun(run: Word[], nameKeys: string[], isInPosition: boolean): number | null {
   const phrase = run.map(({ key }) => key).join(' ');
@@ -125,7 +130,8 @@ function findMentions(words: Word[], subject: Subject): Mention[] {
   return words.flatMap(({ key }, start) => {
     const end = start + (key === initials ? 1 : measureRun(words, start, nameKeys));
     if (end === start) {
-      const isContracted = isContraction(key, nameKeys) && isSubjectPosition(words, start);
+      const isContracted =
+        isContraction(key, nameKeys) && (isSubjectPosition(words, start) || isLeadingLabel(words, start));
       return isContracted ? [{ subject, start, end: start + 1, strength: STRENGTH.positional }] : [];
     }
     const run = words.slice(start, end);

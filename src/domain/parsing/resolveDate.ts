@@ -32,7 +32,7 @@ const BARE_WEEKDAY = createWordPattern(WEEKDAY);
 /** Rewrites, in order, the phrases that chrono-node misreads or does not know. */
 const CHRONO_REWRITES: [RegExp, string][] = [
   [createPhrasePattern(TOMORROW), 'tomorrow'],
-  [/^(?:tdy|2day|tonite|this (?:morning|afternoon|evening))$/, 'today'],
+  [/^(?:tdy|2day|(?:to|2)ni(?:ght|te)|this (?:morning|afternoon|evening))$/, 'today'],
   [/(?:['’]s?)? time$/, ''],
   [/nxt/, 'next'],
   [/wk/, 'week'],

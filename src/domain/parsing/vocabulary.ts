@@ -33,7 +33,7 @@ export const WORK_NOUN =
 
 /** Articles, pronouns, prepositions, conjunctions and auxiliaries: the closed classes of English. */
 export const FUNCTION_WORD =
-  '(?:the|an?|and|or|but|of|to|in|on|at|by|for|from|with|about|as|is|are|was|be|can|do|it|its|me|my|we|us|our|he|his|her|you|your|their|this|that|all|not|so|if|re)';
+  '(?:the|an?|and|or|but|of|to|in|on|at|by|for|from|with|about|after|before|as|is|are|was|be|can|do|it|its|me|my|we|us|our|he|his|her|you|your|their|this|that|all|not|so|if|re)';
 
 /** Matches a string that is exactly `source`. */
 export function createWordPattern(source: string): RegExp {
