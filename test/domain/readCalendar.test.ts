@@ -67,6 +67,11 @@ test('escaped text is unescaped', () => {
   );
 });
 
+test('a line is parsed up to 200,000 characters', () => {
+  const { description } = readEvent(['DTSTART:20270319', `DESCRIPTION:${'a'.repeat(300_000)}`]);
+  expect(description).toHaveLength(200_000 - 'DESCRIPTION:'.length);
+});
+
 test('a nested alarm does not change its event', () => {
   const alarmLines = ['BEGIN:VALARM', 'UID:alarm', 'SUMMARY:Ring', 'TRIGGER:-PT5M', 'END:VALARM'];
   expect(readEvent(['DTSTART:20270319T100000Z', ...alarmLines])).toEqual(
@@ -154,7 +159,7 @@ describe('length', () => {
 });
 
 describe('classification', () => {
-  const listMoodleDeadlines = (titles) =>
+  const listMoodleDeadlines = (titles, lines = []) =>
     readCalendar(
       buildCalendar(
         'Moodle',
@@ -162,6 +167,7 @@ describe('classification', () => {
           `UID:${index}@school`,
           `SUMMARY:${title}`,
           `DTSTART:2027031${index + 1}T100000Z`,
+          ...lines,
         ]),
       ),
     )
@@ -186,6 +192,18 @@ describe('classification', () => {
     ['Blatt 1 Teil A', 'Blatt 1 Teil B'],
   ])('"%s" and "%s" are two deadlines', (...titles) => {
     expect(listMoodleDeadlines(titles)).toEqual(titles);
+  });
+
+  describe('two Moodle events with one LAST-MODIFIED', () => {
+    const lines = ['LAST-MODIFIED:20270201T091500Z'];
+
+    test('are a pair in an unknown language', () => {
+      expect(listMoodleDeadlines(['Cwis yn agor', 'Cwis yn cau'], lines)).toEqual(['Cwis yn cau']);
+    });
+
+    test('are two deadlines if they have a due marker', () => {
+      expect(listMoodleDeadlines(['Aufsatz ist fällig', 'Referat ist fällig'], lines)).toHaveLength(2);
+    });
   });
 
   test.each([

@@ -12,6 +12,8 @@ const OPENING_WORD = new RegExp(
     'откр|начал|відкр|ανοίγ|έναρξ)|[開开]|시작|فتح|נפתח|פתיח',
   'iu',
 );
+// A course that is restored from a backup gives separate assignments one LAST-MODIFIED too.
+const DUE_MARKER = /fällig|venc|entrega|marcad|rendu|remis|scade|inlever|termin|срок|期限|到期|마감/iu;
 
 interface SplitTitle {
   event: RawEvent;
@@ -40,10 +42,12 @@ function getTimestamp({ event: { due } }: SplitTitle): number {
   return due ? getDueTimestamp(due) : 0;
 }
 
-/** Moodle gives an activity's two events consecutive UIDs and the same description. */
+/** Moodle saves an activity's two events together: consecutive UIDs, one description and one LAST-MODIFIED. */
 function mayBeOneActivity(first: RawEvent, second: RawEvent, name: string): boolean {
   if (Math.abs(parseInt(first.uid, 10) - parseInt(second.uid, 10)) > 1) return false;
-  return first.description === second.description && (first.description !== '' || NUMBERED_NAME.test(name));
+  if (first.description !== second.description || DUE_MARKER.test(first.summary)) return false;
+  const isSavedTogether = first.lastModified !== '' && first.lastModified === second.lastModified;
+  return isSavedTogether || first.description !== '' || NUMBERED_NAME.test(name);
 }
 
 /**

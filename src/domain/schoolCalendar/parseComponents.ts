@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 import { InputError, requireText } from '../inputError';
+import { takePrefix } from '../text';
 
 /** A property in jCal form (RFC 7265). */
 export type Property = [name: string, parameters: { tzid?: string }, type: string, ...values: unknown[]];
@@ -14,6 +15,8 @@ export interface Component {
 }
 
 const CALENDAR_CHILDREN = ['vevent', 'vtodo', 'vtimezone'];
+/** A hundred times what notes can hold. The rest of a line is not parsed. */
+const MAX_CONTENT_LINE_LENGTH = 200_000;
 const BOUNDARY = /^(BEGIN|END):([a-z-]+)$/i;
 // The parameters are bounded because ical.js takes quadratic time over them.
 const PROPERTY_START = /^([a-z][\w-]*)(?:;(?:"[^"]*"|[^";:]){0,5000}){0,50}:/i;
@@ -33,7 +36,7 @@ function listContentLines(text: string): string[] {
     .replace(/[\r\n]+/g, '\n')
     .replace(/\n[ \t]/g, '')
     .split('\n')
-    .map((line) => line.trimEnd());
+    .map((line) => takePrefix(line, MAX_CONTENT_LINE_LENGTH).trimEnd());
 }
 
 /** Tells a property from prose such as "Note: bring a ruler". */

@@ -33,6 +33,8 @@ export interface RawEvent {
   /** Other UIDs that an earlier export may have used for the same event. */
   aliasUids: string[];
   sequence: number;
+  /** The text of LAST-MODIFIED, or an empty string. */
+  lastModified: string;
   summary: string;
   description: string;
   category: string;
@@ -84,6 +86,7 @@ function readUndatedEvent(component: Component, context: CalendarContext): RawEv
     uid: readUid(component),
     aliasUids: [],
     sequence: readSequence(component),
+    lastModified: readText(component, 'last-modified'),
     summary: toPlainLine(readText(component, 'summary')),
     description: toPlainText(
       [readText(component, 'description'), ...component.damagedLines].join('\n').trim(),
