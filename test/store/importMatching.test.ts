@@ -127,10 +127,11 @@ describe('UIDs', () => {
     expect(listWork(phone)).toEqual(['Essay 03-15', 'Essay 03-22']);
   });
 
-  test('an older file does not move a deadline back', async () => {
+  test('older files do not move a deadline back', async () => {
     const phone = await importFiles(
-      buildFile([1, 'Essay', '20270322', 'Maths', 'SEQUENCE:2']),
+      buildFile([1, 'Essay', '20270322', 'Maths', 'SEQUENCE:3']),
       buildFile([1, 'Essay', '20270315', 'Maths', 'SEQUENCE:1']),
+      buildFile([1, 'Essay', '20270317', 'Maths', 'SEQUENCE:2']),
     );
     expect(listWork(phone)).toEqual(['Essay 03-22']);
   });

@@ -67,6 +67,56 @@ test('a list and a calendar with the same deadline give one assignment', async (
   expect(phone.tables.assignments.map(({ dueTime }) => dueTime)).toEqual([null, null, '10:00']);
 });
 
+test.each([
+  ['adds next week’s', 'Spelling test', 19, ['03-12', '03-19']],
+  ['moves a postponed', 'Spelling test', 15, ['03-15']],
+  ['moves the numbered', 'Sheet 1', 19, ['03-19']],
+])('a second list %s "%s"', async (_description, title, day, dates) => {
+  const phone = await launchPhone();
+  importList(phone, `${title} - due 12 March`, { subjectId: 'maths' });
+  importList(phone, `${title} - due ${day} March`, { subjectId: 'maths' });
+  expect(listDates(phone)).toEqual(dates);
+});
+
+test('a list does not move a calendar’s deadline by default', async () => {
+  const phone = await launchPhone();
+  await importCalendar(phone, ESSAY_FILE);
+  importList(phone, 'Essay - due 23 March', { subjectId: 'maths' });
+  expect(listDates(phone)).toEqual(['03-30']);
+});
+
+test.each([
+  ['Homework 1', 'Homework 1: Moles', 1],
+  ['Homework 1: Moles', 'Homework 1', 1],
+  ['Essay: plan', 'Essay: draft', 2],
+  ['Lab 1', 'Lab 1 quiz', 2],
+])('"%s", then "%s" on the same day, gives %i assignments', async (firstTitle, secondTitle, count) => {
+  const phone = await launchPhone();
+  importList(phone, `${firstTitle} - due 16 March`);
+  importList(phone, `${secondTitle} - due 16 March`);
+  expect(phone.tables.assignments).toHaveLength(count);
+});
+
+describe('a list and a calendar whose course name resembles no subject', () => {
+  const text = buildCalendar('x', [
+    ['UID:event-assignment-1', 'SUMMARY:Sheet 1 [NAT-204]', 'DTSTART:20270316T100000'],
+    ['UID:event-assignment-2', 'SUMMARY:Essay [NAT-204]', 'DTSTART:20270330T100000'],
+  ]);
+
+  test('give no duplicates with the list first', async () => {
+    const phone = await launchWithList();
+    await importCalendar(phone, text);
+    expect(phone.tables.assignments).toHaveLength(3);
+  });
+
+  test('give no duplicates with the calendar first', async () => {
+    const phone = await launchPhone();
+    await importCalendar(phone, text);
+    importList(phone, LIST);
+    expect(phone.tables.assignments).toHaveLength(3);
+  });
+});
+
 test('after Undo, the list is new again', async () => {
   const phone = await launchPhone();
   importList(phone, LIST);

@@ -6,7 +6,7 @@ import type { Assignment, Settings, Subject, Tables, WriteContext } from '../sch
 import { createSubject, pickFreeColor } from '../subjects';
 import { indexById, upsertRows } from '../tables';
 import { findTargetSubject } from './groups';
-import { createLink, isListLink, type SourceLink } from './links';
+import { createLink, isListOverCalendar, isOlderRevision, type SourceLink } from './links';
 import type { ImportReview, ReviewGroup, ReviewItem } from './review';
 import { NO_COURSE } from './source';
 
@@ -84,12 +84,13 @@ function moveAssignment(assignment: Assignment, { due }: ReviewItem, now: Date):
   return { ...editAssignment(assignment, { dueDate, dueTime }, now), dueInstant };
 }
 
-/** A pasted row never replaces a link to a calendar event, whose UID is the better identity. */
+/** Neither a pasted row nor an older revision replaces a link to a calendar event. */
 function linkAssignment(assignment: Assignment, link: SourceLink): Assignment {
   const lastLink = assignment.calendarSource;
   const keepsLink =
     lastLink &&
-    ((isListLink(link) && !isListLink(lastLink)) ||
+    (isListOverCalendar(link, assignment) ||
+      isOlderRevision(link, assignment) ||
       LINK_FIELDS.every((field) => lastLink[field] === link[field]));
   return keepsLink ? assignment : { ...assignment, calendarSource: link };
 }

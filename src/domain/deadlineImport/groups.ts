@@ -3,9 +3,9 @@ import { matchSubject } from '../parsing/matchSubject';
 import { type Subject, subjectSchema, type Tables } from '../schema';
 import { findOnlyActiveSubject, findSubjectByName, listActiveSubjects } from '../subjects';
 import { findById } from '../tables';
-import { foldText } from '../text';
 import { nameCourses } from './courseNames';
 import { getLinkUid } from './links';
+import { createOverlapFinder, MIN_OVERLAP_COUNT } from './overlap';
 import { type ImportSource, type IncomingDeadline, NO_COURSE } from './source';
 
 /** An existing subject, or a new one called `newName` when `subjectId` is null. */
@@ -39,7 +39,7 @@ export function findTargetSubject(
   return findById(subjects, subjectId) ?? findSubjectByName(subjects, newName);
 }
 
-/** The subject that this list went to before. One row in common with a longer list is a coincidence. */
+/** The subject that this list went to before. */
 function findListSubject(
   deadlines: IncomingDeadline[],
   subjects: Subject[],
@@ -51,26 +51,7 @@ function findListSubject(
       count: deadlines.filter((deadline) => knownUids.has(getLinkUid('list', deadline, subject.id))).length,
     }))
     .sort((first, second) => second.count - first.count);
-  return best && best.count >= Math.min(2, deadlines.length / 2) ? best.subject : undefined;
-}
-
-/** "CHEM 101" and "CHEM 240" both resemble Chemistry, so the subject must also hold work of the course. */
-function findSimilarSubject(
-  course: string,
-  deadlines: IncomingDeadline[],
-  subjects: Subject[],
-  tables: Tables,
-): Subject | undefined {
-  const subject = matchSubject(course, subjects);
-  if (!subject) return undefined;
-  const deadlinesByDate = groupBy(deadlines, ({ due }) => due.dueDate);
-  const holdsWork = tables.assignments.some(
-    ({ subjectId, dueDate, title, calendarSource }) =>
-      subjectId === subject.id &&
-      !calendarSource?.course &&
-      deadlinesByDate.get(dueDate)?.some((deadline) => foldText(title).endsWith(foldText(deadline.title))),
-  );
-  return holdsWork ? subject : undefined;
+  return best && best.count >= Math.min(MIN_OVERLAP_COUNT, deadlines.length / 2) ? best.subject : undefined;
 }
 
 /** Groups the deadlines and suggests an active subject for each group. */
@@ -91,6 +72,7 @@ export function groupDeadlines(
         ]
       : [],
   );
+  const findOverlappingSubject = createOverlapFinder(deadlines, subjects, tables.assignments);
   const findNamedSubject = ({ subjectId, title }: IncomingDeadline): Subject | undefined =>
     isList ? findById(subjects, subjectId) : matchSubject(title, subjects);
 
@@ -105,10 +87,11 @@ export function groupDeadlines(
       course === NO_COURSE
         ? [namedSubject, isList ? undefined : rememberedSubject]
         : [rememberedSubject, findSubjectByName(subjects, newName), namedSubject];
+    const isSingleCourse = isList || course !== NO_COURSE;
     const subject =
       (isList ? findListSubject(groupedDeadlines, subjects, knownUids) : undefined) ??
       possibleSubjects.find(Boolean) ??
-      findSimilarSubject(course, groupedDeadlines, subjects, tables);
+      (isSingleCourse ? findOverlappingSubject(course, groupedDeadlines) : undefined);
     const onlySubject = isList && course === NO_COURSE ? findOnlyActiveSubject(subjects) : undefined;
     return {
       key: course === NO_COURSE ? `subject:${namedSubject?.id ?? ''}` : `course:${course}`,

@@ -21,6 +21,16 @@ export function isListLink({ uid }: SourceLink): boolean {
   return uid.startsWith(LIST_UID_PREFIX);
 }
 
+/** Whether `link` is a pasted row, and the assignment is linked to a calendar event. */
+export function isListOverCalendar(link: SourceLink, { calendarSource: lastLink }: Assignment): boolean {
+  return !!lastLink && isListLink(link) && !isListLink(lastLink);
+}
+
+/** Whether `link` is the assignment's event with a lower SEQUENCE. */
+export function isOlderRevision(link: SourceLink, { calendarSource: lastLink }: Assignment): boolean {
+  return lastLink?.uid === link.uid && (link.sequence ?? 0) < (lastLink.sequence ?? 0);
+}
+
 export function createLink(
   origin: ImportSource['origin'],
   deadline: IncomingDeadline,

@@ -1,7 +1,7 @@
 import { type Due, getDueTimestamp } from '../assignments/due';
 import { DAY_MS, toDateString } from '../dates';
-import type { Tables } from '../schema';
-import { getSourceDue, getSourceTitle } from './links';
+import type { Assignment, Tables } from '../schema';
+import { getSourceDue, getSourceTitle, isListLink } from './links';
 import { type Candidate, type Match, Matcher, type MatchRule, normalizeTitle } from './Matcher';
 import { NO_COURSE, serializeDue } from './source';
 
@@ -12,6 +12,10 @@ const MIN_KEYWORD_LENGTH = 3;
 const MAX_AMBIGUOUS_MOVE_MS = 6 * DAY_MS;
 /** Students write a deadline at midnight or early in the morning under the evening before. */
 const MAX_TYPED_DISTANCE_MS = DAY_MS / 2;
+/** The topic in "Homework 1: Moles", "Homework 1 - Moles" or "Homework 1 (moles)". */
+const SUBTITLE = /(?:: | \p{Pd} | \().*/u;
+
+type Side = 'candidate' | 'assignment';
 
 function listUids({ link, deadline }: Candidate): string[] {
   return [...deadline.aliasUids, link.uid];
@@ -60,9 +64,18 @@ const RENAMED_RULE: MatchRule = {
 
 /**
  * Compares both sides as the source has them and as the student has edited them.
- * Their courses must be equal, unless one side has none.
+ * Their courses must be equal, unless one side has none. The subtitle is ignored on `subtitleSide` only,
+ * because "Essay: plan" and "Essay: draft" are different work.
  */
-function createContentRule(matcher: Matcher, getDueKey: (due: Due) => string): MatchRule {
+function createContentRule(
+  matcher: Matcher,
+  getDueKey: (due: Due) => string,
+  subtitleSide?: Side,
+): MatchRule {
+  function listTitles(side: Side, titles: string[]): string[] {
+    return side === subtitleSide ? titles.map((title) => title.replace(SUBTITLE, '')) : titles;
+  }
+
   function listKeys(subjectId: string, titles: string[], dues: Due[], courses: string[]): string[] {
     const titleKeys = [...new Set(titles)].map((title) => matcher.getTitleKey(subjectId, title));
     return [...new Set(dues.map(getDueKey))].flatMap((dueKey) =>
@@ -74,13 +87,21 @@ function createContentRule(matcher: Matcher, getDueKey: (due: Due) => string): M
     isCertain: false,
     listCandidateKeys({ subjectId, title, due, deadline, link }) {
       const courses = link.course ? [link.course, NO_COURSE] : [ANY_COURSE];
-      return subjectId ? listKeys(subjectId, [title, deadline.title], [due, deadline.due], courses) : [];
+      const titles = listTitles('candidate', [title, deadline.title]);
+      return subjectId ? listKeys(subjectId, titles, [due, deadline.due], courses) : [];
     },
     listAssignmentKeys(row) {
       const courses = [row.calendarSource?.course ?? NO_COURSE, ANY_COURSE];
-      return listKeys(row.subjectId, [row.title, getSourceTitle(row)], [row, getSourceDue(row)], courses);
+      const titles = listTitles('assignment', [row.title, getSourceTitle(row)]);
+      return listKeys(row.subjectId, titles, [row, getSourceDue(row)], courses);
     },
   };
+}
+
+/** Pasted work of the coming week with an unnumbered title, such as "Spelling test". */
+function mayRepeatWeekly(row: Assignment, now: number): boolean {
+  if (!row.calendarSource || !isListLink(row.calendarSource)) return false;
+  return !/\d/.test(getSourceTitle(row)) && getDueTimestamp(getSourceDue(row)) <= now + 7 * DAY_MS;
 }
 
 /**
@@ -111,10 +132,10 @@ export function matchCandidates(candidates: Candidate[], tables: Tables, now: nu
     recent,
     createContentRule(matcher, ({ dueDate, dueTime }) => serializeDue({ dueDate, dueTime })),
   );
-  matcher.matchByKey(
-    recent,
-    createContentRule(matcher, ({ dueDate }) => dueDate),
-  );
+  const getDayKey = ({ dueDate }: Due): string => dueDate;
+  matcher.matchByKey(recent, createContentRule(matcher, getDayKey));
+  matcher.matchByKey(recent, createContentRule(matcher, getDayKey, 'candidate'));
+  matcher.matchByKey(recent, createContentRule(matcher, getDayKey, 'assignment'));
 
   // Past work drops out of exports and series, so its absence shows a move only if the source reaches back to it.
   const [first] = candidates;
@@ -124,7 +145,13 @@ export function matchCandidates(candidates: Candidate[], tables: Tables, now: nu
     (row) =>
       row.calendarSource && getDueTimestamp(getSourceDue(row)) >= (row.status === 'open' ? coveredFrom : now),
   );
-  matcher.matchByProximity(movable, now, (isOnlyPair) => (isOnlyPair ? Infinity : MAX_AMBIGUOUS_MOVE_MS));
+  // A list with no stored row is not a revision of an earlier one, and can be next week's homework.
+  const isNewList = first !== undefined && isListLink(first.link) && matcher.matches.size === 0;
+  const nonRepeating = isNewList ? movable.filter((row) => !mayRepeatWeekly(row, now)) : movable;
+  matcher.matchByProximity(nonRepeating, now, (isOnlyPair) =>
+    isOnlyPair ? Infinity : MAX_AMBIGUOUS_MOVE_MS,
+  );
+  if (isNewList) matcher.matchByProximity(movable, now, () => MAX_AMBIGUOUS_MOVE_MS);
   matcher.matchByKey(linked, RENAMED_RULE);
 
   const typed = recent.filter((row) => !row.calendarSource && row.status === 'open');

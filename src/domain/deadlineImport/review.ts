@@ -1,7 +1,7 @@
 import { type Due, getDueTimestamp } from '../assignments/due';
 import type { Assignment, Tables } from '../schema';
 import { type DeadlineGroup, findTargetSubject, type GroupTarget } from './groups';
-import { createLink, getSourceDue } from './links';
+import { createLink, getSourceDue, isListOverCalendar, isOlderRevision } from './links';
 import type { Candidate, Match } from './Matcher';
 import { matchCandidates } from './matching';
 import type { ImportSource } from './source';
@@ -51,8 +51,7 @@ export interface ImportReview {
 }
 
 function isMoved({ due, link }: Candidate, { assignment, isCertain }: Match): boolean {
-  const lastLink = assignment.calendarSource;
-  if (lastLink?.uid === link.uid && (link.sequence ?? 0) < (lastLink.sequence ?? 0)) return false;
+  if (isOlderRevision(link, assignment)) return false;
   // Comparing with the last import too leaves a date that the student changed alone.
   return [assignment, getSourceDue(assignment)].every((known) =>
     // Another source's bare date says nothing against a known time on that day.
@@ -163,9 +162,11 @@ export function reviewImport(
   return { source, groups, items, cancellations: listCancellations(source, items, tables.assignments) };
 }
 
-export function isSelectedByDefault({ status, match, deadline }: ReviewItem): boolean {
-  if (status !== 'moved') return status === 'new';
-  return match?.assignment.status === 'open' && (match.isCertain || deadline.kind === 'deadline');
+export function isSelectedByDefault({ status, match, deadline, link }: ReviewItem): boolean {
+  if (status !== 'moved' || !match) return status === 'new';
+  // A syllabus is usually older than the calendar, which the school keeps up to date.
+  if (isListOverCalendar(link, match.assignment)) return false;
+  return match.assignment.status === 'open' && (match.isCertain || deadline.kind === 'deadline');
 }
 
 /** Whether the source has nothing upcoming that the student has not seen before. */
