@@ -35,6 +35,32 @@ test('a title, date and subject can be corrected before the import', async ({ ap
   await expect(app.getRow('Castles essay')).toHaveText([/History.*18 Mar/]);
 });
 
+test.describe('a new subject in a correction', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await pasteList(app, SHORT_LIST);
+    await app.tapButton('Edit Essay');
+    await app.tapLocator(page.getByRole('dialog').getByRole('radio', { name: 'New subject' }));
+    await app.fillField('Name', 'Drama');
+    await app.tapButton('Save');
+  });
+
+  test('can be chosen for another item', async ({ app }) => {
+    await app.tapButton('Edit Poster');
+    await app.tapRadio('Drama');
+    await app.tapButton('Save');
+    await app.tapButton('Import 2 items');
+    await expect(app.getRow('Poster')).toContainText('Drama');
+  });
+
+  test('is removed by Undo', async ({ app }) => {
+    await app.tapButton('Import 2 items');
+    await app.tapButton('Undo');
+    await pasteList(app, SHORT_LIST);
+    await expect(app.getByRole('radio', 'History')).toBeVisible();
+    await expect(app.getByRole('radio', 'Drama')).toHaveCount(0);
+  });
+});
+
 test('the same list again says "Nothing new"', async ({ app }) => {
   await pasteList(app, SHORT_LIST);
   await app.tapButton('Import 2 items');

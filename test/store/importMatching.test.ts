@@ -239,7 +239,7 @@ describe('courses', () => {
 
     test('can be corrected for one item', async () => {
       const phone = await launchPhone({ subjects });
-      await importCalendar(phone, text, { corrections: { 0: { subjectId: 'maths' } } });
+      await importCalendar(phone, text, { corrections: { 0: { target: { subjectId: 'maths' } } } });
       expect(phone.tables.assignments).toMatchObject([{ subjectId: 'maths' }, { subjectId: 'history' }]);
     });
   });

@@ -23,7 +23,11 @@ test.each([
   ['into a chosen subject', { subjectId: 'maths' }],
   ['with a corrected title', { subjectId: 'maths', corrections: { 0: { title: 'Fractions' } } }],
   ['with a corrected date', { corrections: { 0: { due: { dueDate: '2027-04-20', dueTime: null } } } }],
-  ['with one item in another subject', { subjectId: 'maths', corrections: { 2: { subjectId: 'history' } } }],
+  ['with one item in a new subject', { corrections: { 2: { target: { subjectId: null, newName: 'Art' } } } }],
+  [
+    'with one item in another subject',
+    { subjectId: 'maths', corrections: { 2: { target: { subjectId: 'history' } } } },
+  ],
 ])('a list that was imported %s has nothing new when pasted again', async (_description, edits) => {
   const phone = await launchWithList(edits);
   expect(reviewList(phone, LIST).items.map(({ status }) => status)).toEqual(['stored', 'stored', 'stored']);

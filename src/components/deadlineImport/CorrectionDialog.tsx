@@ -4,6 +4,7 @@ import { FormProvider, useController, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { findTargetError } from '@/domain/deadlineImport/groups';
 import type { Correction, ReviewItem } from '@/domain/deadlineImport/review';
 import { assignmentSchema } from '@/domain/schema';
 import { collapseWhitespace } from '@/domain/text';
@@ -11,49 +12,58 @@ import { describeValidationError } from '@/locales/descriptions';
 
 import { DateShortcutChips } from '../assignmentForm/DateShortcutChips';
 import { DueButtons } from '../assignmentForm/DueButtons';
-import { SubjectField } from '../subjects/SubjectField';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
-import { Text } from '../ui/Text';
+import { TargetField } from './TargetField';
 
-// An empty `subjectId` stands for the group's new subject.
+const targetSchema = z
+  .object({ subjectId: z.string().nullable(), newName: z.string() })
+  .superRefine((target, context) => {
+    const message = findTargetError(target);
+    if (message) context.addIssue({ code: 'custom', path: ['newName'], message });
+  });
+
 const correctionSchema = assignmentSchema
   .pick({ title: true, dueDate: true, dueTime: true })
-  .extend({ subjectId: z.string() });
+  .extend({ target: targetSchema });
 
 interface CorrectionDialogProps {
   item: ReviewItem;
+  /** The subjects that the import will create. */
+  newSubjectNames: string[];
   onSave: (correction: Correction) => void;
   onClose: () => void;
 }
 
-function CorrectionForm({ item, onSave, onClose }: CorrectionDialogProps): ReactNode {
+function CorrectionForm({ item, newSubjectNames, onSave, onClose }: CorrectionDialogProps): ReactNode {
   const { t } = useTranslation();
   const { due } = item;
-  const initialSubjectId = item.subjectId ?? '';
+  const initialTarget = item.subjectId ? { subjectId: item.subjectId, newName: '' } : item.target;
   const form = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: {
       title: item.title,
       dueDate: due.dueDate,
       dueTime: due.dueTime,
-      subjectId: initialSubjectId,
+      target: initialTarget,
     },
   });
   const date = useController({ control: form.control, name: 'dueDate' });
   const time = useController({ control: form.control, name: 'dueTime' });
-  const chosenSubjectId = useWatch({ control: form.control, name: 'subjectId' });
+  const chosenSubjectId = useWatch({ control: form.control, name: 'target.subjectId' }) ?? '';
 
-  const submitForm = form.handleSubmit(({ title, dueDate, dueTime, subjectId }) => {
+  const submitForm = form.handleSubmit(({ title, dueDate, dueTime, target }) => {
+    const isSameTarget =
+      target.subjectId === initialTarget.subjectId && target.newName === initialTarget.newName;
     onClose();
     onSave({
       title: collapseWhitespace(title),
       // An unchanged deadline keeps its instant, and an unchanged subject keeps following its group.
       due: dueDate === due.dueDate && dueTime === due.dueTime ? due : { dueDate, dueTime },
-      subjectId: subjectId === initialSubjectId ? item.correction?.subjectId : subjectId,
+      target: isSameTarget ? item.correction?.target : target,
     });
   });
 
@@ -75,12 +85,7 @@ function CorrectionForm({ item, onSave, onClose }: CorrectionDialogProps): React
           />
         </ChipGroup>
       </Field>
-      <SubjectField />
-      {item.subjectId === null && (
-        <Text variant="detail" tone="muted">
-          {t('importReview.keepsGroupSubject')}
-        </Text>
-      )}
+      <TargetField newSubjectNames={newSubjectNames} />
       <Button label={t('common.save')} onPress={() => submitForm()} />
     </FormProvider>
   );

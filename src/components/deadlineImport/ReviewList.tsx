@@ -4,7 +4,7 @@ import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { toggleItem } from '@/domain/collections';
-import type { ReviewItem } from '@/domain/deadlineImport/review';
+import { listNewSubjectNames, type ReviewItem } from '@/domain/deadlineImport/review';
 import { listReviewRows, type ReviewRow } from '@/domain/deadlineImport/reviewRows';
 import type { ImportReviewState } from '@/hooks/useImportReview';
 
@@ -110,6 +110,7 @@ export function ReviewList({ state }: { state: ImportReviewState }): ReactNode {
       {editedItem && (
         <CorrectionDialog
           item={editedItem}
+          newSubjectNames={listNewSubjectNames(review)}
           onSave={(correction) => correctItem(editedItem, correction)}
           onClose={() => setEditedItem(null)}
         />

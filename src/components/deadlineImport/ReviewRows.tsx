@@ -69,7 +69,8 @@ export const ReviewItemRow = memo(function ReviewItemRow({
   const { formatDue } = useFormatter();
   const { deadline, status, match, correction } = item;
   // Other rows go to the subject in their group's header.
-  const subject = useSubject(match?.assignment.subjectId ?? correction?.subjectId);
+  const subject = useSubject(match?.assignment.subjectId ?? correction?.target?.subjectId ?? undefined);
+  const subjectName = subject ? describeSubject(subject) : correction?.target?.newName;
   const title = match?.assignment.title ?? item.title;
   const remarks = match
     ? [
@@ -90,7 +91,7 @@ export const ReviewItemRow = memo(function ReviewItemRow({
         <View className="flex-1">
           <SelectableRow
             title={title}
-            detail={joinDetails([subject && describeSubject(subject), formatDue(item.due)])}
+            detail={joinDetails([subjectName, formatDue(item.due)])}
             remarks={joinDetails(remarks)}
             isSelected={isSelected}
             disabled={status === 'stored'}

@@ -5,7 +5,7 @@ import { inferAssignmentType } from '../assignments/inferType';
 import type { Assignment, Settings, Subject, Tables, WriteContext } from '../schema';
 import { createSubject, pickFreeColor } from '../subjects';
 import { indexById, upsertRows } from '../tables';
-import { findTargetSubject } from './groups';
+import { findTargetSubject, type GroupTarget } from './groups';
 import { createLink, isListOverCalendar, isOlderRevision, type SourceLink } from './links';
 import type { ImportReview, ReviewGroup, ReviewItem } from './review';
 import { NO_COURSE } from './source';
@@ -22,20 +22,7 @@ export interface ImportSelection {
 
 /** Whether the import adds work to the group's own subject. */
 export function needsGroupSubject({ items }: ReviewGroup, { itemIds }: ImportSelection): boolean {
-  return items.some(({ id, match, correction }) => itemIds.has(id) && !match && !correction?.subjectId);
-}
-
-function createTargetSubject(
-  subjects: Subject[],
-  name: string,
-  palette: string[],
-  context: WriteContext,
-): Subject {
-  return createSubject(
-    subjects,
-    { name, color: pickFreeColor(subjects, palette), note: '', archived: false },
-    context,
-  );
+  return items.some(({ id, match, correction }) => itemIds.has(id) && !match && !correction?.target);
 }
 
 function rememberCourse(subjects: Subject[], course: string, subjectId: string): Subject[] {
@@ -108,14 +95,24 @@ export function applyImport(
   const changedAssignments: Assignment[] = [];
   const offeredUids: string[] = [];
 
+  function findOrCreateSubject(target: GroupTarget): Subject {
+    const existing = findTargetSubject(subjects, target);
+    if (existing) return existing;
+    const draft = {
+      name: target.newName,
+      color: pickFreeColor(subjects, palette),
+      note: '',
+      archived: false,
+    };
+    const created = createSubject(subjects, draft, context);
+    subjects = [...subjects, created];
+    return created;
+  }
+
   for (const group of groups) {
     const { course, name, target, items } = group;
     const needsSubject = needsGroupSubject(group, selection);
-    let subject = findTargetSubject(subjects, target);
-    if (!subject && needsSubject) {
-      subject = createTargetSubject(subjects, target.newName, palette, context);
-      subjects = [...subjects, subject];
-    }
+    const subject = needsSubject ? findOrCreateSubject(target) : findTargetSubject(subjects, target);
     // A calendar's unnamed deadlines go to the same subject next time, but the next list is another course's.
     const isRemembered = course !== NO_COURSE || (source.origin === 'calendar' && name === '');
     if (subject && isRemembered && (needsSubject || items.some(({ match }) => match?.isCertain === false))) {
@@ -126,13 +123,14 @@ export function applyImport(
       const link = createLink(source.origin, item.deadline, subject?.id ?? null);
       const isSelected = selection.itemIds.has(item.id);
       const stored = item.match && assignmentsById.get(item.match.assignment.id);
-      const subjectId = item.correction?.subjectId ?? subject?.id;
       if (isSelected || (item.status !== 'past' && item.status !== 'other')) offeredUids.push(link.uid);
 
       if (stored) {
         const linked = linkAssignment(isSelected ? moveAssignment(stored, item, context.now) : stored, link);
         if (linked !== stored) changedAssignments.push(linked);
-      } else if (isSelected && subjectId) {
+      } else if (isSelected) {
+        const subjectId = (subject && !item.correction?.target ? subject : findOrCreateSubject(item.target))
+          .id;
         changedAssignments.push(
           linkAssignment(toNewAssignment(item, subjectId, tables.settings, context), link),
         );

@@ -10,7 +10,7 @@ import type { ImportSource } from './source';
 export interface Correction {
   title?: string;
   due?: Due;
-  subjectId?: string;
+  target?: GroupTarget;
   /** It is not the stored work that it resembles. */
   isSeparate?: boolean;
 }
@@ -27,6 +27,8 @@ export interface ReviewItem extends Candidate {
   id: number;
   /** `stored` is work that the planner already has, with nothing to change. */
   status: 'new' | 'moved' | 'declined' | 'doubtful' | 'past' | 'other' | 'stored';
+  /** The correction's target, or else the group's. */
+  target: GroupTarget;
   match?: Match;
   correction?: Correction;
 }
@@ -108,6 +110,8 @@ export function reviewImport(
 ): ImportReview {
   const declinedUids = collectDeclinedUids(tables);
   const idsByDeadline = new Map(source.deadlines.map((deadline, id) => [deadline, id]));
+  const findSubjectId = (target: GroupTarget): string | null =>
+    findTargetSubject(tables.subjects, target)?.id ?? null;
   const groups: ReviewGroup[] = [];
   const entries: { id: number; candidate: Candidate; group: ReviewGroup }[] = [];
 
@@ -119,19 +123,19 @@ export function reviewImport(
       target: edits.targets[key] ?? suggestedTarget,
       items: [],
     };
-    const groupSubjectId = findTargetSubject(tables.subjects, group.target)?.id ?? null;
+    const groupSubjectId = findSubjectId(group.target);
     groups.push(group);
     for (const deadline of deadlines) {
       const id = idsByDeadline.get(deadline) ?? -1;
-      const { title = deadline.title, due = deadline.due, subjectId } = edits.corrections[id] ?? {};
+      const { title = deadline.title, due = deadline.due, target } = edits.corrections[id] ?? {};
       const link = createLink(source.origin, deadline, groupSubjectId);
       const candidate = {
         deadline,
         link,
         title,
         due,
-        subjectId: subjectId ?? groupSubjectId,
-        isSubjectAssumed: isTargetAssumed && !edits.targets[key] && !subjectId,
+        subjectId: target ? findSubjectId(target) : groupSubjectId,
+        isSubjectAssumed: isTargetAssumed && !edits.targets[key] && !target,
         isDeclined: [link.uid, ...(deadline.isUidShared ? [] : deadline.aliasUids)].some((uid) =>
           declinedUids.has(uid),
         ),
@@ -153,6 +157,7 @@ export function reviewImport(
       ...candidate,
       id,
       match,
+      target: edits.corrections[id]?.target ?? group.target,
       correction: edits.corrections[id],
       status: getStatus(candidate, match, source.readAt),
     };
@@ -174,4 +179,10 @@ export function hasNothingNew({ items, cancellations }: ImportReview): boolean {
   const isNews = ({ status, isDeclined }: ReviewItem): boolean =>
     status === 'new' || status === 'moved' || (status === 'doubtful' && !isDeclined);
   return cancellations.length === 0 && !items.some(isNews);
+}
+
+/** The distinct names of the targets that are not subjects yet. */
+export function listNewSubjectNames({ items }: ImportReview): string[] {
+  const names = items.filter(({ subjectId }) => subjectId === null).map(({ target }) => target.newName);
+  return [...new Set(names)].filter((name) => name.trim() !== '');
 }

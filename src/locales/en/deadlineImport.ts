@@ -24,7 +24,6 @@ export const deadlineImportStrings = {
     allWork: 'All deadlines',
     otherWork: 'Everything else',
     whichSubject: 'Which subject are these for?',
-    keepsGroupSubject: 'Choose none to keep it with the others, in their new subject.',
     subjectFor: 'Subject for {{course}}: {{subject}}',
     nameFor: 'Short name for {{course}}',
     nameExists: 'You already have this subject, so they’ll go there.',
