@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 /** Each layer may import only the ones after it. */
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'domain'];
+const LAYERS = ['app', 'components', 'hooks', 'store', 'formatting', 'services', 'locales', 'domain'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,

@@ -6,7 +6,7 @@ import { buildListItems, type ListItem } from '@/domain/assignments/listItems';
 import { searchAssignments } from '@/domain/assignments/search';
 import { toggleItem } from '@/domain/collections';
 import { getMinuteTick } from '@/domain/dates';
-import { createRowLabels } from '@/locales/listDescriptions';
+import { createRowLabels } from '@/formatting/listDescriptions';
 import { getListedAssignments } from '@/store/tickHold';
 
 import { useToday } from './useClock';

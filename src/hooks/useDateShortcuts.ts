@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/dates';
 import { listLessonDates } from '@/domain/lessons';
-import { describeLesson } from '@/locales/lessonDescriptions';
+import { describeLesson } from '@/formatting/lessonDescriptions';
 
 import { useToday } from './useClock';
 import { useFormatter } from './usePlanner';

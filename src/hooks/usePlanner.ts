@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Tables } from '@/domain/schema';
-import type { Formatter } from '@/locales/formatter';
+import type { Formatter } from '@/formatting/formatter';
 import type { Services } from '@/services';
 import type { Planner, PlannerActions } from '@/store/planner';
 import type { PlannerState } from '@/store/state';

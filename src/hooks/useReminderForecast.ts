@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ForecastSource, listForecastEntries } from '@/domain/reminders/forecast';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
-import { joinDetails } from '@/locales/descriptions';
+import { joinDetails } from '@/formatting/descriptions';
 
 import { useNow } from './useClock';
 import { useFormatter, useServices, useTable } from './usePlanner';

@@ -5,7 +5,7 @@ import { listLastOccurrenceIds } from '@/domain/assignments/series';
 import { toDateString } from '@/domain/dates';
 import type { Assignment } from '@/domain/schema';
 import { indexById } from '@/domain/tables';
-import type { RowSource } from '@/locales/listDescriptions';
+import type { RowSource } from '@/formatting/listDescriptions';
 import { getListedAssignments } from '@/store/tickHold';
 
 import { useCurrentMinute } from './useClock';

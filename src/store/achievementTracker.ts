@@ -1,5 +1,5 @@
 import { evaluateAchievements } from '@/domain/achievements';
-import { describeAchievement } from '@/locales/descriptions';
+import { describeAchievement } from '@/formatting/descriptions';
 
 import type { StoreContext } from './context';
 

@@ -7,7 +7,7 @@ import { createErrorReport } from '@/domain/errorReport';
 import { alignLinkedMarks } from '@/domain/markLinks';
 import type { DeviceState, Tables, WriteContext } from '@/domain/schema';
 import { assertValidChange } from '@/domain/validation';
-import { describeAchievement, describeRefusedChange } from '@/locales/descriptions';
+import { describeAchievement, describeRefusedChange } from '@/formatting/descriptions';
 import type { Services } from '@/services';
 
 import { createInitialState, type PlannerState, type PlannerStore } from './state';

@@ -1,4 +1,4 @@
-import { createFormatter } from '@/locales/formatter';
+import { createFormatter } from '@/formatting/formatter';
 import type { Services } from '@/services';
 
 import { trackAchievements } from './achievementTracker';

@@ -5,7 +5,7 @@ import type { ImportSource } from '@/domain/deadlineImport/source';
 import type { NotificationChannel } from '@/domain/reminders/notificationKinds';
 import type { Assignment, DeviceState, Tables } from '@/domain/schema';
 import { createEmptyTables } from '@/domain/tables';
-import { createFormatter, type Formatter } from '@/locales/formatter';
+import { createFormatter, type Formatter } from '@/formatting/formatter';
 import type { Services } from '@/services';
 import type { PermissionStatus } from '@/services/scheduler/ReminderScheduler';
 

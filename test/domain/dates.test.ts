@@ -4,8 +4,8 @@ import { getDueTimestamp, localizeDueInstants } from '@/domain/assignments/due';
 import { editAssignment, postponeAssignment } from '@/domain/assignments/editing';
 import { addDays, countDaysBetween, getWeekday, listWeekdays } from '@/domain/dates';
 import { buildMonthGrid } from '@/domain/monthGrid';
-import { describeCountdown } from '@/locales/descriptions';
-import { createFormatter } from '@/locales/formatter';
+import { describeCountdown } from '@/formatting/descriptions';
+import { createFormatter } from '@/formatting/formatter';
 
 import { buildAssignment, getLocalDate } from '../support/builders';
 import { TIME_ZONES } from '../support/timeZones';

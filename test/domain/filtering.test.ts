@@ -1,7 +1,7 @@
 import { EMPTY_FILTER, filterAssignments, widenFilter } from '@/domain/assignments/filtering';
 import { searchAssignments } from '@/domain/assignments/search';
-import { createFormatter } from '@/locales/formatter';
-import { createRowLabels } from '@/locales/listDescriptions';
+import { createFormatter } from '@/formatting/formatter';
+import { createRowLabels } from '@/formatting/listDescriptions';
 
 import { buildAssignment, buildSubjects, getLocalDate } from '../support/builders';
 

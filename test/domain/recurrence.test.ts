@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { assignmentDraftSchema, createDraft } from '@/domain/assignments/draft';
 import { alignRepeat, createRepeat, listRepeatDates } from '@/domain/assignments/recurrence';
 import { addDays, getWeekday } from '@/domain/dates';
-import { describeRepeat } from '@/locales/describeRepeat';
-import { createFormatter } from '@/locales/formatter';
+import { createFormatter } from '@/formatting/formatter';
+import { describeRepeat } from '@/formatting/repeatDescriptions';
 
 const WEEKLY = { frequency: 'weekly', weekdays: [3], endDate: '2027-04-02' };
 

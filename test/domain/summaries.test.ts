@@ -1,6 +1,6 @@
 import { listForecastEntries } from '@/domain/reminders/forecast';
 import { planReminders } from '@/domain/reminders/planReminders';
-import { describeNotification } from '@/locales/describeNotification';
+import { describeNotification } from '@/formatting/notificationDescriptions';
 
 import {
   buildAssignment,

@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import { createFormatter } from '@/locales/formatter';
+import { createFormatter } from '@/formatting/formatter';
 import { createDeviceSystem } from '@/services/system/deviceSystem';
 
 jest.mock('expo-localization', () => ({

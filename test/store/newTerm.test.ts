@@ -2,7 +2,7 @@ import { toDraft } from '@/domain/assignments/draft';
 import { createRepeat } from '@/domain/assignments/recurrence';
 import { createNewTermSchema } from '@/domain/newTerm';
 import { findSubjectByName, sortSubjects } from '@/domain/subjects';
-import { describeSubject } from '@/locales/describeSubject';
+import { describeSubject } from '@/formatting/describeSubject';
 
 import { buildAssignment, buildMark, buildSubjects } from '../support/builders';
 import { launchPhone } from '../support/FakePhone';

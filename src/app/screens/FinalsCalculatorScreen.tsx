@@ -14,10 +14,10 @@ import { SelectButton } from '@/components/ui/SelectButton';
 import { roundToTenth } from '@/domain/decimal';
 import { calculateFinalsOutcome, finalsFormSchema, type FinalsOutcome } from '@/domain/finals';
 import { listSubjectMarks, weightedAverage } from '@/domain/marks';
+import { describeSubject } from '@/formatting/describeSubject';
 import { useTable } from '@/hooks/usePlanner';
 import { useReloadGuard } from '@/hooks/useReloadGuard';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
 
 import type { ScreenProps } from '../navigation/routes';
 

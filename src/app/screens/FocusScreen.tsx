@@ -14,11 +14,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ToastExclusion } from '@/components/ui/ToastExclusion';
 import { countSessionsOn, findCurrentSession, getFocusPhase, TIMER_PRESETS } from '@/domain/focus/sessions';
+import { describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
 import { useToday } from '@/hooks/useClock';
 import { useActions, usePlannerState, useTable } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
 
 import type { TabParams } from '../navigation/routes';
 

@@ -11,9 +11,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { splitIntoChunks } from '@/domain/collections';
 import { summarizeMarks } from '@/domain/marks';
+import { joinDetails } from '@/formatting/descriptions';
 import { useFormatter, useTable } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
-import { joinDetails } from '@/locales/descriptions';
 
 export function MarksScreen(): ReactNode {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { listSubjectMarks, weightedAverage } from '@/domain/marks';
+import { describeSubject } from '@/formatting/describeSubject';
 import { useTable } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
 
 import type { ScreenProps } from '../navigation/routes';
 

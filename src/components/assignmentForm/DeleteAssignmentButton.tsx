@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { listOpenFollowingOccurrences, SERIES_SCOPES, type SeriesScope } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
 import { findById } from '@/domain/tables';
+import { describeLostOverrides } from '@/formatting/repeatDescriptions';
 import { useFormatter, useTable } from '@/hooks/usePlanner';
-import { describeLostOverrides } from '@/locales/describeRepeat';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { findLinkedMark } from '@/domain/markLinks';
 import { getMarkPercent } from '@/domain/marks';
 import { type Assignment, ASSIGNMENT_TYPES, PRIORITIES } from '@/domain/schema';
+import { joinDetails } from '@/formatting/descriptions';
 import { useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useReminderForecast } from '@/hooks/useReminderForecast';
-import { joinDetails } from '@/locales/descriptions';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';

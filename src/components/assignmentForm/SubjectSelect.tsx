@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
+import { describeSubject } from '@/formatting/describeSubject';
+import { describeValidationError } from '@/formatting/descriptions';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
-import { describeValidationError } from '@/locales/descriptions';
 
 import { SubjectChips } from '../subjects/SubjectChips';
 import { ChipGroup } from '../ui/Chip';

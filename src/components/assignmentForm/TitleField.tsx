@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
-import { describeValidationError } from '@/locales/descriptions';
+import { describeValidationError } from '@/formatting/descriptions';
 import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/typography';
 
 import { FieldError } from '../ui/Field';

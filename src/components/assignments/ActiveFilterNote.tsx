@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AssignmentFilter } from '@/domain/assignments/filtering';
+import { describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
 
 import { DismissibleNote } from './DismissibleNote';
 

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
+import { describeRow, type RowSource } from '@/formatting/listDescriptions';
 import { t } from '@/locales/i18n';
-import { describeRow, type RowSource } from '@/locales/listDescriptions';
 
 import { type SwipeAction, SwipeableRow } from '../ui/SwipeableRow';
 import { Touchable } from '../ui/Touchable';

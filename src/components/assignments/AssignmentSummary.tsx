@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
-import type { RowText } from '@/locales/listDescriptions';
+import type { RowText } from '@/formatting/listDescriptions';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { getDueTimestamp } from '@/domain/assignments/due';
 import { toDateString } from '@/domain/dates';
 import type { Assignment } from '@/domain/schema';
+import { describeCountdown } from '@/formatting/descriptions';
 import { useCurrentMinute } from '@/hooks/useClock';
-import { describeCountdown } from '@/locales/descriptions';
 
 import { Text, type Tone } from '../ui/Text';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type AssignmentFilter, EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
 import { ASSIGNMENT_TYPES, type AssignmentType, type Subject } from '@/domain/schema';
+import { describeSubject } from '@/formatting/describeSubject';
 import { useFilterSubjects } from '@/hooks/useAssignmentFilter';
-import { describeSubject } from '@/locales/describeSubject';
 
 import { Chip, ChipScroller } from '../ui/Chip';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeTables } from '@/formatting/descriptions';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
-import { describeTables } from '@/locales/descriptions';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeTables } from '@/formatting/descriptions';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
-import { describeTables } from '@/locales/descriptions';
 import type { Recovery } from '@/store/state';
 
 import { Button } from '../ui/Button';

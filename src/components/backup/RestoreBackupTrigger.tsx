@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tables } from '@/domain/schema';
 import { hasWork } from '@/domain/tables';
+import { describeTables } from '@/formatting/descriptions';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
-import { describeTables } from '@/locales/descriptions';
 import type { PickResult } from '@/store/actions/readPickedFile';
 
 import { Dialog } from '../ui/Dialog';

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DaySummary } from '@/domain/assignments/daySummary';
-import type { Formatter } from '@/locales/formatter';
-import { describeDay } from '@/locales/listDescriptions';
+import type { Formatter } from '@/formatting/formatter';
+import { describeDay } from '@/formatting/listDescriptions';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

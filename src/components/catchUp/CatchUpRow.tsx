@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeRow, type RowSource } from '@/locales/listDescriptions';
+import { describeRow, type RowSource } from '@/formatting/listDescriptions';
 
 import { AssignmentSummary } from '../assignments/AssignmentSummary';
 import { Icon } from '../ui/Icon';

@@ -8,7 +8,7 @@ import { findTargetError } from '@/domain/deadlineImport/groups';
 import type { Correction, ReviewItem } from '@/domain/deadlineImport/review';
 import { assignmentSchema } from '@/domain/schema';
 import { collapseWhitespace } from '@/domain/text';
-import { describeValidationError } from '@/locales/descriptions';
+import { describeValidationError } from '@/formatting/descriptions';
 
 import { DateShortcutChips } from '../assignmentForm/DateShortcutChips';
 import { DueButtons } from '../assignmentForm/DueButtons';

@@ -6,8 +6,8 @@ import { findTargetError, findTargetSubject, type GroupTarget } from '@/domain/d
 import type { ReviewGroup } from '@/domain/deadlineImport/review';
 import { listActiveSubjects } from '@/domain/subjects';
 import { findById } from '@/domain/tables';
+import { describeValidationError } from '@/formatting/descriptions';
 import { useSubjects } from '@/hooks/useSubjects';
-import { describeValidationError } from '@/locales/descriptions';
 
 import { SubjectRadioChips } from '../subjects/SubjectRadioChips';
 import { SubjectSheet } from '../subjects/SubjectSheet';

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { Cancellation, Correction, ReviewItem } from '@/domain/deadlineImport/review';
 import type { UnreadEntry } from '@/domain/deadlineImport/source';
+import { describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
 import { useFormatter } from '@/hooks/usePlanner';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
 
 import { IconButton } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';

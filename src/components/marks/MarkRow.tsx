@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { getMarkPercent } from '@/domain/marks';
 import type { Mark } from '@/domain/schema';
+import { joinDetails } from '@/formatting/descriptions';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
-import { joinDetails } from '@/locales/descriptions';
 
 import { SwipeableRow } from '../ui/SwipeableRow';
 import { Text } from '../ui/Text';

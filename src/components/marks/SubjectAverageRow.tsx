@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SubjectMarks } from '@/domain/marks';
-import { describeArchiveLabel, describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
+import { describeArchiveLabel, describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
 
 import { ColorDot } from '../ui/ColorDot';
 import { Text } from '../ui/Text';

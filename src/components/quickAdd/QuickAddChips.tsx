@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { ChoiceKind } from '@/domain/quickAdd/entry';
 import type { QuickAddField, QuickAddResult } from '@/domain/quickAdd/parseQuickAdd';
 import { getThisEvening } from '@/domain/reminders/reminderTimes';
+import { describeSubject } from '@/formatting/describeSubject';
+import { describeLesson } from '@/formatting/lessonDescriptions';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
 import type { QuickAddModel } from '@/hooks/useQuickAdd';
 import { useSubject } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
-import { describeLesson } from '@/locales/lessonDescriptions';
 
 import { Chip, ChipScroller } from '../ui/Chip';
 

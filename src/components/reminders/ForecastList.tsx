@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { type ForecastEntry, type ForecastSource, listForecastEntries } from '@/domain/reminders/forecast';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
+import { joinDetails } from '@/formatting/descriptions';
 import { useNow } from '@/hooks/useClock';
 import { useFormatter, useTable } from '@/hooks/usePlanner';
 import { useReminderProblem } from '@/hooks/useReminderProblem';
-import { joinDetails } from '@/locales/descriptions';
 
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
+import { describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
+import { describeNotification } from '@/formatting/notificationDescriptions';
 import { useFormatter } from '@/hooks/usePlanner';
-import { describeNotification } from '@/locales/describeNotification';
-import { describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
 
 import { SettingRow } from '../ui/SettingRow';
 

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Subject } from '@/domain/schema';
+import { describeSubject } from '@/formatting/describeSubject';
 import { useTable } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
-import { describeSubject } from '@/locales/describeSubject';
 
 import { ChipGroup } from '../ui/Chip';
 import { Dialog, type DialogAction } from '../ui/Dialog';

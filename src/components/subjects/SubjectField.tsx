@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeValidationError } from '@/locales/descriptions';
+import { describeValidationError } from '@/formatting/descriptions';
 
 import { ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/Field';

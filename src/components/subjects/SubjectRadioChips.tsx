@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Subject } from '@/domain/schema';
-import { describeSubject } from '@/locales/describeSubject';
+import { describeSubject } from '@/formatting/describeSubject';
 
 import { Chip } from '../ui/Chip';
 

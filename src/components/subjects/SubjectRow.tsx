@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import type { Subject } from '@/domain/schema';
+import { describeArchiveLabel, describeSubject } from '@/formatting/describeSubject';
+import { joinDetails } from '@/formatting/descriptions';
 import { useActions } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
-import { describeArchiveLabel, describeSubject } from '@/locales/describeSubject';
-import { joinDetails } from '@/locales/descriptions';
 
 import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';

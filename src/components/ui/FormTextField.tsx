@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { describeValidationError } from '@/locales/descriptions';
+import { describeValidationError } from '@/formatting/descriptions';
 
 import { Field } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';

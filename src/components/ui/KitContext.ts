@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { Formatter } from '@/locales/formatter';
+import type { Formatter } from '@/formatting/formatter';
 import type { DateTimePicker } from '@/services/dateTimePicker/DateTimePicker';
 
 /** What the kit needs from the app. The kit does not read the store. */

@@ -2,7 +2,7 @@ import { assignmentDraftSchema } from '@/domain/assignments/draft';
 import { addFromDraft } from '@/domain/assignments/series';
 import { createEntryDraft, interpretEntry, type QuickAddEntry } from '@/domain/quickAdd/entry';
 import { type Assignment, MAX_NOTES_LENGTH } from '@/domain/schema';
-import { describeValidationError } from '@/locales/descriptions';
+import { describeValidationError } from '@/formatting/descriptions';
 import { t } from '@/locales/i18n';
 
 import type { StoreContext } from '../context';

@@ -1,5 +1,5 @@
 import { InputError } from '@/domain/inputError';
-import { describeFileError } from '@/locales/descriptions';
+import { describeFileError } from '@/formatting/descriptions';
 import type { FileService } from '@/services/files/FileService';
 
 import type { StoreContext } from '../context';

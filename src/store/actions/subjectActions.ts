@@ -9,7 +9,7 @@ import {
   toSubjectFields,
 } from '@/domain/subjects';
 import { findById, updateWhere, upsertRows } from '@/domain/tables';
-import { describeSubject } from '@/locales/describeSubject';
+import { describeSubject } from '@/formatting/describeSubject';
 import { t } from '@/locales/i18n';
 import { SUBJECT_COLORS } from '@/theme/colors';
 

@@ -12,7 +12,7 @@ import {
 } from '@/domain/reminders/planReminders';
 import { updateReminderRows } from '@/domain/reminders/reminderRows';
 import { collectIds, indexById } from '@/domain/tables';
-import { describeNotification } from '@/locales/describeNotification';
+import { describeNotification } from '@/formatting/notificationDescriptions';
 import type { ScheduledNotification } from '@/services/scheduler/ReminderScheduler';
 
 import type { StoreContext } from '../context';

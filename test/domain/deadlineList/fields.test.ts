@@ -1,5 +1,5 @@
 import { MAX_LIST_LENGTH, parseDeadlineList } from '@/domain/deadlineList/parseDeadlineList';
-import { describeFileError } from '@/locales/descriptions';
+import { describeFileError } from '@/formatting/descriptions';
 
 import { listField, readList, SUBJECTS, summarizeList } from '../../support/deadlineLists';
 

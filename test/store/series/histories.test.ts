@@ -4,7 +4,7 @@ import { findRepeatChangeError, planRepeatChange, toRepeat } from '@/domain/assi
 import { listOpenFollowingOccurrences } from '@/domain/assignments/series';
 import { addDays, countDaysBetween, getWeekday, toDateString } from '@/domain/dates';
 import { findById, indexById } from '@/domain/tables';
-import { describeLostOverrides } from '@/locales/describeRepeat';
+import { describeLostOverrides } from '@/formatting/repeatDescriptions';
 
 import { launchSeries } from './SeriesDriver';
 

@@ -1,4 +1,4 @@
-import { describeLostOverrides, describeRepeatPlan } from '@/locales/describeRepeat';
+import { describeLostOverrides, describeRepeatPlan } from '@/formatting/repeatDescriptions';
 
 import { FRIDAYS, launchSeries } from './SeriesDriver';
 

@@ -8,8 +8,8 @@ import {
   listRepeatDates,
   type Repeat,
 } from '@/domain/assignments/recurrence';
+import { describeNewDates, describeRepeat } from '@/formatting/repeatDescriptions';
 import { useFormatter } from '@/hooks/usePlanner';
-import { describeNewDates, describeRepeat } from '@/locales/describeRepeat';
 
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/Field';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { listFollowingOccurrences, type Occurrence } from '@/domain/assignments/series';
 import { findById } from '@/domain/tables';
+import { describeRepeat } from '@/formatting/repeatDescriptions';
 import { useActions, useFormatter, useTable } from '@/hooks/usePlanner';
-import { describeRepeat } from '@/locales/describeRepeat';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Text } from '../../ui/Text';

@@ -11,9 +11,9 @@ import {
 } from '@/domain/assignments/repeatChange';
 import { isJsonEqual } from '@/domain/collections';
 import { toDateString } from '@/domain/dates';
+import { describeLostOverrides, describeRepeat, describeRepeatPlan } from '@/formatting/repeatDescriptions';
 import { useNow } from '@/hooks/useClock';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
-import { describeLostOverrides, describeRepeat, describeRepeatPlan } from '@/locales/describeRepeat';
 
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';

@@ -7,9 +7,9 @@ import type { AssignmentDraft } from '@/domain/assignments/draft';
 import { clampStepDates, isUnplannedStep, spreadSteps } from '@/domain/assignments/steps';
 import type { Assignment, Step } from '@/domain/schema';
 import { findById, updateWhere } from '@/domain/tables';
+import { describeValidationError } from '@/formatting/descriptions';
 import { useToday } from '@/hooks/useClock';
 import { useServices } from '@/hooks/usePlanner';
-import { describeValidationError } from '@/locales/descriptions';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';

@@ -4,11 +4,11 @@ import { findDueStep } from '@/domain/assignments/upNext';
 import { memoize } from '@/domain/collections';
 import { addDays, getMonthStart, getWeekday } from '@/domain/dates';
 import type { Assignment, AssignmentType, Subject } from '@/domain/schema';
+import { t } from '@/locales/i18n';
 
 import { describeSubject } from './describeSubject';
 import { joinDetails } from './descriptions';
 import type { Formatter } from './formatter';
-import { t } from './i18n';
 
 export interface RowSource {
   assignment: Assignment;

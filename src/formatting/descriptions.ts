@@ -2,9 +2,8 @@ import type { AchievementKey, AchievementText } from '@/domain/achievements';
 import { type Due, getTimeLeft } from '@/domain/assignments/due';
 import { InputError } from '@/domain/inputError';
 import type { Tables } from '@/domain/schema';
-
-import { en } from './en';
-import { t } from './i18n';
+import { en } from '@/locales/en';
+import { t } from '@/locales/i18n';
 
 export function describeCountdown(due: Due, now: number): string {
   const { isOverdue, unit, count } = getTimeLeft(due, now);

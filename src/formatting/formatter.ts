@@ -2,9 +2,8 @@ import type { Due } from '@/domain/assignments/due';
 import { memoize } from '@/domain/collections';
 import { addDays, toWallClock } from '@/domain/dates';
 import { roundToTenth } from '@/domain/decimal';
+import { t } from '@/locales/i18n';
 import type { LocaleSettings } from '@/services/system/SystemService';
-
-import { t } from './i18n';
 
 const REFERENCE_SUNDAY = '2027-01-03';
 

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '@/domain/dates';
+import { t } from '@/locales/i18n';
 
 import type { Formatter } from './formatter';
-import { t } from './i18n';
 
 /** "Next lesson · Thu". From a week ahead the weekday alone is ambiguous, so the date is added. */
 export function describeLesson(

@@ -5,9 +5,9 @@ import type { Occurrence } from '@/domain/assignments/series';
 import { listWeekdays } from '@/domain/dates';
 import type { Series } from '@/domain/schema';
 import { collapseWhitespace, truncateText } from '@/domain/text';
+import { t } from '@/locales/i18n';
 
 import type { Formatter } from './formatter';
-import { t } from './i18n';
 
 const MAX_LISTED_DATES = 3;
 const MAX_EXCERPT_LENGTH = 30;

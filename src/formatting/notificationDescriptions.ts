@@ -2,11 +2,11 @@ import { type Due, getTimeLeft } from '@/domain/assignments/due';
 import type { PlannedNotification } from '@/domain/reminders/planReminders';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
 import type { SummaryItem, SummaryNotification, SummarySection } from '@/domain/reminders/summaries';
+import { t } from '@/locales/i18n';
 
 import { describeSubject } from './describeSubject';
 import { joinDetails } from './descriptions';
 import type { Formatter } from './formatter';
-import { t } from './i18n';
 
 interface NotificationText {
   title: string;

@@ -1,6 +1,5 @@
 import type { Subject } from '@/domain/schema';
-
-import { t } from './i18n';
+import { t } from '@/locales/i18n';
 
 export function describeArchiveLabel({ termLabel }: Pick<Subject, 'termLabel'>): string {
   return termLabel ?? t('subjects.archivedLabel');
