@@ -36,34 +36,30 @@ interface PreviewParts {
 }
 
 export function createPreviewApi({ planner, clock, incoming, scheduler, system }: PreviewParts): PreviewApi {
-  /** A change is saved and reconciled in one idle callback, and what that changes in a second one. */
-  async function waitForFollowers(): Promise<void> {
-    await new Promise<void>(clock.runWhenIdle);
-    await new Promise<void>(clock.runWhenIdle);
-  }
-
   return {
     pending: () => scheduler.state.getState().pending,
     openFile: incoming.openFile,
     launchWithFile: incoming.launchWithFile,
-    advance(durationMs) {
+    async advance(durationMs) {
+      // The last change is saved and scheduled before any time passes.
+      await clock.flushIdleCallbacks();
       clock.advance(durationMs);
-      return waitForFollowers();
+      return clock.flushIdleCallbacks();
     },
     async load(backup) {
       await planner.actions.restoreBackup(
         parseBackup(typeof backup === 'string' ? backup : JSON.stringify(backup)),
       );
-      return waitForFollowers();
+      return clock.flushIdleCallbacks();
     },
     setPermission(permission) {
       system.changePermission(permission);
-      return waitForFollowers();
+      return clock.flushIdleCallbacks();
     },
     setSchedulingFailure: (isFailing) => scheduler.state.setState({ isFailing }),
     setForeground(isForeground) {
       system.setForeground(isForeground);
-      return waitForFollowers();
+      return clock.flushIdleCallbacks();
     },
   };
 }

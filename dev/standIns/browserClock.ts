@@ -6,6 +6,8 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 export interface BrowserClock extends Clock {
   advance(durationMs: number): void;
+  /** Runs the pending idle callbacks now, and those that they add. */
+  flushIdleCallbacks(): Promise<void>;
 }
 
 interface PendingTimeout {
@@ -17,6 +19,7 @@ interface PendingTimeout {
 /** Real time plus an offset that survives a reload. */
 export function createBrowserClock(): BrowserClock {
   const timeouts = new Set<PendingTimeout>();
+  const idleCallbacks = new Set<() => void>();
   let offsetMs = Number(localStorage.getItem(STORAGE_KEY));
   const getTimestamp = (): number => Date.now() + offsetMs;
 
@@ -40,9 +43,20 @@ export function createBrowserClock(): BrowserClock {
     now: () => new Date(getTimestamp()),
 
     runWhenIdle(callback) {
+      const runOnce = (): void => {
+        if (idleCallbacks.delete(runOnce)) callback();
+      };
+      idleCallbacks.add(runOnce);
       // Safari lacks `requestIdleCallback`.
-      if (typeof requestIdleCallback === 'undefined') setTimeout(callback);
-      else requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS });
+      if (typeof requestIdleCallback === 'undefined') setTimeout(runOnce);
+      else requestIdleCallback(runOnce, { timeout: IDLE_TIMEOUT_MS });
+    },
+
+    async flushIdleCallbacks() {
+      while (idleCallbacks.size > 0) {
+        for (const runOnce of [...idleCallbacks]) runOnce();
+        await new Promise((resolve) => setTimeout(resolve));
+      }
     },
 
     setTimeout(callback, delayMs) {
