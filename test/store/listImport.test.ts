@@ -103,7 +103,7 @@ test.each([
 
 describe('a list and a calendar whose course name resembles no subject', () => {
   const text = buildCalendar('x', [
-    ['UID:event-assignment-1', 'SUMMARY:Sheet 1 [NAT-204]', 'DTSTART:20270316T100000'],
+    ['UID:event-assignment-1', 'SUMMARY:Sheet 1: Moles [NAT-204]', 'DTSTART:20270316T100000'],
     ['UID:event-assignment-2', 'SUMMARY:Essay [NAT-204]', 'DTSTART:20270330T100000'],
   ]);
 

@@ -6,6 +6,8 @@ import { getSourceDue, getSourceTitle, type SourceLink } from './links';
 import type { IncomingDeadline } from './source';
 
 const PUNCTUATION = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,:;!?'"#/_]/gu;
+/** The topic in "Homework 1: Moles", "Homework 1 - Moles" or "Homework 1 (moles)". */
+const SUBTITLE = /(?:: | \p{Pd} | \().*/u;
 
 /** An incoming deadline, with the title, due value and subject that the student settled on. */
 export interface Candidate {
@@ -41,6 +43,10 @@ function hasSameCourse({ link }: Candidate, { calendarSource }: Assignment): boo
 
 export function normalizeTitle(text: string): string {
   return collapseWhitespace(foldText(text).replace(PUNCTUATION, ' '));
+}
+
+export function removeSubtitle(title: string): string {
+  return title.replace(SUBTITLE, '');
 }
 
 /** Pairs each candidate with at most one assignment, and each assignment with at most one candidate. */

@@ -2,7 +2,14 @@ import { type Due, getDueTimestamp } from '../assignments/due';
 import { DAY_MS, toDateString } from '../dates';
 import type { Assignment, Tables } from '../schema';
 import { getSourceDue, getSourceTitle, isListLink } from './links';
-import { type Candidate, type Match, Matcher, type MatchRule, normalizeTitle } from './Matcher';
+import {
+  type Candidate,
+  type Match,
+  Matcher,
+  type MatchRule,
+  normalizeTitle,
+  removeSubtitle,
+} from './Matcher';
 import { NO_COURSE, serializeDue } from './source';
 
 /** No course's name has a line break. */
@@ -12,8 +19,6 @@ const MIN_KEYWORD_LENGTH = 3;
 const MAX_AMBIGUOUS_MOVE_MS = 6 * DAY_MS;
 /** Students write a deadline at midnight or early in the morning under the evening before. */
 const MAX_TYPED_DISTANCE_MS = DAY_MS / 2;
-/** The topic in "Homework 1: Moles", "Homework 1 - Moles" or "Homework 1 (moles)". */
-const SUBTITLE = /(?:: | \p{Pd} | \().*/u;
 
 type Side = 'candidate' | 'assignment';
 
@@ -73,7 +78,7 @@ function createContentRule(
   subtitleSide?: Side,
 ): MatchRule {
   function listTitles(side: Side, titles: string[]): string[] {
-    return side === subtitleSide ? titles.map((title) => title.replace(SUBTITLE, '')) : titles;
+    return side === subtitleSide ? titles.map(removeSubtitle) : titles;
   }
 
   function listKeys(subjectId: string, titles: string[], dues: Due[], courses: string[]): string[] {

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { matchSubject } from '../parsing/matchSubject';
 import type { Assignment, Subject } from '../schema';
-import { normalizeTitle } from './Matcher';
+import { normalizeTitle, removeSubtitle } from './Matcher';
 import { type IncomingDeadline, NO_COURSE } from './source';
 
 /** One deadline in common can be a coincidence. */
@@ -10,13 +10,16 @@ export const MIN_OVERLAP_COUNT = 2;
 type OverlapFinder = (course: string, groupedDeadlines: IncomingDeadline[]) => Subject | undefined;
 
 function getDeadlineKey({ due, title }: IncomingDeadline): string {
-  return `${due.dueDate}\n${normalizeTitle(title)}`;
+  return `${due.dueDate}\n${normalizeTitle(removeSubtitle(title))}`;
 }
 
 /** A typed title can start with its subject's name, so every suffix of its words is a key. */
 function listAssignmentKeys({ dueDate, title }: Assignment): string[] {
-  const words = normalizeTitle(title).split(' ');
-  return words.map((_word, index) => `${dueDate}\n${words.slice(index).join(' ')}`);
+  const keys = [title, removeSubtitle(title)].flatMap((text) => {
+    const words = normalizeTitle(text).split(' ');
+    return words.map((_word, index) => `${dueDate}\n${words.slice(index).join(' ')}`);
+  });
+  return [...new Set(keys)];
 }
 
 /**
