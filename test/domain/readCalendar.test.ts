@@ -187,6 +187,7 @@ describe('classification', () => {
   test.each([
     ['Término de Teste 1', 'Término de Teste 2'],
     ['Aufsatz ist fällig', 'Referat ist fällig'],
+    ['Startup-Plan ist fällig', 'Referat ist fällig'],
     ['Aufsatz 1 ist fällig', 'Referat 1 ist fällig'],
     ['Entrega de Relatório', 'Entrega de Ensaio'],
     ['Blatt 1 Teil A', 'Blatt 1 Teil B'],

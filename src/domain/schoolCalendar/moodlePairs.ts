@@ -12,8 +12,8 @@ const OPENING_WORD = new RegExp(
     'откр|начал|відкр|ανοίγ|έναρξ)|[開开]|시작|فتح|נפתח|פתיח',
   'iu',
 );
-// A course that is restored from a backup gives separate assignments one LAST-MODIFIED too.
-const DUE_MARKER = /fällig|venc|entrega|marcad|rendu|remis|scade|inlever|termin|срок|期限|到期|마감/iu;
+/** "Is due" in common languages. Titles that share it belong to separate assignments. */
+const DUE_MARKER = /fällig|\bvenc|entrega|marcad|rendu|remis|scade|inlever|termin\b|срок|期限|到期|마감/iu;
 
 interface SplitTitle {
   event: RawEvent;
@@ -66,7 +66,7 @@ export function findOpeningEvents(events: RawEvent[]): Map<RawEvent, 'other' | '
     if (splits.length !== 2) continue;
     const [earlier, later] = splits.sort((first, second) => getTimestamp(first) - getTimestamp(second));
     if (!earlier || !later || earlier.marker === later.marker || OPENING_WORD.test(later.marker)) continue;
-    if (OPENING_WORD.test(earlier.marker)) {
+    if (OPENING_WORD.test(earlier.marker) && !DUE_MARKER.test(earlier.name)) {
       openings.set(earlier.event, 'other');
     } else if (!openings.has(earlier.event) && mayBeOneActivity(earlier.event, later.event, earlier.name)) {
       openings.set(earlier.event, 'doubtful');
