@@ -46,6 +46,11 @@ function hasForcedOrder({ written }: DateMatch): boolean {
   return (written.day ?? 0) > 12;
 }
 
+function isAtCellEdge(text: string, match: DateMatch): boolean {
+  if (match.end === text.length) return hasForcedOrder(match);
+  return match.start === 0 && /^ ?:/.test(text.slice(match.end));
+}
+
 /** One date such as 22/05 settles the order for the whole list. Weekdays do only if they all agree. */
 function inferDayFirst(matches: DateMatch[], defaultDayFirst: boolean): boolean {
   const ordered = matches.filter(
@@ -159,10 +164,9 @@ export function createDateGroupFinder(cells: string[], options: DateOptions): Da
     const allMatches = (matchesByCell.get(text) ?? findDates(text, options)).filter(
       (match) => !isInPath(text, match),
     );
-    // One sure numeric date, such as a final "23/03", vouches for the others in its cell.
+    // One sure numeric date, such as a final "23/03" or a leading "3/4:", vouches for the others in its cell.
     const hasNumericDate = allMatches.some(
-      (match) =>
-        isShortNumeric(match) && (isPlausible(match) || (hasForcedOrder(match) && match.end === text.length)),
+      (match) => isShortNumeric(match) && (isPlausible(match) || isAtCellEdge(text, match)),
     );
     const matches = hasNumericDate ? allMatches : allMatches.filter(isPlausible);
     // Among full dates, a doubtful "Sun", "today" or "3rd" is part of a title.

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import type { Candidate } from './candidates';
 import type { Entry } from './entries';
 import { hasDate, hasTitle, isCourse, listClauses, type RowClause } from './rows';
-import { isProse, startsWithSessionLabel } from './vocabulary';
+import { isProse, namesWork, startsWithSessionLabel } from './vocabulary';
 
 export interface Description {
   candidate: Candidate;
@@ -66,7 +66,13 @@ function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[]
     // The column or the week tells the dates of one title apart.
     const hasSeveralDates = candidatesByTitle.get(titleClause)?.length !== 1;
     const isWeekInTitle = hasSeveralDates && startsWithSessionLabel(remark);
+    const hasNumberColumn = details.some(
+      ({ text, column }) => column?.role === 'work' && ITEM_NUMBER.test(text),
+    );
     const title = joinTitles(
+      titleClause && hasNumberColumn && !namesWork(titleClause.title)
+        ? getNumberedTitle(candidate, details)
+        : undefined,
       parentClause?.title,
       name,
       hasSeveralDates ? dateClause.column?.name : undefined,

@@ -3,6 +3,7 @@ import type { Entry } from './entries';
 import { hasTitle, isDateLed, listClauses } from './rows';
 import {
   deniesWork,
+  isComment,
   isSentence,
   isWorkHeading,
   isWorkInProgress,
@@ -37,6 +38,7 @@ function isEvent({ titleClause, dateClause }: Candidate): boolean {
 
 function isMarkedDue({ titleClause, dateClause }: Candidate): boolean {
   const { title = '', text = '', column } = titleClause ?? {};
+  if (isComment(title)) return false;
   // "If you are away, tell me by Friday" has a due word, but names no work.
   if (!column && isSentence(title) && !namesWork(title) && !/\bdue\b/i.test(text)) return false;
   return (

@@ -34,8 +34,14 @@ function splitAtHeaders(rows: Row[]): Table[] {
   const tables: Table[] = [{ columns: null, rows: [] }];
   for (const [index, row] of rows.entries()) {
     const columns = readHeader(row);
-    if (columns && isConfirmedHeader(columns, rows[index + 1])) tables.push({ columns, rows: [] });
-    else tables.at(-1)?.rows.push(row);
+    // Inside a table, one known word such as "deadline" is more likely the end of a row.
+    const minLabelCount = tables.length > 1 && !row.line.followsBlankLine ? 2 : 1;
+    const labelCount = columns?.filter(({ role }) => role !== 'unknown').length ?? 0;
+    if (columns && labelCount >= minLabelCount && isConfirmedHeader(columns, rows[index + 1])) {
+      tables.push({ columns, rows: [] });
+    } else {
+      tables.at(-1)?.rows.push(row);
+    }
   }
   return tables;
 }

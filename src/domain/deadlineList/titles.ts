@@ -10,7 +10,7 @@ const LEADING_FILLER = new RegExp(
   'i',
 );
 const TRAILING_FILLER = new RegExp(
-  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|on|by|at|for|from|(?:in|before)[ -]class|scheduled|held|(?<=- )time|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
+  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|and|no later than|on|by|at|for|from|(?:in|before)[ -]class|scheduled|held|(?<=- )time|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
   'i',
 );
 const FILE_EXTENSION = /\.(?:pdf|docx?|zip)$/i;

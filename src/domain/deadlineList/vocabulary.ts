@@ -23,7 +23,7 @@ const WORK_HEADING = new RegExp(
 const EXAM_PREPARATION =
   /\b(?:review|revision|revise|prep|prepare|preparation|practice|study|solutions?|results?|grades?(?! \d)|week(?! \d)|period(?! \d)|discussion|recap|no)\b/i;
 const DENIAL =
-  /\bno (?:\w+ )?(?:class|lecture|lesson|school|lab|section|reading|homework|hw|quiz|assignment)|\b(?:cancell?ed|nothing|(?:is|are|will|has|have) ?n[o'’]t)\b|\b(?:notification|withdraw|add[/-]drop|drop[/-]add)\b|^(?:late(?: work| submission|$)|(?:feedback|results|grades|marks|solutions?)$)/i;
+  /\bno (?:\w+ )?(?:class|lecture|lesson|school|lab|section|reading|homework|hw|quiz|assignment)|\b(?:cancell?ed|nothing|(?:is|are|will|has|have) ?n[o'’]t)\b|\b(?:notification|withdraw(?:al)?|add[/-]drop|drop[/-]add)\b|^(?:late(?: work| submission|$)|(?:feedback|results|grades|marks|solutions?)$)/i;
 const EVENT =
   /\b(?:holidays?|break|recess|vacation|half[- ]term|thanksgiving|office hours|reading week|(?:first|last) day|trip|(?:term|semester|classes) ends?)\b|^(?:guest )?lecture\b/i;
 const WORK_IN_PROGRESS = /^(?:start|begin|continue|work(?:ing)? on|intro(?:duce|duction)?|discuss)\b/i;
@@ -62,6 +62,11 @@ export function countWords(text: string): number {
 
 export function isSentence(text: string): boolean {
   return SENTENCE_WORD.test(text.replace(BRACKETS, ''));
+}
+
+/** Whether `text` is a sentence about work that was named earlier: "It includes the draft that…". */
+export function isComment(text: string): boolean {
+  return /^(?:It|I|This (?:will|is|was|includes)) /.test(text) && isProse(text);
 }
 
 export function isProse(text: string): boolean {

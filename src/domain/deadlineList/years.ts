@@ -3,6 +3,9 @@ import type { ListDate } from './dateGroups';
 
 /** A day backwards, from today or from the previous date of the list, counts as this many forwards. */
 const BACKWARD_WEIGHT = 3;
+/** In a list with this many dates, a jump of half a year is as unlikely as a step back. */
+const MIN_DENSE_DATE_COUNT = 6;
+const MAX_DENSE_STEP_DAYS = 183;
 const WEEKDAY_MISMATCH_DAYS = 2000;
 /** Enough dates to place any list in the year. */
 const SAMPLE_SIZE = 100;
@@ -10,6 +13,12 @@ const SAMPLE_SIZE = 100;
 function measureDistance(startDate: string, endDate: string): number {
   const dayCount = countDaysBetween(startDate, endDate);
   return dayCount < 0 ? -dayCount * BACKWARD_WEIGHT : dayCount;
+}
+
+function measureStep(startDate: string, endDate: string, dateCount: number): number {
+  const isJump =
+    dateCount >= MIN_DENSE_DATE_COUNT && countDaysBetween(startDate, endDate) > MAX_DENSE_STEP_DAYS;
+  return measureDistance(startDate, endDate) * (isJump ? BACKWARD_WEIGHT : 1);
 }
 
 /** The month and day of `date` in the twelve months from `yearStart`. */
@@ -26,7 +35,7 @@ function measureCost(dates: ListDate[], yearStart: string, today: string): numbe
     const placedDate = placeInYear(date, yearStart);
     const isMismatch = weekday !== null && weekday !== getWeekday(placedDate);
     cost += (measureDistance(today, placedDate) + (isMismatch ? WEEKDAY_MISMATCH_DAYS : 0)) / dates.length;
-    cost += measureDistance(previousDate ?? placedDate, placedDate);
+    cost += measureStep(previousDate ?? placedDate, placedDate, dates.length);
     previousDate = placedDate;
   }
   return cost;

@@ -177,6 +177,16 @@ describe('a timetable', () => {
       ['? Waves @ 03-16', 'The midterm @ 03-25'],
     ],
     ['reads a range of ordinal days', 'March 29th-April 2nd→Waves', ['? Waves @ 04-02']],
+    [
+      'does not take a note with a due word for a header',
+      'Date→Topic→Links→Notes⏎Mar 16→Waves→Video⏎Slinky→Bursary deadline⏎Mar 18→Optics→→',
+      ['Bursary @ 03-16', '? Optics @ 03-18'],
+    ],
+    [
+      'reads a numeric date that labels a cell',
+      'Date→Topic→Due⏎Mar 16→Waves→3/21: Prism⏎Mar 23→Optics→',
+      ['? Waves @ 03-16', 'Prism @ 03-21', '? Optics @ 03-23'],
+    ],
     ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
     ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],
@@ -184,4 +194,8 @@ describe('a timetable', () => {
   ])('%s', (_, text, expected) => {
     expect(summarizeList(text)).toEqual(expected);
   });
+});
+
+it('prefixes a topic with the number in the work column', () => {
+  expect(summarizeList('Homework→Topic→Due⏎1→Waves→Mar 16')).toEqual(['Homework 1: Waves @ 03-16']);
 });

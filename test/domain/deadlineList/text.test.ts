@@ -139,6 +139,7 @@ describe('a message', () => {
       'The midterm is on March 18 and covers lessons up to March 11.',
       ['The midterm @ 03-18', '? covers lessons up to @ 03-11'],
     ],
+    ['can say "no later than"', 'Castle poster. Due: no later than March 23.', ['Castle poster @ 03-23']],
     ['can refer back to the work', 'Castle poster. It is due on March 23.', ['Castle poster @ 03-23']],
   ])('%s', (_, text, expected) => {
     expect(summarizeList(text)).toEqual(expected);
@@ -158,10 +159,19 @@ describe('a doubtful row is offered unticked', () => {
       'The hall is small.⏎Seats are free.⏎Doors will be open.⏎Town history talk, March 16',
       '? Town history talk @ 03-16',
     ],
+    ['This will build on your draft, due March 9', '? This will build on your draft @ 03-09'],
     ['No homework due March 16', '? No homework @ 03-16'],
     ['Late work accepted until March 30', '? Late work accepted @ 03-30'],
     ['Beveridge Report, 1 December 2012', '? Beveridge Report @ 2012-12-01'],
   ])('%s', (text, expected) => {
     expect(summarizeList(text)).toEqual([expected]);
   });
+});
+
+it('keeps an exam in the term whose weeks are listed below it', () => {
+  const weeks = ['Jan', 'Feb', 'Mar', 'Apr'].flatMap((month) =>
+    [5, 12, 19, 26].map((day) => `${month} ${day}`),
+  );
+  const text = ['Final exam: May 4', ...weeks.map((date) => `${date}: Optics`)].join('⏎');
+  expect(summarizeList(text, { today: '2027-01-04' })[0]).toBe('Final exam @ 05-04');
 });
