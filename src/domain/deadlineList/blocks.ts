@@ -20,6 +20,7 @@ export interface Block {
 
 /** The most lines from a title to its date. */
 const MAX_TITLE_DISTANCE = 6;
+const LESSON_FIELD = /^\W*(?:topics?|readings?|agenda|due|in class):/i;
 const NAME_LABEL = /^\W*(?:name|title|task|assignment|homework)$/i;
 
 export function splitBlocks(rows: Row[]): Block[] {
@@ -92,11 +93,12 @@ function hasOnlyMarkedDate({ row }: Block): boolean {
 }
 
 /** The date of a week or lesson heads what follows, so it does not count. */
-function hasOnlyBareDate({ row, above }: Block): boolean {
+function hasOnlyBareDate({ row, above, below }: Block): boolean {
   const isSessionLabel = (other: Row): boolean =>
     startsWithSessionLabel(other.line.cells.join(' ')) && !listClauses(other).some(hasTitle);
   return (
     !listClauses(row).some((clause) => hasTitle(clause) || clause.marker) &&
+    !LESSON_FIELD.test(below[0]?.line.text ?? '') &&
     ![row, ...above.slice(-1)].some(isSessionLabel)
   );
 }

@@ -1,6 +1,7 @@
 import { padTwoDigits } from '../dates';
 import { type DateMatch, type DateOptions, findDates } from '../parsing/findDates';
 import type { Span } from '../parsing/spans';
+import { countWords } from './vocabulary';
 
 export interface ListDate {
   /** As written, so there may be no such day. The year is a placeholder if `isYearMissing`. */
@@ -28,6 +29,7 @@ const RANGE_CONNECTOR = /^ ?(?:[-–—→]|->|to|through) ?$/i;
 const WEEKDAY_CONNECTOR = /^[ ,(:-]*$/;
 const FURTHER_DAY = /( ?[,&/–-]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[,&;)(]|and |: )))/giy;
 const MAX_FURTHER_DAYS_LENGTH = 60;
+const MAX_ITEM_WORDS = 40;
 const LEAP_YEAR = 2000;
 
 function isFullDate({ kind }: DateMatch | DateGroup): boolean {
@@ -146,6 +148,12 @@ function groupMatches(text: string, matches: DateMatch[], dayFirst: boolean): Da
   return groups;
 }
 
+/** Among full dates, a doubtful "Sun" or "3rd" is part of a title, and so is "today" in a paragraph. */
+function isIncidental(group: DateGroup, isInParagraph: boolean): boolean {
+  if (isFullDate(group) || group.hasDueWord) return false;
+  return group.dates[0]?.isDoubtful === true || (isInParagraph && group.kind === 'relative');
+}
+
 /** Returns a finder for the cells of one list, which reads each date in the style of the whole list. */
 export function createDateGroupFinder(cells: string[], options: DateOptions): DateGroupFinder {
   const matchesByCell = new Map([...new Set(cells)].map((cell) => [cell, findDates(cell, options)]));
@@ -169,10 +177,9 @@ export function createDateGroupFinder(cells: string[], options: DateOptions): Da
       (match) => isShortNumeric(match) && (isPlausible(match) || isAtCellEdge(text, match)),
     );
     const matches = hasNumericDate ? allMatches : allMatches.filter(isPlausible);
-    // Among full dates, a doubtful "Sun", "today" or "3rd" is part of a title.
-    return groupMatches(text, matches, dayFirst).filter(
-      (group) =>
-        fullDates.length === 0 || isFullDate(group) || group.hasDueWord || !group.dates[0]?.isDoubtful,
-    );
+    const groups = groupMatches(text, matches, dayFirst);
+    if (fullDates.length === 0) return groups;
+    const isParagraph = countWords(text) > MAX_ITEM_WORDS;
+    return groups.filter((group) => !isIncidental(group, isParagraph));
   };
 }

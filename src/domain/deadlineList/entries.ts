@@ -21,6 +21,7 @@ import { assignColumns } from './tables';
 import {
   hasUndecidedDate,
   isProse,
+  isSentence,
   isWorkHeading,
   startsWithSessionLabel,
   startsWithWeekNumber,
@@ -45,7 +46,8 @@ function readBody(rows: Row[]): RowClause[] {
   return rows.flatMap((row) => {
     const text = row.line.cells.join(' ');
     if (row.columns || hasUndecidedDate(text)) return [];
-    if (!/:$|^due$/i.test(text))
+    if (startsWithWeekNumber(text)) column = undefined;
+    if (!/:$|^(?:due|assigned|out)$/i.test(text))
       return listClauses(row).map((clause) => ({ ...clause, column: clause.column ?? column }));
     const label = toColumn(text.replace(/:$/, ''));
     // "Papers:" below a lesson lists its reading, not work to hand in.
@@ -72,8 +74,9 @@ function findHeading({ row, above }: Block, isInTimetable: boolean): RowClause |
     : undefined;
 }
 
-/** A weekday passes on the date of its week. */
-function findDateHeading(entry: Entry): RowClause | undefined {
+/** The date that `entry` gives to `row` below it. A weekday passes on the date of its week. */
+function findDateHeading(entry: Entry, row: Row): RowClause | undefined {
+  if (entry.columns && !row.columns && isSentence(row.line.text)) return undefined;
   const clause = listClauses(entry).find(hasFullDate);
   if (!clause) return entry.dateHeading;
   return !hasTitle(clause) || startsWithSessionLabel(clause.title) ? clause : undefined;
@@ -119,7 +122,7 @@ export function groupEntries(rows: Row[]): Entry[] {
       columns: row.columns,
       body: [],
       heading: heading ?? previous?.heading,
-      dateHeading: dateLedEntry && findDateHeading(dateLedEntry),
+      dateHeading: dateLedEntry && findDateHeading(dateLedEntry, row),
     };
     entries.push(entry);
     if (heading || above.some(({ line }) => startsWithWeekNumber(line.text))) dateLedEntry = undefined;

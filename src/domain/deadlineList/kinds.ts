@@ -32,7 +32,8 @@ export function isInWorkSection({ columns, heading }: Entry): boolean {
 function isEvent({ titleClause, dateClause }: Candidate): boolean {
   const { title = '', marker } = titleClause ?? {};
   if (deniesWork(title)) return true;
-  if (marker) return false;
+  // "Field trip 2" with a due date is a piece of work.
+  if (marker || (getMarker(dateClause) === 'due' && /\d/.test(title) && namesEvent(title))) return false;
   return (namesEvent(title) && !namesWork(title)) || (isWorkInProgress(title) && !dateClause.column);
 }
 
@@ -41,6 +42,7 @@ function isMarkedDue({ titleClause, dateClause }: Candidate): boolean {
   if (isComment(title)) return false;
   // "If you are away, tell me by Friday" has a due word, but names no work.
   if (!column && isSentence(title) && !namesWork(title) && !/\bdue\b/i.test(text)) return false;
+  if (dateClause.marker === 'moved' && column?.role === 'topic') return namesWork(title);
   return (
     getMarker(dateClause) !== null ||
     (titleClause !== undefined && getMarker(titleClause) === 'due') ||
@@ -55,7 +57,7 @@ function getKind(candidate: Candidate, hasDueCell: boolean): Kind {
   if (hasDueCell || isMarkedDue(candidate)) return 'due';
   if (marker === 'notDue') return 'unknown';
   if (namesExam(title)) return 'exam';
-  if (column?.role === 'topic') return 'unknown';
+  if (column?.role === 'topic' || column?.role === 'detail') return 'unknown';
   if (column?.role === 'work' || namesWork(title) || namesWork(parentClause?.title ?? '')) return 'work';
   if (titleClause?.line === dateClause.line && isWorkHeading(title)) return 'work';
   return isInWorkSection(entry) && !startsWithSessionLabel(title) ? 'work' : 'unknown';

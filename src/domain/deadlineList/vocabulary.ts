@@ -6,7 +6,7 @@ export type Marker = 'due' | 'notDue' | 'moved';
 export const DUE_WORDS =
   'due(?: dates?| in)?(?! to\\b)|deadlines?|(?:(?:hand|turn)(?:ed)?[- ]?in|submit(?:ted)?)(?! [a-z])|closes';
 export const NOT_DUE_WORDS =
-  '(?:handed |goes )?out|assigned|released?(?: date)?|posted|published|issued|distributed|available(?: from| until)?|open(?:s|ed)?|starts?|begins?|returned|graded|marked|updated|edited|modified|generated|sent|(?<=^|[:,(-] ?|\\d )set|late (?:due date|deadline)';
+  '(?:handed |goes )?out|assigned|released?(?: date)?|posted|published|issued|distributed|available(?: from| until)?|open(?:s|ed)?|starts?|begins?|returned|(?:graded|marked)(?!\\))|updated|edited|modified|generated|sent|(?<=^|[:,(-] ?|\\d )set|late (?:due date|deadline)';
 export const MOVED_WORDS = '(?:extended|moved|postponed|rescheduled|pushed back)(?: to| until)?|now due';
 
 const WORK_NOUNS =
@@ -21,7 +21,7 @@ const WORK_HEADING = new RegExp(
   'i',
 );
 const EXAM_PREPARATION =
-  /\b(?:review|revision|revise|prep|prepare|preparation|practice|study|solutions?|results?|grades?(?! \d)|week(?! \d)|period(?! \d)|discussion|recap|no)\b/i;
+  /\b(?:review|revision|revise|prep|prepare|preparation|practice|study|solutions?|results?|grades?(?! \d)|week(?! \d)|period(?! \d)|discussion|recap|recess|break|no)\b/i;
 const DENIAL =
   /\bno (?:\w+ )?(?:class|lecture|lesson|school|lab|section|reading|homework|hw|quiz|assignment)|\b(?:cancell?ed|nothing|(?:is|are|will|has|have) ?n[o'’]t)\b|\b(?:notification|withdraw(?:al)?|add[/-]drop|drop[/-]add)\b|^(?:late(?: work| submission|$)|(?:feedback|results|grades|marks|solutions?)$)/i;
 const EVENT =

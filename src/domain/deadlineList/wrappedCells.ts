@@ -1,6 +1,6 @@
 import { splitBlocks } from './blocks';
 import { type Column, isDateColumn } from './columns';
-import { hasDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
+import { type Cell, hasDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
 import { namesNumberedWork } from './vocabulary';
 
 const MAX_CELL_CLAUSES = 12;
@@ -78,6 +78,13 @@ function joinFirstCells(rows: Row[], columns: Column[] | null): Row[] {
   });
 }
 
+/** A line that is only "Due" or "Assigned" marks the next line of its cell. */
+function appendLine(cell: Cell, nextLine: Cell): Cell {
+  const label = cell.at(-1);
+  const marker = label && !hasTitle(label) && !hasDate(label) ? label.marker : null;
+  return [...cell, ...nextLine.map((clause) => ({ ...clause, marker: clause.marker ?? marker }))];
+}
+
 /** Joins the lines of each table row. A browser copies a line break inside a cell as it is. */
 export function joinWrappedCells(lineRows: Row[], columns: Column[] | null): Row[] {
   const rows = joinFirstCells(lineRows, columns);
@@ -91,7 +98,7 @@ export function joinWrappedCells(lineRows: Row[], columns: Column[] | null): Row
     } else if (previous && continuesRow(previous, row, columnCount, isInsideTable)) {
       const [firstCell = [], ...otherCells] = row.cells;
       const lastCell = previous.cells.pop() ?? [];
-      previous.cells.push([...lastCell, ...firstCell], ...otherCells);
+      previous.cells.push(appendLine(lastCell, firstCell), ...otherCells);
     } else {
       joinedRows.push({ ...row, cells: [...row.cells] });
     }

@@ -187,6 +187,11 @@ describe('a timetable', () => {
       'Date→Topic→Due⏎Mar 16→Waves→3/21: Prism⏎Mar 23→Optics→',
       ['? Waves @ 03-16', 'Prism @ 03-21', '? Optics @ 03-23'],
     ],
+    [
+      'does not tick work below "Assigned" in a cell',
+      'Mar 16→Waves⏎Assigned⏎Sheet 2⏎Mar 18→Optics⏎Due⏎Sheet 1',
+      ['? Waves @ 03-16', 'Sheet 1 @ 03-18'],
+    ],
     ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
     ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],
@@ -198,4 +203,8 @@ describe('a timetable', () => {
 
 it('prefixes a topic with the number in the work column', () => {
   expect(summarizeList('Homework→Topic→Due⏎1→Waves→Mar 16')).toEqual(['Homework 1: Waves @ 03-16']);
+});
+
+it.each(['Lecture notes 1', 'Sheet 1 (not graded)'])('ticks "%s" beside a due date', (title) => {
+  expect(summarizeList(`Item→Due→File⏎${title}→Mar 16→Template`)).toEqual([`${title} @ 03-16`]);
 });

@@ -100,6 +100,21 @@ describe('headings', () => {
       ['? Holiday @ 03-15', '? Zoo trip @ 03-17', '? Disco @ 03-19', 'Fractions @ 03-16'],
     ],
     [
+      'give their date to the fields below',
+      'Castles⏎March 16⏎⏎Topics:⏎Moats⏎Due:⏎Sheet 1⏎March 23⏎⏎Topics:⏎Keeps⏎Due:⏎Sheet 2',
+      ['Sheet 1 @ 03-16', 'Sheet 2 @ 03-23'],
+    ],
+    [
+      'separate due work from assigned work',
+      'Mar 16 Moats⏎Assigned⏎Sheet 2⏎Due⏎Sheet 1',
+      ['Sheet 1 @ 03-16'],
+    ],
+    [
+      'keep their date past a paragraph that says "today"',
+      `Castle essay⏎${'Compare the town then and now. '.repeat(7)}Say what is left today.⏎⏎Due Mar 16`,
+      ['Castle essay @ 03-16'],
+    ],
+    [
       'can be weekdays',
       'Thursday⏎Sheet 1⏎Friday⏎Spelling test',
       ['Sheet 1 @ 03-11', 'Spelling test @ 03-12'],
