@@ -44,6 +44,10 @@ test.each([
   ['due Fri. Mar. 19th, 2027 @ 5 p.m.', '03-19', '17:00'],
   ['wed 6pm', '03-10', '18:00'],
   ['wed 9am', '03-17', '09:00'],
+  ['due fri at five', '03-12', '17:00'],
+  ['fri by nine pm', '03-12', '21:00'],
+  ['due 3/17 5p', '03-17', '17:00'],
+  ['15 Sept. 2027, 12:45', '09-15', '12:45'],
 ])('reads the date and time in "%s"', (phrase, monthAndDay, dueTime) => {
   expect(parseLine(`Spanish hw ${phrase}`)).toMatchObject({
     title: 'Spanish hw',
@@ -79,6 +83,11 @@ test.each([
   ['Sheet 1 - 5pm fri', 'Sheet 1', '03-12'],
   ['Essay on 9/11 due 4/9', 'Essay on 9/11', '04-09'],
   ['Poem for March 20 fri', 'Poem for March 20', '03-12'],
+  ['history d day 6 june essay fri', 'history d day 6 june essay', '03-12'],
+  ['spanish 3am poem fri', 'spanish 3am poem', '03-12'],
+  ['maths test friday fractions', 'maths test fractions', '03-12'],
+  ['chem 19 march lab report', 'chem lab report', '03-19'],
+  ['Look at five poems fri', 'Look at five poems', '03-12'],
 ])('separates the title and the date of "%s"', (text, title, monthAndDay) => {
   expect(parseLine(text)).toMatchObject({ title, dueDate: `2027-${monthAndDay}` });
 });
@@ -97,6 +106,11 @@ test.each([
   [' till fri', '03-12'],
   [' a week today', '03-17'],
   [' friday week', '03-19'],
+  [' monday week', '03-22'],
+  [' due a week on tuesday', '03-23'],
+  [' 2 weeks from monday', '03-29'],
+  [' due 3-16', '03-16'],
+  [' due 22.03', '03-22'],
   [' in two weeks time', '03-24'],
   [' in a fortnight', '03-24'],
   [' by end of next week', '03-19'],
@@ -122,6 +136,30 @@ test.each([
   ['fri at 8', '20:00'],
 ])('offers the other half of the day for "%s"', (phrase, alternativeTime) => {
   expect(parseLine(`Maths sheet ${phrase}`)).toMatchObject({ alternativeTime });
+});
+
+test('suggests a final dotted pair where the day comes first', () => {
+  expect(parseLine('maths test 15.3', { dayFirst: true })).toMatchObject({
+    dueDate: null,
+    suggestedDate: '2027-03-15',
+  });
+});
+
+test.each([
+  ['maths ex 15.3', true],
+  ['maths hw 4.2', false],
+])('reads the number in "%s" as a section when dayFirst is %s', (text, dayFirst) => {
+  expect(parseLine(text, { dayFirst }).suggestedDate).toBeNull();
+});
+
+test.each([
+  ['anthro field notes', 'anthropology'],
+  ['fluids lab', 'fluid mechanics'],
+  ['germ theory timeline', null],
+  ['linear motion graphs', null],
+])('the first word of "%s" names the subject %s', (text, subjectId) => {
+  const courses = buildSubjects('Anthropology', 'Fluid Mechanics', 'German', 'Linear Algebra');
+  expect(parseLine(text, { subjects: courses })).toMatchObject({ subjectId });
 });
 
 test('a time without a day leaves the date missing', () => {
@@ -162,6 +200,10 @@ test.each([
   ['essay the following monday', '03-15'],
   ['test w/c 22 march', '03-22'],
   ['exams Mar 16-18', '03-16'],
+  ['spanish wednesday addams character study', '03-17'],
+  ['history d day 6 june essay', '06-06'],
+  ['spanish speech week on friday', '03-19'],
+  ['Maths sheet assigned today', '03-10'],
 ])('suggests the date in "%s" without taking it', (title, monthAndDay) => {
   expect(parseLine(title)).toMatchObject({
     title,
@@ -174,6 +216,7 @@ test.each([
 test.each([
   ['Ratios 2:30 fri', '14:30'],
   ['Quiz due mon 9a', '09:00'],
+  ['ethics form 1400 friday', '14:00'],
   ['Spanish mock 9.30 on the 22nd', '09:30'],
   ['Maths worksheet 3.10 tomorrow', '15:10'],
   ['Maths test at 9 in room 4 friday', '09:00'],
@@ -206,6 +249,7 @@ test.each([
   ['calculus set 4', 'calculus ii'],
   ['cs101 quiz', 'cs 101'],
   ['math p3', 'maths'],
+  ['span 8.4 practice', 'spanish'],
   ['Finish his poster', null],
   ['re-read chapter 3', null],
 ])('the subject of "%s" is %s', (text, subjectId) => {
@@ -266,12 +310,16 @@ describe('with Maths lessons on Monday and Thursday', () => {
     expect(parseLine(text, options)).toMatchObject({ title: 'Maths p42', dueDate });
   });
 
-  test.each(['Maths in the 19th century', 'Maths 2nd sheet', 'Maths revise for 20 minutes'])(
-    '"%s" defaults to the next lesson',
-    (text) => {
-      expect(parseLine(text, options).dueDate).toBe('2027-03-11');
-    },
-  );
+  test.each([
+    'Maths in the 19th century',
+    'Maths 2nd sheet',
+    'Maths revise for 20 minutes',
+    'Maths nov 2022 paper 1',
+    'Maths week 8 worksheet',
+    'Maths census of 6 june 1841',
+  ])('"%s" defaults to the next lesson', (text) => {
+    expect(parseLine(text, options).dueDate).toBe('2027-03-11');
+  });
 
   test('on a lesson day, the next lesson is the following one', () => {
     const now = getLocalDate('2027-03-11T09:00');
@@ -287,6 +335,11 @@ describe('with Maths lessons on Monday and Thursday', () => {
     'Maths sheet for the 20',
     'Maths test 20th bring a ruler',
     'Maths project 2wks',
+    'Maths test in 3 hrs',
+    'Maths quiz th',
+    'Maths essay 19 march 2026',
+    'Maths essay 19 march 1500',
+    'Maths essay week 8',
   ])('"%s" does not default to the next lesson', (text) => {
     expect(parseLine(text, options).dueDate).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../dates';
 import type { Subject } from '../schema';
 import type { DateKind } from './datePatterns';
-import { getNextWord, getPreviousWord, isWorkWord } from './neighbors';
+import { getNextWord, getPreviousWord, isInsideNounPhrase, isWorkWord } from './neighbors';
 import { matchesWrittenWeekday, RECENT_PAST_DAYS, type ResolvedDate } from './resolveDate';
 import type { SpanContext } from './spans';
 import { createWordPattern, FUNCTION_WORD, MERIDIEM, MONTH, NUMBER_LABEL, PART_OF_DAY } from './vocabulary';
@@ -22,6 +22,8 @@ const LEADING_NAMED_TIME = new RegExp(`^ (?:${PART_OF_DAY}|noon|midnight)\\b`, '
 const SEPARATOR_PRECEDES = /(?:^|[,;:|([>→–—-]) ?$/;
 const SEPARATOR_FOLLOWS = /^ ?(?:$|[,;:|()\].!#>→–—-])/;
 const TITLE_CASE = /^[A-Z][a-z]+$/;
+/** Unlike "fri" and "next friday", these can be part of a name. */
+const UNABBREVIATED_DAY = /^(?:\w+day|tomorrow)$/i;
 
 /** Text after a day's name that changes which day is meant, or what it refers to. */
 const QUALIFIERS = [
@@ -36,7 +38,7 @@ const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const LABEL_WORD = createWordPattern(NUMBER_LABEL);
 /** These words make a date part of a longer phrase: "the Sun", "cities of tomorrow", "mon to fri". */
 const BINDING_WORD = createWordPattern(
-  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|not|next|following|first|w/c|beginning|commencing',
+  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|not|next|following|first|w/c|beginning|commencing|assigned',
 );
 /** Weekday abbreviations that are also words. */
 const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
@@ -74,6 +76,13 @@ export function isSimpleFraction(phrase: string): boolean {
 /** "3.12" and "10-12" are far more often a section or a page range than a date. */
 function isUnslashedPair({ kind, phrase, written }: DateCandidate): boolean {
   return kind === 'numeric' && written.year === null && !phrase.includes('/');
+}
+
+/** "3.10" may be a clock time and "9-11" a range of hours, but "15.3" and "3-16" are neither. */
+function canBeTime(candidate: DateCandidate): boolean {
+  const { phrase, written } = candidate;
+  if (!isUnslashedPair(candidate)) return false;
+  return /\d-\d/.test(phrase) ? (written.day ?? 0) <= 12 : /\.\d[05]$/.test(phrase);
 }
 
 function endsClause({ after }: DateCandidate): boolean {
@@ -140,7 +149,7 @@ function isCertainDayName(candidate: DateCandidate): boolean {
   const previousWord = getPreviousWord(before);
   if (isPartOfName(candidate) || (!preposition && IDIOM.test(`${previousWord} ${phrase}`))) return false;
   // The title may end in "a week" or "week": "Diary of a week on friday", "Plan revision week tomorrow".
-  if (candidate.kind === 'relative' && /^week|weeks? on /i.test(phrase)) return false;
+  if (candidate.kind === 'relative' && /^we*k|weeks? on /i.test(phrase)) return false;
   if (TIME_FOLLOWS.test(after)) return true;
   // A final number that is not a time may be a mistyped one, or a day of the month.
   if (/^ \d[\d:.]*$/.test(after)) return false;
@@ -159,7 +168,8 @@ function isCertainDayName(candidate: DateCandidate): boolean {
 
 /** "by" also names an author or an operand, and an ordinal can be an adjective after any word. */
 function isCertainAfterDueWord(candidate: DateCandidate): boolean {
-  const { kind, phrase, before, written, preposition } = candidate;
+  const { kind, phrase, before, date, written, preposition, today } = candidate;
+  if (isUnslashedPair(candidate)) return date !== null && isNearDate(date, today);
   if (kind === 'ordinal') return written.weekday !== null || !precedesNoun(candidate);
   if (preposition !== 'by') return true;
   if (kind === 'numeric') return !ARITHMETIC_VERB.test(before);
@@ -171,7 +181,7 @@ function isSingleDay(candidate: DateCandidate): boolean {
   const { after, written, rangeEndDate } = candidate;
   if (written.weekday !== null && !matchesWrittenWeekday(candidate)) return false;
   const isQualified = written.month === null && QUALIFIERS.some((pattern) => pattern.test(after));
-  return rangeEndDate === null && !isUnslashedPair(candidate) && !isQualified;
+  return rangeEndDate === null && !canBeTime(candidate) && !isQualified;
 }
 
 /** Decides from its form and position whether a date is surely meant as one, rather than as part of a title. */
@@ -187,6 +197,8 @@ export function isCertainDate(candidate: DateCandidate): boolean {
   if (written.day !== null && written.weekday !== null) return true;
   const canBeTopic = written.month !== null || /^sun$/i.test(phrase);
   if (canBeTopic && preposition === 'on' && TOPIC_NOUN.test(previousWord)) return false;
+  const canBeModifier = !preposition && (kind === 'calendar' || UNABBREVIATED_DAY.test(phrase));
+  if (canBeModifier && !endsClause(candidate) && isInsideNounPhrase(candidate, subjects)) return false;
 
   if (kind === 'calendar') return isCertainCalendarDate(candidate, daysAhead);
   if (kind === 'numeric') return isCertainNumericDate(candidate, daysAhead);

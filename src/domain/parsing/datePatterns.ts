@@ -1,4 +1,12 @@
-import { createPhrasePattern, DUE_WORD, MERIDIEM, MONTH, TOMORROW, WEEKDAY } from './vocabulary';
+import {
+  createPhrasePattern,
+  DUE_WORD,
+  MERIDIEM,
+  MONTH,
+  NUMBER_WORDS,
+  TOMORROW,
+  WEEKDAY,
+} from './vocabulary';
 
 // Run on a whole line, chrono-node reads "5 minute speech" as a time and "Sheet 4 - 19 March" as a range.
 // These patterns only delimit the phrases.
@@ -9,17 +17,19 @@ const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
 const DAY = `(?<day>\\d{1,2})${ORDINAL_SUFFIX}?`;
 const RANGE_END = `(?:[–-](?<endDay>\\d{1,2})${ORDINAL_SUFFIX}?)?`;
 const NAMED_MONTH = `(?<monthName>${MONTH})`;
-const YEAR = "(?:(?:,? |,|-| ['’])(?<year>\\d{4}(?![ -]words?)|(?<=[a-z]-|['’])\\d{2}))?";
+const YEAR = "(?:(?:,? |,|-|(?<=[a-z])\\.,? | ['’])(?<year>\\d{4}(?![ -]words?)|(?<=[a-z]-|['’])\\d{2}))?";
 const LEADING_WEEKDAY = `(?:(?:this|next) )?(?<weekday>${WEEKDAY})\\.?(?:, ?| [–-] | )`;
 const BRACKETED_WEEKDAY = `(?: \\((?<bracketedWeekday>${WEEKDAY})\\.?\\))?`;
 const NUMBER_START = '(?<!\\d[/.:])';
 const NUMBER_END = `(?![/.:]\\d|%|(?:[–-][\\d:.]{1,5})? ?${MERIDIEM})`;
 const NO_WORD_FOLLOWS = '(?! (?!at |by )[a-z])';
 // Nobody gives a deadline as 80 days, but a title can.
-const COUNT = '(?:[1-3]?\\d|an?|one|two|three|four|five|six|seven|eight|nine|ten|a couple(?: of)?)';
+const COUNT = `(?:[1-3]?\\d|an?|${NUMBER_WORDS.join('|')}|a couple(?: of)?)`;
 const WEEKS = '(?:weeks?|wks?|fortnight)';
 const WEEK = '(?:week|wk)';
-const NEXT = '(?:next|nxt)';
+const NEXT = 'ne?xt';
+/** "2 weeks" or "3 days". The count is optional in "week on friday", unlike in "next week on friday". */
+const OFFSET = `(?:(?:in )?${COUNT} (?:${WEEKS}|days?)|(?<!(?:this|the|${NEXT}) )${WEEKS})`;
 
 function allowWeekday(date: string): string {
   return `(?:${LEADING_WEEKDAY})?${date}${BRACKETED_WEEKDAY}`;
@@ -47,8 +57,7 @@ const SOURCES: [DateKind, string][] = [
   ],
   // A smaller number after a weekday could be an hour.
   ['ordinal', `${LEADING_WEEKDAY}(?<day>1[3-9]|[23]\\d)(?!-)${NUMBER_END}${NO_WORD_FOLLOWS}`],
-  ['relative', `(?:(?:in )?${COUNT} )?${WEEKS} (?:from |on )?(?:today|now|${TOMORROW})`],
-  ['relative', `(?:in )?${COUNT} (?:${WEEKS}|days?) (?:from |on )?(?:today|now|${WEEKDAY})`],
+  ['relative', `${OFFSET} (?:from |on )?(?:today|now|${TOMORROW}|${WEEKDAY})`],
   ['relative', `${WEEKDAY} (?:after next|week(?! \\w))|(?:the )?week after next`],
   ['weekday', `${WEEKDAY},? (?:of )?(?:this|${NEXT}) ${WEEK}`],
   ['weekday', `(?:(?:this|${NEXT}) (?:${WEEK},? (?:on |by )?)?|(?:this )?coming |last )?${WEEKDAY}`],

@@ -5,12 +5,14 @@ import { isNearDate } from './dateCertainty';
 import { type DateMatch, type DateOptions, findDates } from './findDates';
 import { findTimes, type TimeMatch } from './findTimes';
 import { selectDates, selectDoubtfulDate } from './selectDates';
-import { getMatchSpan, getSpanText, type Span } from './spans';
+import { getMatchSpan, getSpanText, maskSpans, type Span } from './spans';
+import { NUMBER_LABEL } from './vocabulary';
 
 /** Until this time, "tonight" and "friday night" run on into the next day. */
 const NIGHT_END = '04:00';
 const NOON = '12:00';
 const TRAILING_DUE_WORD = / (?:(?:is|are) )?due$/i;
+const FINAL_PAIR_DOT = new RegExp(`\\.(?=\\d\\d?$)(?<=(?<!\\b${NUMBER_LABEL}\\.?) \\d\\d?\\.)`, 'i');
 
 interface DueReading {
   dueDate: string | null;
@@ -34,8 +36,6 @@ export interface Deadline extends DueReading {
   spans: Span[];
   dateSuggestion: Suggestion | null;
   timeSuggestion: Suggestion | null;
-  /** Whether anything looks like a date, even an impossible one. */
-  mentionsDate: boolean;
 }
 
 /** The match that states the time, then any "morning" or "night" that qualifies it. */
@@ -93,6 +93,14 @@ function suggestDate(dates: DateMatch[], today: string): Suggestion | null {
   return { value: match.date, spans: match.isCertain || match.written.day !== null ? [match] : [] };
 }
 
+/** Where the day comes first, a final "15.3" is either a section or a date. */
+function findFinalDottedDates(line: string, options: DateOptions, today: string): DateMatch[] {
+  if (!options.dayFirst || !FINAL_PAIR_DOT.test(line)) return [];
+  return findDates(line.replace(FINAL_PAIR_DOT, '/'), options).filter(
+    ({ date }) => date !== null && isNearDate(date, today),
+  );
+}
+
 /**
  * The one deadline that a line states. A doubtful date or time is suggested, never taken.
  * A time beside one of `knownDateSpans`, which the caller has read itself, counts as beside a date.
@@ -105,6 +113,8 @@ export function findDeadline(line: string, options: DateOptions, knownDateSpans:
   const times = selectTimes(line, allTimes, dates.length + knownDateSpans.length > 0);
   const [date] = dates;
   const [time] = times;
+  const doubtfulDates =
+    allDates.length > 0 ? allDates : findFinalDottedDates(maskSpans(line, times), options, now.date);
   const doubtfulTime = time ? undefined : allTimes.findLast(({ kind }) => kind !== 'partOfDay');
 
   const written = {
@@ -125,8 +135,7 @@ export function findDeadline(line: string, options: DateOptions, knownDateSpans:
     dateSpans,
     timeSpans: times,
     spans: [...dateSpans, ...times],
-    dateSuggestion: date ? null : suggestDate(allDates, now.date),
+    dateSuggestion: date ? null : suggestDate(doubtfulDates, now.date),
     timeSuggestion: doubtfulTime ? { value: doubtfulTime.time, spans: [doubtfulTime] } : null,
-    mentionsDate: allDates.length > 0,
   };
 }

@@ -2,7 +2,7 @@ import { casual as chrono } from 'chrono-node/en';
 
 import { END_OF_DAY } from '../assignments/due';
 import { padTwoDigits } from '../dates';
-import { getNextWord, getPreviousWord } from './neighbors';
+import { getNextWord, getPreviousWord, isInsideNounPhrase } from './neighbors';
 import { getMatchSpan, getSpanContext, maskSpans, scanText, type Span, type SpanContext } from './spans';
 import {
   createPhrasePattern,
@@ -11,6 +11,7 @@ import {
   FUNCTION_WORD,
   MERIDIEM,
   NUMBER_LABEL,
+  NUMBER_WORDS,
   PART_OF_DAY,
   WORK_NOUN,
 } from './vocabulary';
@@ -33,16 +34,17 @@ const NAMED_TIMES: Partial<Record<string, string>> = {
 type TimeKind = 'range' | 'meridiem' | 'named' | 'clock' | 'hour' | 'partOfDay';
 
 const DIGITS = '\\d{1,2}(?:[:.]\\d\\d){0,2}';
+const SPELLED_HOUR = `(?<=\\b(?:at|by) )(?:${NUMBER_WORDS.join('|')})`;
 /** Not the start of a place or a topic: "2pm Central Hall". */
 const ZONE_NAME = '(?:Eastern|Central|Mountain|Pacific) Time|(?:Eastern|Pacific)(?! \\w)';
 const ZONE_ABBREVIATION = '[ECMP][SD]?T|GMT|UTC|BST|CES?T|AE[SD]T|AoE';
 const ZONE = `(?: \\(?(?:(?<zoneName>${ZONE_NAME})|(?<zoneAbbreviation>${ZONE_ABBREVIATION}))(?:(?<=\\([a-z ]+)\\))?)?`;
 const SOURCES: [TimeKind, string][] = [
   ['range', `${DIGITS}(?: ?${MERIDIEM})?(?: ?[–-] ?| to )${DIGITS}(?: ?${MERIDIEM}|(?<=:\\d\\d))`],
-  ['meridiem', `(?:${DIGITS}|\\d{3,4}) ?${MERIDIEM}|\\d{1,2}:\\d\\d[ap]`],
+  ['meridiem', `(?:${DIGITS}|\\d{3,4}|${SPELLED_HOUR}) ?${MERIDIEM}|\\d{1,2}:\\d\\d[ap]`],
   ['named', '(?:12 )?(?:noon|midday|midnight)|eod|end of day'],
   ['clock', '\\d{1,2}(?::\\d\\d){1,2}|\\d{1,2}\\.(?:\\d[05]|59)|[0-2]\\d(?:[03]0|59)(?! \\w)'],
-  ['hour', `\\d{1,2}(?: ?o['’]?clock|ish|[ap]|[–-]\\d{1,2}| in the ${PART_OF_DAY})?`],
+  ['hour', `(?:\\d{1,2}|${SPELLED_HOUR})(?: ?o['’]?clock|ish|[ap]|[–-]\\d{1,2}| in the ${PART_OF_DAY})?`],
   ['partOfDay', `(?:in the )?${PART_OF_DAY}`],
 ];
 const TIME_RULES = SOURCES.map(([kind, source]) => ({
@@ -105,8 +107,8 @@ function resolveTime({ kind, phrase }: TimeCandidate): Pick<TimeMatch, 'time' | 
     : { time: morning, alternativeTime: afternoon };
 }
 
-function isDottedClock({ kind, phrase }: TimeCandidate): boolean {
-  return kind === 'clock' && phrase.includes('.');
+function lacksColon({ kind, phrase }: TimeCandidate): boolean {
+  return kind === 'clock' && !phrase.includes(':');
 }
 
 /** False for a number or word that nobody would read as a time, so that it is not even offered. */
@@ -119,28 +121,35 @@ function looksLikeTime(candidate: TimeCandidate): boolean {
     if (/clock|in the/i.test(phrase) || (followsDate && (after === '' || /[–-]/.test(phrase)))) return true;
     return preposition !== '' && preposition !== 'from' && !countsNoun;
   }
-  if (isDottedClock(candidate) && precedesDate)
+  if (lacksColon(candidate) && precedesDate)
     return !LABEL_WORD.test(getPreviousWord(before)) || preposition !== '';
   // "Sheet 1 - 5pm" is not a range, and "exercise 4.10" is not a clock time.
-  const needsMarker =
-    kind === 'range' ? /^\d+ [–t-]/.test(phrase) : kind === 'clock' && !phrase.includes(':');
+  const needsMarker = kind === 'range' ? /^\d+ [–t-]/.test(phrase) : lacksColon(candidate);
   return !needsMarker || followsDate || (preposition !== '' && (kind === 'range' || preposition !== 'from'));
 }
 
 function isCertainTime(candidate: TimeCandidate): boolean {
   const { kind, phrase, preposition, before, after, followsDate, precedesDate } = candidate;
   const previousWord = getPreviousWord(before);
+  if (!preposition && !followsDate && !precedesDate && isInsideNounPhrase(candidate)) return false;
   if (/due|deadline/.test(preposition) || /clock|in the/i.test(phrase)) return true;
   // "fri 9-11" and "fri 9a" may name questions.
-  if (followsDate) return kind !== 'hour' || preposition !== '';
+  if (followsDate) return kind !== 'hour' || preposition !== '' || /p$/i.test(phrase);
   if (kind !== 'hour' && /\d ?[ap]/i.test(phrase))
     return preposition !== '' || precedesDate || !ANY_FUNCTION_WORD.test(previousWord);
   // A capital marks a name: "High Noon".
   if (kind === 'named') return preposition === 'by' || (precedesDate && !/^[A-Z][a-z]/.test(phrase));
   if (UNMISTAKABLE_CLOCK.test(phrase) || (preposition !== '' && phrase.includes(':'))) return true;
-  // "worksheet 3.10 tomorrow" may name a section.
-  if (isDottedClock(candidate) && preposition === '') return false;
+  // "worksheet 3.10 tomorrow" may name a section, and "essay 1500 friday" a word count.
+  if (lacksColon(candidate) && preposition === '') return false;
   return precedesDate && (WORK_WORD.test(previousWord) || /^ (?:on|toni|today|tom|tm)/i.test(after));
+}
+
+function convertSpelledHour(phrase: string): string {
+  return phrase.replace(/^[a-z]+/i, (word) => {
+    const index = NUMBER_WORDS.indexOf(word.toLowerCase());
+    return index < 0 ? word : String(index + 1);
+  });
 }
 
 function measureMatch(pattern: RegExp, text: string): number {
@@ -166,7 +175,7 @@ export function findTimes(text: string, dates: Span[]): TimeMatch[] {
     const { before, after } = getSpanContext(text, span);
     const candidate = {
       kind,
-      phrase,
+      phrase: convertSpelledHour(phrase),
       before,
       after,
       preposition: prefix.trim().toLowerCase(),

@@ -7,6 +7,8 @@ const WORD = /(?:\b[a-z]{2}-(?=[a-z]{2}))?[\p{L}\p{M}]+(?:['’](?:re|ll|ve))?\+
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv'];
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_CONTRACTION_LENGTH = 4;
+/** A shorter prefix is too often a word of its own: "germ theory" is not German. */
+const MIN_LEADING_PREFIX_LENGTH = 5;
 
 const NUMBER = /^\d+$/;
 const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
@@ -48,6 +50,7 @@ function matchesNameWord(key: string, nameKey: string): boolean {
   if (key === nameKey) return true;
   if (key[0] !== nameKey[0] || Math.min(key.length, nameKey.length) < MIN_ABBREVIATION_LENGTH) return false;
   if (NUMBER.test(key) || ANY_FUNCTION_WORD.test(key)) return false;
+  if (key === `${nameKey}s`) return true;
   return (
     nameKey.startsWith(key.replace(/^(.{4})s$/, '$1')) || (key.startsWith(nameKey) && SUBJECT_WORD.test(key))
   );
@@ -65,6 +68,17 @@ function isLeadingLabel(words: Word[], index: number): boolean {
   return index === 0 && !ANY_FUNCTION_WORD.test(words[1]?.key ?? '');
 }
 
+/** "anthro field notes", but not "linear search" for Linear Algebra. */
+function isLeadingPrefix(words: Word[], index: number, nameKeys: string[]): boolean {
+  const isLong = (words[index]?.key.length ?? 0) >= MIN_LEADING_PREFIX_LENGTH;
+  const precedesNumber = /^\d/.test(words[index + 1]?.key ?? '');
+  return isLeadingLabel(words, index) && (isLong || precedesNumber) && listFieldKeys(nameKeys).length === 1;
+}
+
+function listFieldKeys(nameKeys: string[]): string[] {
+  return nameKeys.filter((key) => !LEVEL_WORD.test(key));
+}
+
 /** How surely `run` names the subject whose words are `nameKeys`. Null if it does not. */
 function rateRun(run: Word[], nameKeys: string[], isInPosition: boolean): number | null {
   const phrase = run.map(({ key }) => key).join(' ');
@@ -73,7 +87,7 @@ function rateRun(run: Word[], nameKeys: string[], isInPosition: boolean): number
   if (isCommonWord && !isInPosition) return null;
   if (phrase === nameKeys.join(' '))
     return isCommonWord || WORK_WORD.test(phrase) ? STRENGTH.positional : STRENGTH.fullName;
-  const fieldKeys = nameKeys.filter((key) => !LEVEL_WORD.test(key));
+  const fieldKeys = listFieldKeys(nameKeys);
   if (phrase === fieldKeys.join(' ')) return STRENGTH.field;
   if (phrase === getInitials(nameKeys)) return isCommonWord ? STRENGTH.positional : STRENGTH.abbreviation;
 
@@ -137,7 +151,8 @@ function findMentions(words: Word[], subject: Subject): Mention[] {
     const run = words.slice(start, end);
     const hasCourseNumber = run.some((word) => NUMBER.test(word.key));
     if (!hasCourseNumber && isOtherCourseNumber(words[end]?.key ?? '', nameKeys)) return [];
-    const strength = rateRun(run, nameKeys, isSubjectPosition(words, end - 1));
+    const isInPosition = isSubjectPosition(words, end - 1) || isLeadingPrefix(words, start, nameKeys);
+    const strength = rateRun(run, nameKeys, isInPosition);
     return strength === null ? [] : [{ subject, start, end, strength }];
   });
 }

@@ -1,7 +1,10 @@
 import type { Subject } from '../schema';
 import { matchSubject } from './matchSubject';
-import { createWordPattern, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
+import type { SpanContext } from './spans';
+import { createWordPattern, FUNCTION_WORD, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
 
+const ANY_WORK_NOUN = createWordPattern(WORK_NOUN);
+const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const WORK_WORD = createWordPattern(`${WORK_NOUN}|${NUMBER_LABEL}|.*\\d.*`);
 
 /** Empty if punctuation or the start of the text comes first. */
@@ -17,4 +20,15 @@ export function getNextWord(after: string): string {
 /** A kind of work, a subject or a number. None of them forms a name with a date or time beside it. */
 export function isWorkWord(word: string, subjects: Subject[]): boolean {
   return WORK_WORD.test(word) || matchSubject(word, subjects) !== undefined;
+}
+
+/**
+ * Whether a date or time between these words may modify the second one: "d day 6 june essay",
+ * "english 3am poem". A kind of work or a number ends the noun phrase: "test friday fractions".
+ */
+export function isInsideNounPhrase({ before, after }: SpanContext, subjects: Subject[] = []): boolean {
+  const [previousWord, nextWord] = [getPreviousWord(before), getNextWord(after)];
+  if (!previousWord || !nextWord || WORK_WORD.test(previousWord) || ANY_FUNCTION_WORD.test(nextWord))
+    return false;
+  return !isWorkWord(ANY_WORK_NOUN.test(nextWord) ? previousWord : nextWord, subjects);
 }

@@ -28,6 +28,7 @@ const SCHOOL_DAY_END_HOUR = 15;
 const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const WEEKDAY_WORDS = createPhrasePattern(WEEKDAY);
 const BARE_WEEKDAY = createWordPattern(WEEKDAY);
+const OFFSET_FROM_DAY = /^(?:in )?(.+ (?:week|day)s?) (?:from |on )?(\w+)$/;
 
 /** Rewrites, in order, the phrases that chrono-node misreads or does not know. */
 const CHRONO_REWRITES: [RegExp, string][] = [
@@ -41,7 +42,6 @@ const CHRONO_REWRITES: [RegExp, string][] = [
   [/^(\w+day) (?:week|after next)$/, 'a week $1'],
   [/^week/, 'a week'],
   [/^(this|next) week,? (?:on |by )?(\w+)$/, '$2 $1 week'],
-  [/^(?:in )?(.+ (?:week|day)s?) (?:from |on )?(\w+)$/, '$1 from $2'],
   [/^(?:the )?end of next week$/, 'friday next week'],
   [/^(?:(?:the )?end of (?:the |this )?week|eow|this week)$/, 'friday'],
 ];
@@ -128,11 +128,20 @@ function resolveNumberPair(
   return { ...local, alternativeDate: swapped.date };
 }
 
-function parseWithChrono(phrase: string, today: string): string | null {
-  const text = CHRONO_REWRITES.reduce(
+function rewriteForChrono(phrase: string): string {
+  return CHRONO_REWRITES.reduce(
     (rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement),
     phrase.toLowerCase().replace(WEEKDAY_WORDS, (word) => WEEKDAY_NAMES[parseWeekday(word)] ?? word),
   );
+}
+
+function parseWithChrono(text: string, today: string): string | null {
+  // chrono-node counts "a week from monday" from the nearest Monday, even a past one.
+  const [, offset, startDay] = OFFSET_FROM_DAY.exec(text) ?? [];
+  if (startDay) {
+    const startDate = parseWithChrono(startDay, today);
+    return startDate && parseWithChrono(`in ${offset}`, startDate);
+  }
   const forwardDate = !text.startsWith('last');
   const date = chrono.parseDate(text, new Date(toTimestamp(today, '12:00')), { forwardDate });
   return date && toDateString(date);
@@ -140,7 +149,7 @@ function parseWithChrono(phrase: string, today: string): string | null {
 
 function resolveRelativeDate(phrase: string, today: string): ResolvedDate {
   const written = { year: null, month: null, day: null, weekday: null };
-  return { ...NO_ALTERNATIVES, date: parseWithChrono(phrase, today), written };
+  return { ...NO_ALTERNATIVES, date: parseWithChrono(rewriteForChrono(phrase), today), written };
 }
 
 /** "wed" on a Wednesday can mean either week, and so can "next fri". */

@@ -18,6 +18,8 @@ export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 export const TOMORROW = '(?:(?:to?|2)m{1,2}[oar]{1,4}[ow]w?|tmr|tmw|tom[om]|to?moz)';
+/** Index 0 is the number 1. */
+export const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 export const PART_OF_DAY = '(?:morning|afternoon|evening|night)';
 export const MERIDIEM = '[ap]\\.?m\\b\\.?';
 export const DUE_WORD =

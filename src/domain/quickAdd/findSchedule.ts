@@ -3,7 +3,7 @@ import { listLessonDates } from '../lessons';
 import { type DateOptions, findDates } from '../parsing/findDates';
 import { type Deadline, findDeadline } from '../parsing/findDeadline';
 import { getMatchSpan, getSpanText, maskSpans } from '../parsing/spans';
-import { createPhrasePattern, DUE_WORD, MONTH } from '../parsing/vocabulary';
+import { createPhrasePattern, DUE_WORD, MONTH, WORK_NOUN } from '../parsing/vocabulary';
 import type { Subject } from '../schema';
 import { findRepeat, type RepeatMatch } from './findRepeat';
 
@@ -13,12 +13,19 @@ const LESSON_PHRASE = createPhrasePattern(
 );
 /** Words that speak of a deadline which the finder could not read: "due after half term". */
 const UNREAD_DEADLINE = new RegExp(
-  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|fortnight|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m`,
+  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|fortnight|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m| (?:mo|tu|th|fr)$`,
   'i',
 );
 /** Numbers that may be such a deadline: "by 20.10", "test 20th bring a ruler", "2wks". */
 const UNREAD_NUMBER =
-  /\b(?:by|for|on) (?:the )?\d\d?(?!\w| [a-z])|\b\d\d(?:st|nd|rd|th)\b(?![ -]century)|\dw(?:ee)?ks?\b/i;
+  /\b(?:by|for|on) (?:the )?\d\d?(?!\w| [a-z])|\b\d\d(?:st|nd|rd|th)\b(?![ -]century)|\dw(?:ee)?ks?\b|\bin \d+ ?(?:[hd]|hr|min)s?\b/i;
+/**
+ * Dates that name the material rather than a deadline: "4 july 1776", "nov 2022 paper", "week 8 worksheet".
+ * A round number such as 1500 may be a time or a word count instead of a year.
+ */
+const DATED_MATERIAL = createPhrasePattern(
+  `(?:\\d\\w{0,3} )?${MONTH}(?: \\d\\w{0,3},?)? (?<year>[12]\\d{3})(?<![03]0)|(?:week|wk) ?\\d+(?= ${WORK_NOUN})`,
+);
 
 export interface QuickRepeat extends Pick<RepeatMatch, 'frequency' | 'weekdays'> {
   /** Null for the default length. */
@@ -68,23 +75,30 @@ export function findSchedule(line: string, options: DateOptions): Schedule {
   );
 }
 
+/** Whether anything in the line may state a deadline, even one that cannot be read. */
+function mentionsDeadline(line: string, options: DateOptions): boolean {
+  // Last year's number may be a mistyped deadline.
+  const lastYear = options.now.getFullYear() - 1;
+  const materialSpans = [...line.matchAll(DATED_MATERIAL)]
+    .filter(({ groups }) => !groups?.year || Number(groups.year) < lastYear)
+    .map(getMatchSpan);
+  const text = maskSpans(line, materialSpans);
+  return UNREAD_DEADLINE.test(text) || UNREAD_NUMBER.test(text) || findDates(text, options).length > 0;
+}
+
 /** Dates a line that says "next lesson", or that has nothing like a date or time, from the subject's lesson days. */
 export function applyLessonDays(
   schedule: Schedule,
   line: string,
   subject: Subject | undefined,
-  now: Date,
+  options: DateOptions,
 ): Schedule {
   const [match] = line.matchAll(LESSON_PHRASE);
-  const mentionsDeadline =
-    schedule.mentionsDate ||
-    schedule.dueTime !== null ||
-    UNREAD_DEADLINE.test(line) ||
-    UNREAD_NUMBER.test(line);
-  if (schedule.repeat || (!match && mentionsDeadline)) return schedule;
+  const hasReading = (schedule.dueDate ?? schedule.dueTime ?? schedule.dateSuggestion) !== null;
+  if (schedule.repeat || (!match && (hasReading || mentionsDeadline(line, options)))) return schedule;
 
   const lesson = match?.groups?.isSecond ? 'lessonAfter' : 'nextLesson';
-  const dueDate = listLessonDates(subject, toDateString(now), lesson === 'nextLesson' ? 1 : 2).at(-1);
+  const dueDate = listLessonDates(subject, toDateString(options.now), lesson === 'nextLesson' ? 1 : 2).at(-1);
   if (!dueDate) return schedule;
   const lessonSpans = match ? [getMatchSpan(match)] : [];
   if (dueDate === schedule.dueDate)

@@ -87,11 +87,12 @@ function parseLine(text: string, options: QuickAddOptions): QuickAddResult {
     return suggestion?.value ?? spans.map((span) => getSpanText(line, span)).join(' ');
   }
 
-  const written = findSchedule(line, { now, dayFirst, subjects });
+  const dateOptions = { now, dayFirst, subjects };
+  const written = findSchedule(line, dateOptions);
   const namedSubject =
     taggedSubject ?? matchSubject(removeSpans(line, [...written.dateSpans, ...written.timeSpans]), subjects);
   const subject = omitIfRejected('subjectId', namedSubject) ?? findById(subjects, options.defaultSubjectId);
-  const schedule = applyLessonDays(written, line, subject, now);
+  const schedule = applyLessonDays(written, line, subject, dateOptions);
 
   const date = chooseReading('dueDate', schedule.dueDate, schedule.dateSpans, schedule.dateSuggestion);
   const time = chooseReading('dueTime', schedule.dueTime, schedule.timeSpans, schedule.timeSuggestion);
