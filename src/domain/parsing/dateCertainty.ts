@@ -38,15 +38,15 @@ const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const LABEL_WORD = createWordPattern(NUMBER_LABEL);
 /** These words make a date part of a longer phrase: "the Sun", "cities of tomorrow", "mon to fri". */
 const BINDING_WORD = createWordPattern(
-  'the|an|of|about|and|or|&|to|from|since|after|last|every|each|our|vs|not|next|following|first|w/c|beginning|commencing|assigned',
+  'the|an|of|about|and|or|&|to|from|since|after|every|each|not|following|first|w/c|beginning|commencing|assigned',
 );
 /** Weekday abbreviations that are also words. */
 const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
-const TOPIC_NOUN = createWordPattern('essay|report|paper|notes|article|research|documentary');
+const TOPIC_NOUN = createWordPattern('essay|report|paper|notes|article|research');
 const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;
 /** At the end of a line, form cannot tell these from a title and its deadline: "Read Macbeth Friday". */
 const IDIOM = createWordPattern(
-  '(?:black|bloody|good|ash|palm|easter|cyber|super|shrove|maundy|freaky|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today|(?:in|orbits|around|rising|setting|midnight) sun',
+  '(?:black|bloody|good|ash|palm|easter|shrove|maundy|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today|(?:in|orbits|around) sun',
 );
 
 /** A date phrase with everything that the rules look at. `before` ends ahead of `preposition`. */

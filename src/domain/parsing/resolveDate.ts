@@ -33,11 +33,10 @@ const OFFSET_FROM_DAY = /^(?:in )?(.+ (?:week|day)s?) (?:from |on )?(\w+)$/;
 /** Rewrites, in order, the phrases that chrono-node misreads or does not know. */
 const CHRONO_REWRITES: [RegExp, string][] = [
   [createPhrasePattern(TOMORROW), 'tomorrow'],
-  [/^(?:tdy|2day|(?:to|2)ni(?:ght|te)|this (?:morning|afternoon|evening))$/, 'today'],
+  [/^(?:tdy|2day|(?:to|2)ni(?:ght|te)|this morning)$/, 'today'],
   [/(?:['’]s?)? time$/, ''],
   [/nxt/, 'next'],
   [/wk/, 'week'],
-  [/(?:this )?coming|(?:over |at )?the(?= weekend)/, 'this'],
   [/(?:an? |one )?fortnight|(?:the )?week after next/, '2 weeks'],
   [/^(\w+day) (?:week|after next)$/, 'a week $1'],
   [/^week/, 'a week'],

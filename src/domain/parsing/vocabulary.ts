@@ -11,12 +11,24 @@ const WEEKDAYS = [
   'sat(?:[uea]r?day)?',
 ];
 const WEEKDAY_PATTERNS = WEEKDAYS.map(createWordPattern);
-const MONTH_PREFIXES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTHS = [
+  'jan(?:uary)?',
+  'feb(?:r?uary)?',
+  'mar(?:ch)?',
+  'apr(?:il)?',
+  'may',
+  'june?',
+  'july?',
+  'aug(?:ust)?',
+  'sep(?:t|tember)?',
+  'oct(?:ober)?',
+  'nov(?:ember)?',
+  'dec(?:ember)?',
+];
 const WORD_CHARACTERS = '\\w\\u00c0-\\u024f';
 
 export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
-export const MONTH =
-  '(?:jan(?:uary)?|feb(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+export const MONTH = `(?:${MONTHS.join('|')})`;
 export const TOMORROW = '(?:(?:to?|2)m{1,2}[oar]{1,4}[ow]w?|tmr|tmw|tom[om]|to?moz)';
 /** Index 0 is the number 1. */
 export const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -54,5 +66,5 @@ export function parseWeekday(word: string): number {
 
 /** 1 is January. `word` must match `MONTH`. */
 export function parseMonth(word: string): number {
-  return MONTH_PREFIXES.indexOf(word.slice(0, 3).toLowerCase()) + 1;
+  return MONTHS.findIndex((month) => month.startsWith(word.slice(0, 3).toLowerCase())) + 1;
 }

@@ -13,7 +13,7 @@ const LESSON_PHRASE = createPhrasePattern(
 );
 /** Words that speak of a deadline which the finder could not read: "due after half term". */
 const UNREAD_DEADLINE = new RegExp(
-  `\\b(?:due|deadline|until|till|before|after|ne?xt|lessons|tom|every|(?<!mid-)term|semester|holidays?|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|fortnight|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m| (?:mo|tu|th|fr)$`,
+  `\\b(?:due|deadline|until|till|before|after|ne?xt|tom|every|(?<!mid-)term|semester|break|easter|christmas|\\w+d(?:ay|ya)s?|days|(?:week|wk|month|hour)s?|weekend|fortnight|asap|tb[acd]|${MONTH})(?![a-z])|\\d[ap]m| (?:mo|tu|th|fr)$`,
   'i',
 );
 /** Numbers that may be such a deadline: "by 20.10", "test 20th bring a ruler", "2wks". */
