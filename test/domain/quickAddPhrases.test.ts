@@ -87,6 +87,7 @@ test.each([
   ['spanish 3am poem fri', 'spanish 3am poem', '03-12'],
   ['maths test friday fractions', 'maths test fractions', '03-12'],
   ['chem 19 march lab report', 'chem lab report', '03-19'],
+  ['Divide by two tomorrow', 'Divide by two', '03-11'],
   ['Look at five poems fri', 'Look at five poems', '03-12'],
 ])('separates the title and the date of "%s"', (text, title, monthAndDay) => {
   expect(parseLine(text)).toMatchObject({ title, dueDate: `2027-${monthAndDay}` });

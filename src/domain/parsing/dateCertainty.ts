@@ -4,7 +4,15 @@ import type { DateKind } from './datePatterns';
 import { getNextWord, getPreviousWord, isInsideNounPhrase, isWorkWord } from './neighbors';
 import { matchesWrittenWeekday, RECENT_PAST_DAYS, type ResolvedDate } from './resolveDate';
 import type { SpanContext } from './spans';
-import { createWordPattern, FUNCTION_WORD, MERIDIEM, MONTH, NUMBER_LABEL, PART_OF_DAY } from './vocabulary';
+import {
+  ARITHMETIC_VERB,
+  createWordPattern,
+  FUNCTION_WORD,
+  MERIDIEM,
+  MONTH,
+  NUMBER_LABEL,
+  PART_OF_DAY,
+} from './vocabulary';
 
 /** About a term. A date with little else to mark it is a deadline only this far ahead. */
 const NEAR_DAYS = 100;
@@ -43,7 +51,6 @@ const BINDING_WORD = createWordPattern(
 /** Weekday abbreviations that are also words. */
 const HOMOGRAPH = createWordPattern('sun|sat|wed|mon');
 const TOPIC_NOUN = createWordPattern('essay|report|paper|notes|article|research');
-const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;
 /** At the end of a line, form cannot tell these from a title and its deadline: "Read Macbeth Friday". */
 const IDIOM = createWordPattern(
   '(?:black|bloody|good|ash|palm|easter|shrove|maundy|man) \\w{3,}day|(?:usa|world|society|life|matters?|relevant|important|used) today|(?:in|orbits|around) sun',

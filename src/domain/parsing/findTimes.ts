@@ -5,6 +5,7 @@ import { padTwoDigits } from '../dates';
 import { getNextWord, getPreviousWord, isInsideNounPhrase } from './neighbors';
 import { getMatchSpan, getSpanContext, maskSpans, scanText, type Span, type SpanContext } from './spans';
 import {
+  ARITHMETIC_VERB,
   createPhrasePattern,
   createWordPattern,
   DUE_WORD,
@@ -142,6 +143,7 @@ function isCertainTime(candidate: TimeCandidate): boolean {
   if (UNMISTAKABLE_CLOCK.test(phrase) || (preposition !== '' && phrase.includes(':'))) return true;
   // "worksheet 3.10 tomorrow" may name a section, and "essay 1500 friday" a word count.
   if (lacksColon(candidate) && preposition === '') return false;
+  if (preposition === 'by' && ARITHMETIC_VERB.test(before)) return false;
   return precedesDate && (WORK_WORD.test(previousWord) || /^ (?:on|toni|today|tom|tm)/i.test(after));
 }
 

@@ -49,6 +49,9 @@ export const WORK_NOUN =
 export const FUNCTION_WORD =
   '(?:the|an?|and|or|but|of|to|in|on|at|by|for|from|with|about|after|before|as|is|are|was|be|can|do|it|its|me|my|we|us|our|he|his|her|you|your|their|this|that|all|not|so|if|re)';
 
+/** After these, "by" introduces an operand. */
+export const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;
+
 /** Matches a string that is exactly `source`. */
 export function createWordPattern(source: string): RegExp {
   return new RegExp(`^(?:${source})$`, 'i');
