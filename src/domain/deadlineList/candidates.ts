@@ -96,10 +96,10 @@ function selectDueDates(candidates: Candidate[]): Candidate[] {
     );
     if (marked.length > 0) return marked;
   }
+  const fullyDated = candidates.filter(({ dateClause }) => hasFullDate(dateClause));
+  const dated = fullyDated.length > 0 ? fullyDated : candidates;
   // Unmarked dates on one line say when the work is set, and then when it is due.
-  return candidates.filter(
-    ({ dateClause }, index) => dateClause.line !== candidates[index + 1]?.dateClause.line,
-  );
+  return dated.filter(({ dateClause }, index) => dateClause.line !== dated[index + 1]?.dateClause.line);
 }
 
 /** Whether the clause names work by itself, as "Due: Sheet 1" and "Midterm" do. */
@@ -109,6 +109,12 @@ function isWorkItem(clause: RowClause): boolean {
   return (
     getMarker(clause) === 'due' || column?.role === 'work' || namesExam(title) || namesNumberedWork(title)
   );
+}
+
+/** A list without blank lines ends at the first one, before a greeting or a signature. */
+function listToDoClauses(body: RowClause[]): RowClause[] {
+  const end = body.findIndex(({ line }) => line.followsBlankLine);
+  return body.slice(0, end > 0 ? end : undefined).filter((clause) => !clause.marker && !isCourse(clause));
 }
 
 /** Pairs the undated work in a timetable's row with the date of that row. */
@@ -124,12 +130,13 @@ function pairUndatedClauses(entry: Entry): Candidate[] {
   const isDueHeading =
     dateClause.marker === 'due' && (!referenceClause || dateClause.line.text.endsWith(':'));
   const isToDoList = !clauses.some(hasTitle) && (isDueHeading || (isShortBody && !dateClause.group?.isRange));
+  const toDoClauses = new Set(listToDoClauses(entry.body));
   const isTimetableRow = isDateLed(entry);
   const candidates: Candidate[] = [];
   for (const clause of getMarker(dateClause) ? entry.body : [...clauses, ...entry.body]) {
     if (hasFullDate(clause) && clause.isDateFirst && !getMarker(clause)) dateClause = clause;
     if (hasDate(clause) || !hasTitle(clause) || !(isTimetableRow || getMarker(clause))) continue;
-    if (isWorkItem(clause) || (isToDoList && !clause.marker && !isCourse(clause)))
+    if (isWorkItem(clause) || (isToDoList && toDoClauses.has(clause)))
       candidates.push({ entry, titleClause: clause, dateClause, referenceClause });
   }
   return candidates;
@@ -143,6 +150,8 @@ function findEntryCandidates(entry: Entry): Candidate[] {
   const dated = [...pairsByTitle.values()].flatMap(selectDueDates);
   const settled = isDateLed(entry) ? dated.filter(({ dateClause }) => getMarker(dateClause)) : dated;
   const settledTitles = new Set(settled.map(({ titleClause }) => titleClause));
+  // The first line below "Due Mar 16:" names the entry, and is still one of its items.
+  settledTitles.delete(entry.body.find(hasTitle));
   const items = pairUndatedClauses(entry).filter(({ titleClause }) => !settledTitles.has(titleClause));
 
   // A row with work in it is not offered again under its topic.

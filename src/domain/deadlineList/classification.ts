@@ -32,7 +32,7 @@ function hasExactDate({ candidate, kind, hasRowDate }: ClassifiedCandidate, isSy
   const { dateClause, titleClause, referenceClause } = candidate;
   const { group, column, text } = dateClause;
   if (!hasFullDate(dateClause)) {
-    const namesDay = group?.dates[0]?.weekday !== null || /\btoday\b/i.test(text);
+    const namesDay = group?.dates[0]?.weekday !== null || /\bto(?:day|night)\b/i.test(text);
     return !isGeneralRule(text) && (referenceClause ? namesDay : !isSyllabus);
   }
   if (titleClause?.column?.weekday !== undefined) return true;

@@ -37,6 +37,7 @@ const SENTENCE_END = new RegExp(
   [
     `(?<!\\b(?:[A-Z]|Dr|Jr|Mrs?|Ms|Prof|Ch|St|vs))[.!?] (?=\\(?[A-Z]|${DATE})`,
     '; ',
+    `(?<=\\S ${STATUS}), (?=[^${DATE}${TIME}]{1,80}$)`,
     ` \\((?=[^()]{2,40} ${STATUS}\\))`,
     ` (?=${STATUS}: ?[A-Za-z])`,
     `(?<=\\S ${STATUS})[,/& ](?=[^${DATE}]{2,40} ${STATUS}\\b)`,

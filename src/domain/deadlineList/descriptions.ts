@@ -82,11 +82,11 @@ function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[]
   });
 }
 
-/** Whether the same title has different dates under different headings, as "Draft" may. */
+/** Whether each date of one title is under a heading of its own, as "Draft" may. */
 function needHeadings(namesakes: Description[]): boolean {
   const headings = new Set(namesakes.map(({ candidate }) => candidate.entry.heading));
   const days = new Set(namesakes.map(({ candidate }) => candidate.dateClause.group?.dates[0]?.date.slice(5)));
-  return headings.size > 1 && days.size > 1;
+  return days.size > 1 && headings.size >= days.size;
 }
 
 function prependHeading(description: Description): Description {

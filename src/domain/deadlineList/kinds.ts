@@ -33,7 +33,7 @@ function isEvent({ titleClause, dateClause }: Candidate): boolean {
   const { title = '', marker } = titleClause ?? {};
   if (deniesWork(title)) return true;
   // "Field trip 2" with a due date is a piece of work.
-  if (marker || (getMarker(dateClause) === 'due' && /\d/.test(title) && namesEvent(title))) return false;
+  if (marker || (dateClause.column?.role === 'due' && /\d/.test(title) && namesEvent(title))) return false;
   return (namesEvent(title) && !namesWork(title)) || (isWorkInProgress(title) && !dateClause.column);
 }
 

@@ -88,8 +88,10 @@ function alignColumns({ cells }: Pick<Row, 'cells'>, columns: Column[]): (Column
     );
     return cells.map((cell) => columnsByCell.get(cell));
   }
-  const offset =
-    columns.findIndex(({ role }) => role === 'date' || role === 'due') - cells.findIndex(isDateCell);
+  const roles = dateCells[0]?.[0]?.group?.isRange ? ['date', 'week', 'due'] : ['date', 'due'];
+  const dateIndex =
+    roles.map((name) => columns.findIndex(({ role }) => role === name)).find((index) => index !== -1) ?? -1;
+  const offset = dateIndex - cells.findIndex(isDateCell);
   return cells.map((_, index) => columns[index + offset]);
 }
 

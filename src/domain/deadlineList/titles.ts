@@ -16,7 +16,7 @@ const TRAILING_FILLER = new RegExp(
 const FILE_EXTENSION = /\.(?:pdf|docx?|zip)$/i;
 const UNCLOSED_BRACKET = /\([^()]+$/;
 /** What is left of "(all at 4pm)" without its time. */
-const EMPTY_BRACKETS = /\((?:all)? *\)/g;
+const EMPTY_BRACKETS = /\((?:all)?[ –-]*\)/g;
 /** Well above a stored title's limit. One title can be examined once for each of thousands of dates. */
 const MAX_LENGTH = 2000;
 /** Filler is looked for in this many characters at the end, which keeps the time linear. */

@@ -78,11 +78,22 @@ function joinFirstCells(rows: Row[], columns: Column[] | null): Row[] {
   });
 }
 
-/** A line that is only "Due" or "Assigned" marks the next line of its cell. */
+/** A label such as "Assigned", "Sheet 1:" or "Due Mar 16:" belongs to the next line of its cell. */
 function appendLine(cell: Cell, nextLine: Cell): Cell {
   const label = cell.at(-1);
-  const marker = label && !hasTitle(label) && !hasDate(label) ? label.marker : null;
-  return [...cell, ...nextLine.map((clause) => ({ ...clause, marker: clause.marker ?? marker }))];
+  const [next, ...others] = nextLine;
+  if (!label || !next) return [...cell, ...nextLine];
+  if (!hasTitle(label) && !hasDate(label)) {
+    return [...cell, ...nextLine.map((clause) => ({ ...clause, marker: clause.marker ?? label.marker }))];
+  }
+  const isOpenLabel = label.text.endsWith(':') && (!hasTitle(label) || namesNumberedWork(label.title));
+  if (!isOpenLabel || !hasTitle(next) || hasDate(next)) return [...cell, ...nextLine];
+  const title = hasTitle(label) ? `${label.title}: ${next.title}` : next.title;
+  return [
+    ...cell.slice(0, -1),
+    { ...label, title, text: `${label.text} ${next.text}`, marker: label.marker ?? next.marker },
+    ...others,
+  ];
 }
 
 /** Joins the lines of each table row. A browser copies a line break inside a cell as it is. */

@@ -192,6 +192,16 @@ describe('a timetable', () => {
       'Mar 16→Waves⏎Assigned⏎Sheet 2⏎Mar 18→Optics⏎Due⏎Sheet 1',
       ['? Waves @ 03-16', 'Sheet 1 @ 03-18'],
     ],
+    [
+      'joins a name that breaks after its colon',
+      'Date→Topic→Due⏎Mar 16→Waves→HW1:⏎Prisms⏎Mar 18→Optics→',
+      ['HW1: Prisms @ 03-16', '? Optics @ 03-18'],
+    ],
+    [
+      'separates due work from an exam after it',
+      'Mar 16→HW3 due, Midterm 1',
+      ['HW3 @ 03-16', 'Midterm 1 @ 03-16'],
+    ],
     ['finds due work in brackets', 'Mar 18→Sound (Sheet 2 due)', ['Sheet 2 @ 03-18']],
     ['reads a week across two months', 'Mar 29-Apr 2→Waves', ['? Waves @ 04-02']],
     ['offers work that has only a week', 'Mar 15-19→Waves→Sheet 1 due', ['? Sheet 1 @ 03-19']],

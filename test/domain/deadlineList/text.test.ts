@@ -115,6 +115,11 @@ describe('headings', () => {
       ['Castle essay @ 03-16'],
     ],
     [
+      'give a due date to each item but not to the signature',
+      'Due March 16:⏎Castle map⏎Sheet 1⏎⏎Best wishes',
+      ['Castle map @ 03-16', 'Sheet 1 @ 03-16'],
+    ],
+    [
       'can be weekdays',
       'Thursday⏎Sheet 1⏎Friday⏎Spelling test',
       ['Sheet 1 @ 03-11', 'Spelling test @ 03-12'],
@@ -155,6 +160,11 @@ describe('a message', () => {
       ['The midterm @ 03-18', '? covers lessons up to @ 03-11'],
     ],
     ['can say "no later than"', 'Castle poster. Due: no later than March 23.', ['Castle poster @ 03-23']],
+    [
+      'prefers a full date to "this week"',
+      'Quiz 2 is on March 23. This week in class we study moats.',
+      ['Quiz 2 @ 03-23'],
+    ],
     ['can refer back to the work', 'Castle poster. It is due on March 23.', ['Castle poster @ 03-23']],
   ])('%s', (_, text, expected) => {
     expect(summarizeList(text)).toEqual(expected);
