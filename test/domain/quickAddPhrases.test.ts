@@ -367,3 +367,9 @@ test('any mixture of date words gives a valid date and time, or none', () => {
     { numRuns: 1000 },
   );
 });
+
+test('"this weekend" on a Sunday is that day', () => {
+  expect(parseLine('Maths sheet due this weekend', { now: getLocalDate('2027-03-14T10:00') }).dueDate).toBe(
+    '2027-03-14',
+  );
+});

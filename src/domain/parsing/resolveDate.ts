@@ -148,7 +148,10 @@ function parseWithChrono(text: string, today: string): string | null {
 
 function resolveRelativeDate(phrase: string, today: string): ResolvedDate {
   const written = { year: null, month: null, day: null, weekday: null };
-  return { ...NO_ALTERNATIVES, date: parseWithChrono(rewriteForChrono(phrase), today), written };
+  // chrono-node reads "this weekend" as the coming Saturday, even on a Sunday.
+  const isCurrentWeekend = getWeekday(today) === 0 && /(?:this|the) weekend/i.test(phrase);
+  const date = isCurrentWeekend ? today : parseWithChrono(rewriteForChrono(phrase), today);
+  return { ...NO_ALTERNATIVES, date, written };
 }
 
 /** "wed" on a Wednesday can mean either week, and so can "next fri". */
