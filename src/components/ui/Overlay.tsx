@@ -1,5 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -7,7 +7,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 import { ignoreSecondTap } from './doubleTap';
 
-const useOpenOverlays = create<{ close: () => void }[]>(() => []);
+const useOpenOverlays = create<{ id: string; close: () => void }[]>(() => []);
 
 export function useIsOverlayOpen(): boolean {
   return useOpenOverlays((overlays) => overlays.length > 0);
@@ -39,13 +39,15 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   useAndroidBack(onClose);
   const handleClose = useEffectEvent(onClose);
+  const id = useId();
+  const isCovered = useOpenOverlays((overlays) => overlays.slice(0, -1).some((overlay) => overlay.id === id));
 
   useEffect(() => {
     Keyboard.dismiss();
-    const overlay = { close: () => handleClose() };
+    const overlay = { id, close: () => handleClose() };
     useOpenOverlays.setState((overlays) => [...overlays, overlay], true);
     return () => useOpenOverlays.setState((overlays) => overlays.filter((other) => other !== overlay), true);
-  }, []);
+  }, [id]);
 
   return (
     <Portal>
@@ -54,6 +56,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
         // `View` ignores `aria-modal`. Without this prop iOS flattens the view, and loses its escape handler.
         accessibilityViewIsModal
         aria-label={label}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         className="absolute inset-0"
       >
