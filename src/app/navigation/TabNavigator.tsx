@@ -1,8 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
@@ -21,7 +20,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const gutterClass = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH ? 'px-1' : 'px-4';
+  const gutterClass = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'px-1' : 'px-4';
   return (
     <View
       className={`w-full max-w-content self-center py-2 ${gutterClass}`}
