@@ -52,6 +52,7 @@ test.describe('an archived subject', () => {
 
   test('is not offered for new work', async ({ app }) => {
     await app.tapButton('Add assignment');
+    await app.tapButton(/^Subject: /);
     await expect(app.getByRole('radiogroup', 'Subject').getByRole('radio')).toHaveText(['Art', 'French']);
   });
 });
