@@ -5,7 +5,6 @@ import {
   hasUndecidedDate,
   isProse,
   isWorkHeading,
-  namesExam,
   namesNumberedWork,
   namesWork,
   startsWithSessionLabel,
@@ -43,12 +42,22 @@ function getFieldLabel(text: string): string | undefined {
 }
 
 /** The rows whose text or label the list repeats, such as "Instructions" and "Link: …". */
-export function selectRepeatedRows(rows: Row[]): Set<Row> {
+export function listRepeatedRows(rows: Row[]): Row[] {
   const groups = groupBy(rows, ({ line: { text } }) => {
     const label = getFieldLabel(text);
     return label === undefined || NAME_LABEL.test(label) ? text : label;
   });
-  return new Set([...groups.values()].filter((group) => group.length > 1).flat());
+  return [...groups.values()].filter((group) => group.length > 1).flat();
+}
+
+/** A platform puts the class between each title and its date. One known subject or a uniform layout shows this. */
+export function listClassRows(blocks: Block[]): Row[] {
+  const records = blocks.map(({ above }) => above).filter((rows) => rows.length > 0);
+  if (records.length < 2 || records.some((rows) => rows.length < 2)) return [];
+  const lastRows = records.flatMap((rows) => rows.slice(-1));
+  const hasCourse = (rows: Row[]): boolean => rows.flatMap(listClauses).some(isCourse);
+  const isUniform = records.every((rows) => rows.length === 2 && !hasCourse(rows));
+  return hasCourse(lastRows) || (isUniform && !lastRows.some(isWorkName)) ? lastRows : [];
 }
 
 /** Whether `text` is a sentence, or a field such as "Weight: 5%". */
@@ -67,8 +76,7 @@ function isWorkName({ line: { text } }: Row): boolean {
 
 function rateAsTitle(row: Row | undefined): number {
   if (!row || !listClauses(row).some(hasTitle)) return 0;
-  if (isDescription(row.line.text)) return 1;
-  return isWorkName(row) ? 3 : 2;
+  return isWorkName(row) ? 2 : 1;
 }
 
 /** Positive if the dates belong to the text above them, negative if to the text below, judging by blank lines and adjacent lines. */
@@ -125,14 +133,13 @@ function listLeadingClauses(rows: Row[]): RowClause[] {
 }
 
 /** The clause of `rows` that names the work below them. */
-export function findNameAbove(rows: Row[], repeatedRows: Set<Row>): RowClause | undefined {
-  const nameRows = rows.filter((row) => !repeatedRows.has(row) && !isDescription(row.line.text));
+export function findNameAbove(rows: Row[], detailRows: Set<Row>): RowClause | undefined {
+  const nameRows = rows.filter((row) => !detailRows.has(row) && !isDescription(row.line.text));
   const names = listLeadingClauses(nameRows).filter((clause) => hasTitle(clause) && !isCourse(clause));
-  return names.findLast(({ title }) => namesNumberedWork(title) || namesExam(title)) ?? names.at(-1);
+  return names.findLast(({ title }) => namesNumberedWork(title)) ?? names.at(-1);
 }
 
 /** The nearest clause of `rows` that can serve as a title where none is a name. */
 export function findTextAbove(rows: Row[]): RowClause | undefined {
-  const clauses = listLeadingClauses(rows);
-  return clauses.findLast((clause) => hasTitle(clause) && !isCourse(clause)) ?? clauses.at(-1);
+  return listLeadingClauses(rows).at(-1);
 }

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import type { ColumnRole } from './columns';
 import type { Entry } from './entries';
 import { hasDate, hasFullDate, hasTitle, isCourse, isDateLed, listClauses, type RowClause } from './rows';
-import { isGeneralRule, isProse, type Marker, namesExam, namesNumberedWork, namesWork } from './vocabulary';
+import { isProse, type Marker, namesExam, namesNumberedWork, namesWork } from './vocabulary';
 
 /** A piece of work or an event, as the clause that names it and the clause that dates it. */
 export interface Candidate {
@@ -31,18 +31,16 @@ function findNameClause(entry: Entry): RowClause | undefined {
     (cell) => cell.find((clause) => hasTitle(clause) && !hasDate(clause)) ?? [],
   );
   const names = titled.filter((clause) => getMarker(clause) !== 'notDue');
-  const unlabelled = names.filter(({ column }) => !column || column.role === 'unknown');
   const findByRole = (role: ColumnRole): RowClause | undefined =>
     names.find(({ column }) => column?.role === role);
-  const namedWork =
-    findByRole('work') ?? findByRole('title') ?? unlabelled.find(({ title }) => namesNumberedWork(title));
+  const workName = findByRole('work') ?? findByRole('title');
   const hasDueDate = clauses.some((clause) => clause.isDateFirst && getMarker(clause) === 'due');
+  if (workName && (hasDueDate || clauses[0]?.column?.role === 'work')) return workName;
   return (
-    (hasDueDate || clauses[0]?.column?.role === 'work' ? namedWork : undefined) ??
     findByRole('topic') ??
-    findByRole('work') ??
-    findByRole('title') ??
-    unlabelled[0] ??
+    workName ??
+    names.find(({ column }) => !column || column.role === 'unknown') ??
+    names.findLast(isCourse) ??
     titled[0] ??
     (clauses.some(({ column }) => column?.role === 'work') ? undefined : entry.body.find(hasTitle))
   );
@@ -66,13 +64,10 @@ function pairDatedClauses(entry: Entry, nameClause: RowClause | undefined): Cand
     return cell.flatMap((clause): Candidate[] => {
       // After a name, the words in "Mar 18 in the hall" are a remark.
       const hasOwnTitle = hasTitle(clause) && !(isNameLed && clause.isDateFirst && !namesWork(clause.title));
-      const isAside = cellTitleClause !== undefined && clause.marker === 'notDue' && !namesWork(clause.title);
       const sharedName = cellTitleClause && findSharedName(cellTitleClause, clause);
-      if (hasOwnTitle && !isAside) cellTitleClause = clause;
+      if (hasOwnTitle) cellTitleClause = clause;
       if (!hasDate(clause) || getMarker(clause) === 'notDue') return [];
       const referenceClause = hasFullDate(clause) ? undefined : (rowDateClause ?? entry.dateHeading);
-      // A weekday in a cell of its own repeats the row's date.
-      if (referenceClause && rowDateClause && !cellTitleClause && !getMarker(clause)) return [];
       const workClause = hasStages ? nameClause : sharedName;
       const parentClause = hasOwnTitle && !namesNumberedWork(clause.title) ? workClause : undefined;
       return [
@@ -104,8 +99,8 @@ function selectDueDates(candidates: Candidate[]): Candidate[] {
 
 /** Whether the clause names work by itself, as "Due: Sheet 1" and "Midterm" do. */
 function isWorkItem(clause: RowClause): boolean {
-  const { title, text, column } = clause;
-  if (getMarker(clause) === 'notDue' || isGeneralRule(text) || isProse(title)) return false;
+  const { title, column } = clause;
+  if (getMarker(clause) === 'notDue' || isProse(title)) return false;
   return (
     getMarker(clause) === 'due' || column?.role === 'work' || namesExam(title) || namesNumberedWork(title)
   );
@@ -121,7 +116,7 @@ function listToDoClauses(body: RowClause[]): RowClause[] {
 function pairUndatedClauses(entry: Entry): Candidate[] {
   const clauses = listClauses(entry);
   const rowDates = clauses.filter((clause) => clause.isDateFirst && getMarker(clause) !== 'notDue');
-  let dateClause = rowDates.find(hasFullDate) ?? rowDates[0];
+  const dateClause = rowDates.find(hasFullDate) ?? rowDates[0];
   if (!dateClause) return [];
 
   const bodyItems = entry.body.filter((clause) => hasTitle(clause) && !isCourse(clause));
@@ -129,12 +124,11 @@ function pairUndatedClauses(entry: Entry): Candidate[] {
   const referenceClause = hasFullDate(dateClause) ? undefined : entry.dateHeading;
   const isDueHeading =
     dateClause.marker === 'due' && (!referenceClause || dateClause.line.text.endsWith(':'));
-  const isToDoList = !clauses.some(hasTitle) && (isDueHeading || (isShortBody && !dateClause.group?.isRange));
+  const isToDoList = !clauses.some(hasTitle) && (isDueHeading || isShortBody);
   const toDoClauses = new Set(listToDoClauses(entry.body));
   const isTimetableRow = isDateLed(entry);
   const candidates: Candidate[] = [];
   for (const clause of getMarker(dateClause) ? entry.body : [...clauses, ...entry.body]) {
-    if (hasFullDate(clause) && clause.isDateFirst && !getMarker(clause)) dateClause = clause;
     if (hasDate(clause) || !hasTitle(clause) || !(isTimetableRow || getMarker(clause))) continue;
     if (isWorkItem(clause) || (isToDoList && toDoClauses.has(clause)))
       candidates.push({ entry, titleClause: clause, dateClause, referenceClause });
@@ -161,9 +155,12 @@ function findEntryCandidates(entry: Entry): Candidate[] {
   return [...dated.filter(isDistinct), ...items];
 }
 
-/** Leaves out a date that is only the heading of the weekdays below it. */
+/** Leaves out a date that is only the heading of the dated rows below it. */
 export function findCandidates(entries: Entry[]): Candidate[] {
   const candidates = entries.flatMap(findEntryCandidates);
   const referenceClauses = new Set(candidates.map(({ referenceClause }) => referenceClause));
-  return candidates.filter(({ titleClause, dateClause }) => titleClause || !referenceClauses.has(dateClause));
+  return candidates.filter(
+    ({ titleClause, dateClause }) =>
+      titleClause || !(referenceClauses.has(dateClause) || dateClause.text.endsWith(':')),
+  );
 }

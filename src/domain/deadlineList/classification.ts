@@ -1,14 +1,12 @@
 import { groupBy } from '../collections';
 import type { Candidate } from './candidates';
-import { isDateColumn } from './columns';
 import type { Entry } from './entries';
 import { type ClassifiedCandidate, classifyEntry, isInWorkSection } from './kinds';
-import { hasFullDate, hasTitle, listClauses, type Row } from './rows';
+import { hasFullDate, listClauses, type Row } from './rows';
 import {
   isGeneralRule,
   isProse,
   isSentence,
-  isWorkHeading,
   namesNumberedWork,
   namesWork,
   startsWithWeekNumber,
@@ -18,8 +16,9 @@ import {
 const MAX_MESSAGE_DATE_COUNT = 10;
 /** With more paragraphs than this, the text is a page, where most dates are not deadlines. */
 const MAX_MESSAGE_PARAGRAPH_COUNT = 2;
-/** A list of work can have a few titles such as "Volcanoes". More of them are lessons. */
-const MAX_UNNAMED_WORK_COUNT = 3;
+/** A list of work can have titles such as "Volcanoes". Above this count or share, they are lessons. */
+const MAX_UNNAMED_COUNT = 3;
+const MAX_UNNAMED_SHARE = 0.6;
 const WEEK_DATE = /\b(?:week (?:of|beginning|commencing|starting)|w\/[cb])\b/i;
 
 /** Rows are compared with the others of their table, or below their heading if it names a kind of work. */
@@ -40,39 +39,32 @@ function hasExactDate({ candidate, kind, hasRowDate }: ClassifiedCandidate, isSy
   return !(group?.isRange && (hasRowDate || kind === 'exam'));
 }
 
-/** Whether the candidate is the subject of its row, rather than a date within a paragraph or a remark. */
-function isListItem({ titleClause, dateClause, entry }: Candidate): boolean {
-  const isRemark = entry.columns?.some(isDateColumn) && !dateClause.isDateFirst;
-  return (
-    titleClause !== undefined &&
-    hasTitle(titleClause) &&
-    !isRemark &&
-    !isSentence(dateClause.line.cells[0] ?? '')
-  );
-}
-
 /** The other rows of a table or list show how to read a row that has no due word. */
 function selectDeadlines(section: ClassifiedCandidate[], isPage: boolean): ClassifiedCandidate[] {
-  const days = section.filter(({ hasRowDate }) => hasRowDate);
-  const lessonCount = days.filter(({ kind }) => kind === 'unknown' || kind === 'event').length;
+  const days = section.filter(({ hasRowDate, kind }) => hasRowDate && kind !== 'event');
+  const unnamedCount = days.filter(({ kind }) => kind === 'unknown').length;
   const hasTopics = section[0]?.candidate.entry.columns?.some(({ role }) => role === 'topic');
-  const isTimetable = hasTopics || lessonCount * 2 > days.length;
+  const isTimetable = hasTopics || unnamedCount > days.length * MAX_UNNAMED_SHARE;
   const marksDeadlines = section.some(({ kind }) => kind === 'due');
-  const hasLessons = marksDeadlines || lessonCount > MAX_UNNAMED_WORK_COUNT;
-  const hasEvents = section.some(({ kind }) => kind === 'event');
+  const hasLessons = marksDeadlines || unnamedCount > MAX_UNNAMED_COUNT;
 
   return section.filter(({ candidate, kind, hasRowDate }) => {
-    const { title = '', column, marker } = candidate.titleClause ?? {};
+    const { titleClause, dateClause } = candidate;
+    const title = titleClause?.title ?? '';
+    // A sentence in a table or after a label is a title: "Essay: Why is the sky blue?"
+    const isRemark = !titleClause?.column && isSentence(title.replace(/: .*/, ''));
+    if (kind === 'event' || isRemark) return false;
     if (kind === 'due' || kind === 'exam') return true;
-    if (kind === 'event' || marker === 'notDue' || (isProse(title) && !namesNumberedWork(title)))
-      return false;
     if (kind === 'unknown') {
-      return !isPage && isListItem(candidate) && !isTimetable && !hasEvents && !(hasRowDate && hasLessons);
+      const isListItem = title !== '' && !isSentence(dateClause.line.cells[0] ?? '');
+      return isListItem && !isTimetable && !isPage && !(hasRowDate && hasLessons);
     }
     if (!hasRowDate) return true;
-    if (!isTimetable) return !marksDeadlines || namesWork(title) || isWorkHeading(title);
+    // On a page, the lines near a date more often describe a lesson than name what is due.
+    if (isPage && titleClause?.line !== dateClause.line) return false;
+    if (!isTimetable) return !marksDeadlines || namesWork(title);
     // Where a timetable says what is due, its other work is only being set.
-    return !marksDeadlines && (namesNumberedWork(title) || (column?.role === 'work' && namesWork(title)));
+    return !marksDeadlines && namesNumberedWork(title);
   });
 }
 

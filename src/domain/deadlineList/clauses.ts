@@ -7,7 +7,6 @@ import {
   isTitle,
   type Marker,
   MOVED_WORDS,
-  namesWork,
   NOT_DUE_WORDS,
   startsWithSessionLabel,
 } from './vocabulary';
@@ -112,8 +111,7 @@ function splitTitle(
   const titleBefore = cleanTitle(before.replace(SUBMISSION_DETAILS, ''));
   const remark = cleanRemark(`${cleanTitle(submissionDetails)}${after}`);
   const titleAfter = ONLY_REMARK.test(after) ? '' : cleanTitle(after);
-  const continuesSentence = /^,? [a-z]/.test(after) && !namesWork(titleBefore) && namesWork(titleAfter);
-  if (isTitle(titleAfter) && (!isTitle(titleBefore) || continuesSentence)) {
+  if (isTitle(titleAfter) && !isTitle(titleBefore)) {
     return { title: titleAfter, remark: titleBefore, isTitleAfter: true };
   }
   if (isTitle(titleBefore)) return { title: titleBefore, remark, isTitleAfter: false };

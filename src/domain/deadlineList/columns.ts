@@ -22,7 +22,7 @@ const MAX_COLUMN_COUNT = 30;
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   [
     'notDue',
-    /^(?:date )?(?:set|submitted)(?: on| date)?$|\b(?:out|assigned|released?|posted|issued?|given|available|opens?|starts?|late|feedback|returned|solutions?)\b(?!.*\bdue\b)(?<!\bdue\b.*)|^late\b/i,
+    /^(?:date )?(?:set|submitted)(?: on| date)?$|\b(?:out|assigned|released?|posted|issued?|given|available|opens?|starts?|late|feedback|returned|solutions?)\b(?!.*\bdue\b)(?<!\bdue\b.*)|^(?:late|feedback|results?)\b/i,
   ],
   ['due', /\b(?:due|deadlines?|hand[- ]?in|submit by|submission dates?|closes?)\b|^in$/i],
   ['date', /\b(?:dates?|when)\b/i],
@@ -31,11 +31,11 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['course', /^(?:course|subject|class|module)(?: name| code| title)?$/i],
   ['topic', /\b(?:topics?|lectures?|lessons?|themes?|content|objectives?|agenda|events?)\b/i],
   ['topic', WEEKDAY_LABEL],
-  ['work', /^(?:work|to[- ]do)$/i],
+  ['work', /^(?:work|to[- ]do|am|pm)$|^(?:morning|afternoon)(?: session| \(.*)?$/i],
   ['title', /\b(?:title|name|description|details?|item|activity|what)\b/i],
   [
     'detail',
-    /^(?:#|%|no\.?|number|day|time|worth|marks|grade|score|notes?|readings?|slides|materials?|room|location|teacher)$/i,
+    /^(?:#|%|no\.?|number|day|time|worth|marks|grade|score|notes?|readings?|slides|materials?|room|location|venue|seat|duration|teacher)$/i,
   ],
 ];
 const DATE_ROLES: ColumnRole[] = ['notDue', 'due', 'date'];

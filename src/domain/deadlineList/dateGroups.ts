@@ -28,6 +28,8 @@ const LIST_CONNECTOR = /^ ?(?:[,&/+]|,? ?and|or) ?$/i;
 const RANGE_CONNECTOR = /^ ?(?:[-–—→]|->|to|through) ?$/i;
 const WEEKDAY_CONNECTOR = /^[ ,(:-]*$/;
 const FURTHER_DAY = /( ?[,&/–-]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[,&;)(]|and |: )))/giy;
+/** Among full dates, this heads a section and dates nothing. */
+const WEEK_HEADING = /^(?:this|next|last) week$/i;
 const MAX_FURTHER_DAYS_LENGTH = 60;
 const MAX_ITEM_WORDS = 40;
 const LEAP_YEAR = 2000;
@@ -179,6 +181,7 @@ export function createDateGroupFinder(cells: string[], options: DateOptions): Da
     const matches = hasNumericDate ? allMatches : allMatches.filter(isPlausible);
     const groups = groupMatches(text, matches, dayFirst);
     if (fullDates.length === 0) return groups;
+    if (WEEK_HEADING.test(text)) return [];
     const isParagraph = countWords(text) > MAX_ITEM_WORDS;
     return groups.filter((group) => !isIncidental(group, isParagraph));
   };

@@ -62,6 +62,5 @@ export function listDueDates(candidate: Candidate, yearStart: string, today: str
     const isOld = countDaysBetween(dueDate, today) > MAX_PAST_DAYS;
     return { dueDate, isDoubtful: listDate.isDoubtful || hasWrongWeekday || isOld };
   });
-  const isDue = [candidate.dateClause, candidate.titleClause].some((clause) => clause?.marker === 'due');
-  return isDue ? markAlternatives(dueDates) : dueDates;
+  return markAlternatives(dueDates);
 }

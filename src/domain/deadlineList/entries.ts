@@ -2,8 +2,9 @@ import {
   type Block,
   findNameAbove,
   findTextAbove,
+  listClassRows,
+  listRepeatedRows,
   selectBlocksBelowTitles,
-  selectRepeatedRows,
   splitBlocks,
 } from './blocks';
 import { type Column, isDateColumn, toColumn } from './columns';
@@ -21,7 +22,6 @@ import { assignColumns } from './tables';
 import {
   hasUndecidedDate,
   isProse,
-  isSentence,
   isWorkHeading,
   startsWithSessionLabel,
   startsWithWeekNumber,
@@ -56,27 +56,15 @@ function readBody(rows: Row[]): RowClause[] {
   });
 }
 
-/** Between a table and the next dated row, only a line that says "due" can belong to the table's last row. */
-function extendBody(entry: Entry, rows: Row[], nextRow: Row): void {
-  const isTableEnd = entry.cells.length === entry.columns?.length && nextRow.columns !== entry.columns;
-  entry.body.push(...readBody(rows).filter(({ marker }) => !isTableEnd || marker === 'due'));
-}
-
 /** In a timetable, the line above a row more often ends the previous day than starts a section. */
-function findHeading({ row, above }: Block, isInTimetable: boolean): RowClause | undefined {
+function findHeading({ above }: Block, isInTimetable: boolean): RowClause | undefined {
   const clause = above.at(-1)?.cells[0]?.[0];
-  if (!clause || !hasTitle(clause) || isProse(clause.title) || hasUndecidedDate(clause.line.text))
-    return undefined;
-  const isSetApart =
-    clause.line.followsBlankLine && !row.line.followsBlankLine && listClauses(row).some(hasTitle);
-  return !isInTimetable || isSetApart || isCourse(clause) || (isWorkHeading(clause.title) && !clause.marker)
-    ? clause
-    : undefined;
+  if (!clause || !hasTitle(clause) || isProse(clause.title)) return undefined;
+  return !isInTimetable || isCourse(clause) || isWorkHeading(clause.title) ? clause : undefined;
 }
 
-/** The date that `entry` gives to `row` below it. A weekday passes on the date of its week. */
-function findDateHeading(entry: Entry, row: Row): RowClause | undefined {
-  if (entry.columns && !row.columns && isSentence(row.line.text)) return undefined;
+/** The date that `entry` gives to the rows below it. A weekday passes on the date of its week. */
+function findDateHeading(entry: Entry): RowClause | undefined {
   const clause = listClauses(entry).find(hasFullDate);
   if (!clause) return entry.dateHeading;
   return !hasTitle(clause) || startsWithSessionLabel(clause.title) ? clause : undefined;
@@ -98,7 +86,7 @@ function listLastBodyRows(blocks: Block[]): Row[] {
 export function groupEntries(rows: Row[]): Entry[] {
   const blocks = splitBlocks(rows);
   const blocksBelowTitles = selectBlocksBelowTitles(blocks);
-  const repeatedRows = selectRepeatedRows(rows);
+  const detailRows = new Set([...listRepeatedRows(rows), ...listClassRows(blocks)]);
 
   const entries: Entry[] = [];
   let dateLedEntry: Entry | undefined;
@@ -106,7 +94,7 @@ export function groupEntries(rows: Row[]): Entry[] {
     const { row, above } = block;
     const previous = entries.at(-1);
     const isBelowTitle = blocksBelowTitles.has(block);
-    const name = isBelowTitle ? findNameAbove(above, repeatedRows) : undefined;
+    const name = isBelowTitle ? findNameAbove(above, detailRows) : undefined;
     if (isBelowTitle && previous && !name && (above.length === 0 || lacksDueDate(previous))) {
       previous.cells.push(...row.cells);
       continue;
@@ -115,14 +103,15 @@ export function groupEntries(rows: Row[]): Entry[] {
     const title = isBelowTitle ? (name ?? findTextAbove(above)) : undefined;
     const heading = isBelowTitle ? undefined : findHeading(block, dateLedEntry !== undefined);
     const bodyRows = above.filter(({ line }) => line !== (title ?? heading)?.line);
-    if (dateLedEntry) extendBody(dateLedEntry, bodyRows, row);
+    // The lines after a table do not belong to its last row.
+    if (dateLedEntry && dateLedEntry.columns === row.columns) dateLedEntry.body.push(...readBody(bodyRows));
 
     const entry = {
       cells: title ? [[title], ...row.cells] : [...row.cells],
       columns: row.columns,
       body: [],
       heading: heading ?? previous?.heading,
-      dateHeading: dateLedEntry && findDateHeading(dateLedEntry, row),
+      dateHeading: dateLedEntry && findDateHeading(dateLedEntry),
     };
     entries.push(entry);
     if (heading || above.some(({ line }) => startsWithWeekNumber(line.text))) dateLedEntry = undefined;

@@ -3,15 +3,12 @@ import type { Entry } from './entries';
 import { hasTitle, isDateLed, listClauses } from './rows';
 import {
   deniesWork,
-  isComment,
-  isSentence,
   isWorkHeading,
   isWorkInProgress,
   namesEvent,
   namesExam,
   namesWork,
   requestsSubmission,
-  startsWithSessionLabel,
 } from './vocabulary';
 
 /** What a candidate's own row says about it. */
@@ -24,43 +21,37 @@ export interface ClassifiedCandidate {
   hasRowDate: boolean;
 }
 
-export function isInWorkSection({ columns, heading }: Entry): boolean {
-  const roles = columns?.map(({ role }) => role) ?? [];
-  return !roles.includes('topic') && (roles.includes('work') || isWorkHeading(heading?.text ?? ''));
+export function isInWorkSection({ heading }: Entry): boolean {
+  return isWorkHeading(heading?.text ?? '');
 }
 
 function isEvent({ titleClause, dateClause }: Candidate): boolean {
   const { title = '', marker } = titleClause ?? {};
   if (deniesWork(title)) return true;
   // "Field trip 2" with a due date is a piece of work.
-  if (marker || (dateClause.column?.role === 'due' && /\d/.test(title) && namesEvent(title))) return false;
-  return (namesEvent(title) && !namesWork(title)) || (isWorkInProgress(title) && !dateClause.column);
+  if (marker || (dateClause.column?.role === 'due' && /\d/.test(title))) return false;
+  return (namesEvent(title) && !namesWork(title)) || isWorkInProgress(title);
 }
 
 function isMarkedDue({ titleClause, dateClause }: Candidate): boolean {
-  const { title = '', text = '', column } = titleClause ?? {};
-  if (isComment(title)) return false;
-  // "If you are away, tell me by Friday" has a due word, but names no work.
-  if (!column && isSentence(title) && !namesWork(title) && !/\bdue\b/i.test(text)) return false;
-  if (dateClause.marker === 'moved' && column?.role === 'topic') return namesWork(title);
   return (
     getMarker(dateClause) !== null ||
     (titleClause !== undefined && getMarker(titleClause) === 'due') ||
-    requestsSubmission(title)
+    requestsSubmission(titleClause?.title ?? '')
   );
 }
 
 function getKind(candidate: Candidate, hasDueCell: boolean): Kind {
-  const { titleClause, dateClause, parentClause, entry } = candidate;
-  const { title = '', marker, column } = titleClause ?? {};
+  const { titleClause, dateClause, entry } = candidate;
+  const { title = '', column } = titleClause ?? {};
   if (isEvent(candidate)) return 'event';
   if (hasDueCell || isMarkedDue(candidate)) return 'due';
-  if (marker === 'notDue') return 'unknown';
+  if (titleClause?.marker === 'notDue') return 'event';
   if (namesExam(title)) return 'exam';
   if (column?.role === 'topic' || column?.role === 'detail') return 'unknown';
-  if (column?.role === 'work' || namesWork(title) || namesWork(parentClause?.title ?? '')) return 'work';
+  if (column?.role === 'work' || namesWork(title)) return 'work';
   if (titleClause?.line === dateClause.line && isWorkHeading(title)) return 'work';
-  return isInWorkSection(entry) && !startsWithSessionLabel(title) ? 'work' : 'unknown';
+  return isInWorkSection(entry) ? 'work' : 'unknown';
 }
 
 export function classifyEntry([entry, candidates]: [Entry, Candidate[]]): ClassifiedCandidate[] {

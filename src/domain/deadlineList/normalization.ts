@@ -25,6 +25,10 @@ const MOODLE_ITEM =
   /^(\d\d?:\d\d(?: [AP]M)?)\r?\n(?:Activity event\r?\n)?(.+)\r?\n[\w ]+ (is due|closes|opens) · /gm;
 /** Canvas's course summary puts the kind of work in front of each name: "Quiz Quiz 1". */
 const CANVAS_KIND = /(?<=^|\t)(?:Assignment|Quiz|Discussion Topic) (?=[A-Z]\w[^\t\n]*\tdue by \d)/gm;
+/** Teams has the date above a day's work, and "Due at 23:59" below each name. */
+const DUE_TIME_LINE = /\r?\n(due (?:at |by )?\d\d?:\d\d(?:\s?[ap]m)?)$/gim;
+/** In the heading "Homework due Friday:", the work is named by the lines below. */
+const DUE_HEADING_LABEL = /^(?:homework|hw|work|assignments|tasks|readings?) (?=due .{1,40}: ?$)/gim;
 const MONTH_HEADING = new RegExp(`^[#* ]{0,8}(${MONTH})(?: \\d{4})?[:*\\s]*$`, 'i');
 const MONTH_OR_NUMERIC_DATE = new RegExp(`\\b${MONTH}\\b|\\d/\\d`, 'i');
 const LEADING_DAY = new RegExp(`^\\W{0,4}(?:${WEEKDAY},? )?\\d\\d?(?:st|nd|rd|th)?(?=[:\\s])`, 'i');
@@ -45,6 +49,8 @@ export function normalizeLines(text: string): string[] {
     .replace(CHAT_PREFIX, '')
     .replace(CANVAS_KIND, '')
     .replace(MOODLE_ITEM, '$2 $3 $1\n')
+    .replace(DUE_TIME_LINE, ' $1')
+    .replace(DUE_HEADING_LABEL, '')
     .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));
   const rewrittenText = DATE_REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

@@ -1,11 +1,8 @@
 import { type Column, hasTwoDateRoles, isDateColumn, isHeader, toColumn } from './columns';
 import { isDateCell, listClauses, type Row } from './rows';
-import { countWords } from './vocabulary';
+import { isProse } from './vocabulary';
 
 const MAX_COLUMN_COUNT = 8;
-const MAX_LABEL_WORDS = 4;
-/** Unlike "Essay", these are never the first cell below a header. */
-const GENERIC_LABEL = /^(?:task|work|assignment|homework|title|topic|notes)$/i;
 
 /** One row with a cell for each of `cellCount` lines, or none past the end. */
 function joinRows(rows: Row[], start: number, cellCount: number): Row[] {
@@ -14,10 +11,7 @@ function joinRows(rows: Row[], start: number, cellCount: number): Row[] {
 }
 
 function readLabel({ line }: Row): Column | null {
-  const isLabel =
-    line.cells.filter(Boolean).length === 1 &&
-    !/[\d:]/.test(line.text) &&
-    countWords(line.text) <= MAX_LABEL_WORDS;
+  const isLabel = line.cells.filter(Boolean).length === 1 && !/[\d:]/.test(line.text) && !isProse(line.text);
   return isLabel ? toColumn(line.text) : null;
 }
 
@@ -46,7 +40,7 @@ function joinTable(rows: Row[], start: number, nextLabels: (Column | null)[]): R
   const labels = takeLabels(nextLabels, () => true);
   for (let count = labels.length; count > 1; count -= 1) {
     const columns = labels.slice(0, count);
-    if (GENERIC_LABEL.test(labels[count]?.name ?? '') || !isHeader(columns)) continue;
+    if (!isHeader(columns)) continue;
     const body = joinAlignedRows(rows, start + count, columns);
     if (body.length > 1) return [...joinRows(rows, start, count), ...body];
   }

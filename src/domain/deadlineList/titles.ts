@@ -5,12 +5,12 @@ const MARKER_WORDS = `(?:${MOVED_WORDS}|${NOT_DUE_WORDS}|${DUE_WORDS})`;
 const PUNCTUATION = '[ ,.:;!@=>|/&–—→-]';
 const LEADING_FILLER = new RegExp(
   `^(?:${PUNCTUATION}|[)\\]]|${MARKER_WORDS} ?[:–-]|(?:${DUE_WORDS})(?: for)?\\b|(?:date|when|name|title|status):|` +
-    `(?:and|also|additionally|then|please|(?:just )?(?:a )?(?:quick )?reminder|remember|note|don['’]t forget)\\b(?: that| to\\b)?|` +
+    `(?:and|also|additionally|then|please|(?:just )?(?:a )?(?:quick )?reminder|remember|note(?=:| that)|don['’]t forget)\\b(?: that| to\\b)?|` +
     `(?:we|you)(?: will|['’]ll)? (?:also )?(?:have|take)(?: an?| the| our)? |there(?: is| will be)(?: an?)? |(?:your|our) )+`,
   'i',
 );
 const TRAILING_FILLER = new RegExp(
-  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should) be|now|and|no later than|on|by|at|for|from|(?:in|before)[ -]class|scheduled|held|(?<=- )time|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
+  `(?:${PUNCTUATION}|[([]\\W*|(?:^| |\\()(?:${MARKER_WORDS}\\)?|is|are|was|has been|(?:will|must|should|(?:needs?|has|have|is|are) to) be(?: completed| finished| done| uploaded)?|now|and|no later than|on|by|at|for|from|(?:in|before)[ -]class|scheduled|held|given|(?:will take|takes) place|(?<=- )time|week (?:of|beginning|commencing|starting)|w/[cb]))$`,
   'i',
 );
 const FILE_EXTENSION = /\.(?:pdf|docx?|zip)$/i;

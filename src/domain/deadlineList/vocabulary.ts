@@ -6,7 +6,7 @@ export type Marker = 'due' | 'notDue' | 'moved';
 export const DUE_WORDS =
   'due(?: dates?| in)?(?! to\\b)|deadlines?|(?:(?:hand|turn)(?:ed)?[- ]?in|submit(?:ted)?)(?! [a-z])|closes';
 export const NOT_DUE_WORDS =
-  '(?:handed |goes )?out|assigned|released?(?: date)?|posted|published|issued|distributed|available(?: from| until)?|open(?:s|ed)?|starts?|begins?|returned|(?:graded|marked)(?!\\))|updated|edited|modified|generated|sent|(?<=^|[:,(-] ?|\\d )set|late (?:due date|deadline)';
+  '(?:handed |goes )?out|assigned|released?(?: date)?|posted|published|issued|distributed|(?:not )?available(?: from| until)?|open(?:s|ed)?|starts?|begins?|returned|(?:graded|marked)(?!\\))|updated|edited|modified|generated|sent|(?<=^|[:,(-] ?|\\d )set|late (?:due date|deadline)';
 export const MOVED_WORDS = '(?:extended|moved|postponed|rescheduled|pushed back)(?: to| until)?|now due';
 
 const WORK_NOUNS =
@@ -17,7 +17,7 @@ const WORK = new RegExp(
 );
 const NUMBERED_WORK = new RegExp(`\\b(?:${WORK_NOUNS})[ #-]{0,2}\\d`, 'i');
 const WORK_HEADING = new RegExp(
-  `\\b(?:(?:${WORK_NOUNS}|deadline|due date|exam|test)s|quizzes)\\b|\\b(?:home|course)work$`,
+  `\\b(?:(?:${WORK_NOUNS}|deadline|due date|exam|test)s|quizzes)\\b|\\b(?:home|course)work$|\\b(?:${WORK_NOUNS}|exam|test) (?:timetable|timeline|schedule|dates)\\b`,
   'i',
 );
 const EXAM_PREPARATION =
@@ -62,11 +62,6 @@ export function countWords(text: string): number {
 
 export function isSentence(text: string): boolean {
   return SENTENCE_WORD.test(text.replace(BRACKETS, ''));
-}
-
-/** Whether `text` is a sentence about work that was named earlier: "It includes the draft that…". */
-export function isComment(text: string): boolean {
-  return /^(?:It|I|This (?:will|is|was|includes)) /.test(text) && isProse(text);
 }
 
 export function isProse(text: string): boolean {

@@ -1,7 +1,6 @@
 import { splitBlocks } from './blocks';
 import { type Column, isDateColumn } from './columns';
 import { type Cell, hasDate, hasTitle, isDateCell, listClauses, type Row } from './rows';
-import { namesNumberedWork } from './vocabulary';
 
 const MAX_CELL_CLAUSES = 12;
 const MAX_ROW_CELLS = 20;
@@ -12,8 +11,7 @@ function continuesLastCell(row: Row, next: Row, isInsideTable: boolean): boolean
   const clauses = listClauses(next);
   if (lastCell.length === 0 || next.line.followsBlankLine) return false;
   if (lastCell.every(hasDate)) return clauses.some(hasDate) || !clauses.some(hasTitle);
-  if (isDateCell(clauses)) return false;
-  return isInsideTable || namesNumberedWork(next.line.text);
+  return isInsideTable && !isDateCell(clauses);
 }
 
 function continuesRow(row: Row, next: Row, columnCount: number, isInsideTable: boolean): boolean {
@@ -86,8 +84,7 @@ function appendLine(cell: Cell, nextLine: Cell): Cell {
   if (!hasTitle(label) && !hasDate(label)) {
     return [...cell, ...nextLine.map((clause) => ({ ...clause, marker: clause.marker ?? label.marker }))];
   }
-  const isOpenLabel = label.text.endsWith(':') && (!hasTitle(label) || namesNumberedWork(label.title));
-  if (!isOpenLabel || !hasTitle(next) || hasDate(next)) return [...cell, ...nextLine];
+  if (!label.text.endsWith(':') || !hasTitle(next) || hasDate(next)) return [...cell, ...nextLine];
   const title = hasTitle(label) ? `${label.title}: ${next.title}` : next.title;
   return [
     ...cell.slice(0, -1),
