@@ -7,6 +7,7 @@ import {
   isGeneralRule,
   isProse,
   isSentence,
+  isWorkHeading,
   namesNumberedWork,
   namesWork,
   startsWithWeekNumber,
@@ -62,7 +63,7 @@ function selectDeadlines(section: ClassifiedCandidate[], isPage: boolean): Class
     if (!hasRowDate) return true;
     // On a page, the lines near a date more often describe a lesson than name what is due.
     if (isPage && titleClause?.line !== dateClause.line) return false;
-    if (!isTimetable) return !marksDeadlines || namesWork(title);
+    if (!isTimetable) return !marksDeadlines || namesWork(title) || isWorkHeading(title);
     // Where a timetable says what is due, its other work is only being set.
     return !marksDeadlines && namesNumberedWork(title);
   });

@@ -25,6 +25,8 @@ const MOODLE_ITEM =
   /^(\d\d?:\d\d(?: [AP]M)?)\r?\n(?:Activity event\r?\n)?(.+)\r?\n[\w ]+ (is due|closes|opens) · /gm;
 /** Canvas's course summary puts the kind of work in front of each name: "Quiz Quiz 1". */
 const CANVAS_KIND = /(?<=^|\t)(?:Assignment|Quiz|Discussion Topic) (?=[A-Z]\w[^\t\n]*\tdue by \d)/gm;
+/** A word processor copies a tab or spaces after a list's number or bullet, which is no column. */
+const LIST_MARKER = /^(?:\d\d?[.)]|[•·])(?:\t| {2,12})(?=[^\t\n]+$)/gm;
 /** Teams has the date above a day's work, and "Due at 23:59" below each name. */
 const DUE_TIME_LINE = /\r?\n(due (?:at |by )?\d\d?:\d\d(?:\s?[ap]m)?)$/gim;
 /** In the heading "Homework due Friday:", the work is named by the lines below. */
@@ -49,6 +51,7 @@ export function normalizeLines(text: string): string[] {
     .replace(CHAT_PREFIX, '')
     .replace(CANVAS_KIND, '')
     .replace(MOODLE_ITEM, '$2 $3 $1\n')
+    .replace(LIST_MARKER, '')
     .replace(DUE_TIME_LINE, ' $1')
     .replace(DUE_HEADING_LABEL, '')
     .replace(QUOTED_CELL, (cell) => cell.split(LINE_BREAK).join('; '));

@@ -4,7 +4,7 @@ import { DUE_WORDS, MOVED_WORDS, NOT_DUE_WORDS } from './vocabulary';
 const MARKER_WORDS = `(?:${MOVED_WORDS}|${NOT_DUE_WORDS}|${DUE_WORDS})`;
 const PUNCTUATION = '[ ,.:;!@=>|/&–—→-]';
 const LEADING_FILLER = new RegExp(
-  `^(?:${PUNCTUATION}|[)\\]]|${MARKER_WORDS} ?[:–-]|(?:${DUE_WORDS})(?: for)?\\b|(?:date|when|name|title|status):|` +
+  `^(?:${PUNCTUATION}|[)\\]]|${MARKER_WORDS} ?[:–-]|(?:the )?(?:${DUE_WORDS})(?: for)?\\b|(?:date|when|name|title|status):|` +
     `(?:and|also|additionally|then|please|(?:just )?(?:a )?(?:quick )?reminder|remember|note(?=:| that)|don['’]t forget)\\b(?: that| to\\b)?|` +
     `(?:we|you)(?: will|['’]ll)? (?:also )?(?:have|take)(?: an?| the| our)? |there(?: is| will be)(?: an?)? |(?:your|our) )+`,
   'i',

@@ -60,6 +60,13 @@ describe('a to-do list from a platform', () => {
   });
 });
 
+it.each(['1.→', '1.    ', '•→'])('reads no column in the list marker "%s"', (marker) => {
+  expect(summarizeList(`${marker}Castles⏎Due Mar 16⏎${marker}Moles⏎Due Mar 18`)).toEqual([
+    'Castles @ 03-16',
+    'Moles @ 03-18',
+  ]);
+});
+
 describe("a teacher's message", () => {
   it.each(['needs to be handed in by', 'must be uploaded by', 'will take place on', 'will be given on'])(
     'omits "%s" from the title',
@@ -67,6 +74,10 @@ describe("a teacher's message", () => {
       expect(summarizeList(`Quiz 2 ${phrase} March 16.`)).toEqual(['Quiz 2 @ 03-16']);
     },
   );
+
+  it('omits "The due date for" from the title', () => {
+    expect(summarizeList('The due date for Sheet 1 is March 16.')).toEqual(['Sheet 1 @ 03-16']);
+  });
 
   it('keeps "Note" as the first word of a title', () => {
     expect(summarizeList('Note cards due March 16')).toEqual(['Note cards @ 03-16']);
