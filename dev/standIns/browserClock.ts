@@ -47,9 +47,11 @@ export function createBrowserClock(): BrowserClock {
         if (idleCallbacks.delete(runOnce)) callback();
       };
       idleCallbacks.add(runOnce);
-      // Safari lacks `requestIdleCallback`.
-      if (typeof requestIdleCallback === 'undefined') setTimeout(runOnce);
-      else requestIdleCallback(runOnce, { timeout: IDLE_TIMEOUT_MS });
+      // A browser paints on the script's thread, and is idle until the next frame. Safari lacks the callback.
+      requestAnimationFrame(() => {
+        if (typeof requestIdleCallback === 'undefined') setTimeout(runOnce);
+        else requestIdleCallback(runOnce, { timeout: IDLE_TIMEOUT_MS });
+      });
     },
 
     async flushIdleCallbacks() {
