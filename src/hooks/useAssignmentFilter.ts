@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   type AssignmentFilter,
@@ -6,8 +7,10 @@ import {
   isFilterActive,
   widenFilter,
 } from '@/domain/assignments/filtering';
-import type { Subject } from '@/domain/schema';
+import { memoize } from '@/domain/collections';
+import type { Assignment, Subject } from '@/domain/schema';
 import { collectIds } from '@/domain/tables';
+import type { PlannerState } from '@/store/state';
 import { getListedAssignments } from '@/store/tickHold';
 
 import { usePlanner, usePlannerState } from './usePlanner';
@@ -39,13 +42,20 @@ export function useAssignmentFilter(): [AssignmentFilter, (changes: Partial<Assi
   return [filter, updateFilter];
 }
 
+const listOpenSubjectIds = memoize<Assignment[], Set<string>>(
+  (assignments) =>
+    new Set(assignments.filter(({ status }) => status === 'open').map(({ subjectId }) => subjectId)),
+  new WeakMap(),
+);
+
 /** The subjects to filter by. An archived one is offered while it has open work or is selected. */
 export function useFilterSubjects(selectedId: string | null): Subject[] {
   const subjects = useSubjects();
-  const assignments = usePlannerState(getListedAssignments);
-  const openSubjectIds = useMemo(
-    () => new Set(assignments.filter(({ status }) => status === 'open').map(({ subjectId }) => subjectId)),
-    [assignments],
+  const hasOpenWork = (state: PlannerState, id: string): boolean =>
+    listOpenSubjectIds(getListedAssignments(state)).has(id);
+  return usePlannerState(
+    useShallow((state) =>
+      subjects.filter(({ id, archived }) => !archived || id === selectedId || hasOpenWork(state, id)),
+    ),
   );
-  return subjects.filter(({ id, archived }) => !archived || id === selectedId || openSubjectIds.has(id));
 }

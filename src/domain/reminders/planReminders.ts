@@ -39,13 +39,14 @@ function planAssignmentNotifications(
 ): AssignmentNotification[] {
   const { id: assignmentId, title, dueDate, dueTime, dueInstant } = assignment;
   const { name = '', archived = false, termLabel } = findById(subjects, assignment.subjectId) ?? {};
+  const subject = { name, archived, termLabel };
   return listReminderTimes(assignment, settings.defaultReminderTime, 0).map(({ key, timestamp }) => ({
     kind: 'assignment',
     id: `${assignmentId}:${key}`,
     assignmentId,
     fireAt: toInstant(timestamp),
     title,
-    subject: { name, archived, termLabel },
+    subject,
     dueDate,
     dueTime,
     dueInstant,
