@@ -7,9 +7,9 @@ import { openScene } from '../e2e/support/scenes';
 const STRIP_SCENES = {
   assignments: 'dark',
   'quick-add': 'light',
-  calendar: 'dark',
-  marks: 'light',
-  'focus-running': 'dark',
+  'assignment-form': 'dark',
+  calendar: 'light',
+  marks: 'dark',
 };
 
 test('README strip', async ({ browser }) => {
