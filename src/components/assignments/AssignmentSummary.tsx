@@ -8,6 +8,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Countdown } from './Countdown';
 
+/** On a narrow screen, a longer title pushes the countdown onto its own line. */
+const MAX_SHORT_TITLE_LENGTH = 32;
+
 // Rows mount by the dozen, so their views skip NativeWind's wrapper.
 const styles = StyleSheet.create({
   titleLine: {
@@ -18,6 +21,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  longTitle: { minWidth: 180 },
   completedTitle: { textDecorationLine: 'line-through' },
   detailLine: { flexDirection: 'row', gap: 6 },
   dot: { marginTop: 4, width: 10, height: 10, borderRadius: 5 },
@@ -45,7 +49,11 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
           weight="semibold"
           tone={isCompleted ? 'muted' : 'ink'}
           numberOfLines={3}
-          style={[styles.title, isCompleted && styles.completedTitle]}
+          style={[
+            styles.title,
+            title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle,
+            isCompleted && styles.completedTitle,
+          ]}
         >
           {title}
         </Text>
