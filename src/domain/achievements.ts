@@ -2,7 +2,7 @@ import { getDueTimestamp } from './assignments/due';
 import { memoize } from './collections';
 import { DAY_MS, getLocalDayNumber } from './dates';
 import type { Achievement, Assignment, Tables } from './schema';
-import { collectIds } from './tables';
+import { collectIds, haveSameColumn } from './tables';
 
 export const ACHIEVEMENT_KEYS = [
   'firstStep',
@@ -121,7 +121,7 @@ export function evaluateAchievements(
 }
 
 function listDeletedRows<Row extends { id: string }>(before: Row[], after: Row[]): Row[] {
-  if (before === after || before.every(({ id }, index) => id === after[index]?.id)) return [];
+  if (haveSameColumn(before, after, 'id')) return [];
   const remainingIds = collectIds(after);
   return before.filter(({ id }) => !remainingIds.has(id));
 }
