@@ -25,6 +25,24 @@ test('subject and type chips combine', async ({ app }) => {
   await expect(app.getText('Nothing matches')).toBeVisible();
 });
 
+test('a filter change cancels the swipe on a recycled row', async ({ app }) => {
+  await app.launchWithTables(TABLES);
+  await app.holdTouch(app.getRow('Algebra sheet'), async (moveFinger) => {
+    await moveFinger(-130, 0);
+    await app.getByRole('checkbox', 'French').dispatchEvent('click');
+    await expect(app.getRow('Algebra sheet')).toBeHidden();
+  });
+  await app.restart();
+  await expect(app.getByRole('heading', 'This week, 2')).toBeVisible();
+});
+
+test('a swipe on a recycled row deletes its current assignment', async ({ app }) => {
+  await app.launchWithTables(TABLES);
+  await app.tapCheckbox('French');
+  await app.drag(app.getRow('Oral'), -130);
+  await expect(app.getText('Deleted Oral')).toBeVisible();
+});
+
 test.describe('with twelve subjects at 320 dp', () => {
   test.use({ viewport: { width: 320, height: 640 } });
   test.beforeEach(({ app }) => app.launchWithBackup(DATASETS.crowded.backup));

@@ -47,7 +47,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   };
 
   return (
-    <SwipeableRow leftSwipe={deleteAction} rightSwipe={toggleAction} isExiting={isExiting}>
+    <SwipeableRow itemId={id} leftSwipe={deleteAction} rightSwipe={toggleAction} isExiting={isExiting}>
       <View className={`flex-row rounded-row border ${getSurfaceClass(assignment)}`}>
         <TickCheckbox assignment={assignment} label={t('assignments.tick', { title })} />
         <Touchable

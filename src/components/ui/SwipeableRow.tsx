@@ -24,6 +24,8 @@ export interface SwipeAction {
 }
 
 interface SwipeableRowProps {
+  /** Identifies the content of a recycled row. A change cancels the swipe in progress. */
+  itemId?: string;
   leftSwipe: SwipeAction;
   rightSwipe?: SwipeAction;
   /** Fades the row out while the rows below it move up. */
@@ -48,6 +50,7 @@ function SwipeUnderlay({ action, isRightSwipe }: { action: SwipeAction; isRightS
 
 /** Runs an action when the row is released past a threshold. It never stays open. */
 export function SwipeableRow({
+  itemId,
   leftSwipe,
   rightSwipe,
   isExiting = false,
@@ -55,6 +58,7 @@ export function SwipeableRow({
 }: SwipeableRowProps): ReactNode {
   const containerRef = useRef<View>(null);
   const offset = useSharedValue(0);
+  const swipedItemId = useSharedValue(itemId);
   const collapsedHeight = useSharedValue(0);
   const [direction, setDirection] = useState(0);
   const revealedAction = direction > 0 ? rightSwipe : leftSwipe;
@@ -68,14 +72,15 @@ export function SwipeableRow({
   const panGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => swipedItemId.set(itemId))
     .onUpdate(({ translationX }) => {
-      const distance = Math.min(translationX, maxOffset);
+      const distance = swipedItemId.get() === itemId ? Math.min(translationX, maxOffset) : 0;
       if (Math.sign(distance) !== Math.sign(offset.get())) scheduleOnRN(setDirection, Math.sign(distance));
       offset.set(distance);
     })
     .onEnd((_event, wasReleased) => {
       const distance = offset.get();
-      if (wasReleased && Math.abs(distance) >= COMMIT_DISTANCE) {
+      if (wasReleased && swipedItemId.get() === itemId && Math.abs(distance) >= COMMIT_DISTANCE) {
         scheduleOnRN(commitSwipe, distance);
       }
       offset.set(withTiming(0, TRANSITION, (isFinished) => isFinished && scheduleOnRN(setDirection, 0)));
