@@ -13,5 +13,5 @@ export function useDraftField<Name extends keyof AssignmentDraft>(
       setValue<string>(name, value, { shouldDirty: true, shouldValidate: getFieldState(name).invalid }),
     [getFieldState, name, setValue],
   );
-  return [useWatch({ name: name as string }), setField];
+  return [useWatch<AssignmentDraft, Name>({ name }) as AssignmentDraft[Name], setField];
 }
