@@ -28,6 +28,18 @@ test('errors show at their fields', async ({ app }) => {
     await expect(app.getText(message)).toBeVisible();
 });
 
+test('a valid submit dismisses the notice of an invalid one', async ({ app }) => {
+  const notice = app.getText(/^Not saved yet/);
+  await startAssignment(app, '');
+  await app.tapButton('Save');
+  await notice.waitFor();
+  // Moving the clock back keeps the notice from expiring during the test.
+  await app.advanceClock(-60_000);
+  await app.fillField('Title', 'Essay');
+  await app.tapButton('Save');
+  await expect(notice).toBeHidden();
+});
+
 test('every field is saved', async ({ app }) => {
   await startAssignment(app, '<b>Mock</b> & more');
   await app.pickDateOrTime('Due date', '2027-03-19');

@@ -19,7 +19,7 @@ const ENTRY_ROUTES: (keyof StackParams)[] = ['Tabs', 'CalendarImport', 'PasteLis
 
 export function ImportReviewScreen({ navigation, route }: ScreenProps<'ImportReview'>): ReactNode {
   const { t } = useTranslation();
-  const { importDeadlines, showNotice } = useActions();
+  const { importDeadlines, showNotice, dismissNotice } = useActions();
   // Without this, the screen would turn into "Nothing new" while it closes.
   const [tablesBeforeImport, setTablesBeforeImport] = useState<Tables | null>(null);
   const tables = usePlannerState((state) => tablesBeforeImport ?? state.tables);
@@ -47,8 +47,9 @@ export function ImportReviewScreen({ navigation, route }: ScreenProps<'ImportRev
     const hasInvalidName = review.groups.some(
       (group) => findTargetError(group.target) && needsGroupSubject(group, selection),
     );
-    if (hasInvalidName) showNotice(t('form.invalid'));
-    else exit.commitAndClose(() => importDeadlines(review, selection), closeReview);
+    if (hasInvalidName) return showNotice(t('form.invalid'));
+    dismissNotice();
+    exit.commitAndClose(() => importDeadlines(review, selection), closeReview);
   }
 
   function getButtonLabel(): string {

@@ -10,10 +10,10 @@ import { OverlayHost, useIsOverlayOpen } from '../ui/Overlay';
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const formatter = useFormatter();
   const { dateTimePicker } = useServices();
-  const { showNotice } = useActions();
+  const { showNotice, dismissNotice } = useActions();
   const dependencies = useMemo(
-    () => ({ formatter, dateTimePicker, showNotice }),
-    [formatter, dateTimePicker, showNotice],
+    () => ({ formatter, dateTimePicker, showNotice, dismissNotice }),
+    [formatter, dateTimePicker, showNotice, dismissNotice],
   );
   useReloadGuard(useIsOverlayOpen());
 

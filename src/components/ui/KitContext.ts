@@ -8,6 +8,7 @@ interface KitDependencies {
   formatter: Formatter;
   dateTimePicker: DateTimePicker;
   showNotice: (message: string) => void;
+  dismissNotice: () => void;
 }
 
 export const KitContext = createContext<KitDependencies | null>(null);

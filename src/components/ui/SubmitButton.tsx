@@ -11,9 +11,16 @@ export function SubmitButton<Output>({
   ...props
 }: Omit<ButtonProps, 'onPress'> & { onSubmit: (values: Output) => void }): ReactNode {
   const { t } = useTranslation();
-  const { showNotice } = useKitDependencies();
+  const { showNotice, dismissNotice } = useKitDependencies();
   const form = useFormContext<FieldValues, unknown, Output>();
+
+  function submitValues(values: Output): void {
+    // The notice of an earlier invalid submit may still be visible.
+    dismissNotice();
+    onSubmit(values);
+  }
+
   // The invalid field may be scrolled out of view.
-  const submitForm = form.handleSubmit(onSubmit, () => showNotice(t('form.invalid')));
+  const submitForm = form.handleSubmit(submitValues, () => showNotice(t('form.invalid')));
   return <Button {...props} onPress={() => submitForm()} />;
 }

@@ -3,6 +3,7 @@ import type { NavigationRequest } from '../state';
 
 export interface UiActions {
   showNotice(message: string): void;
+  dismissNotice(): void;
   setNavigationRequest(request: NavigationRequest | null): void;
   logError(operation: string, error: unknown): void;
   dismissUnlock(): void;
@@ -15,6 +16,9 @@ export interface UiActions {
 export function createUiActions({ store, showNotice, logError, updateDevice }: StoreContext): UiActions {
   return {
     showNotice,
+    dismissNotice() {
+      if (store.getState().notice !== null) store.setState({ notice: null });
+    },
     logError,
     dismissLoadedCopy: () => store.setState({ loadedCopySavedAt: null }),
     dismissGestureHint() {
