@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-// eslint-disable-next-line import/no-named-as-default-member -- dayjs is a CommonJS module
 dayjs.extend(utc);
 
 // Dates (`2027-03-14`) and times (`08:00`) are wall-clock strings in the device's zone.
