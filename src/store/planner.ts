@@ -76,7 +76,7 @@ export function startPlanner(services: Services): Planner {
 
   const assignmentActions = createAssignmentActions(context);
   const reminderActions = createReminderActions(context, reminderSync);
-  subscribeToResponses(context, reminderActions);
+  subscribeToResponses(context, { ...assignmentActions, ...reminderActions });
   subscribeToIncomingFiles(context);
   services.system.subscribeToForeground(handleForegroundChange);
   void persistence.load();

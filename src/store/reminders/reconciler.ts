@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { isJsonEqual } from '@/domain/collections';
 import { HOUR_MS, toInstant } from '@/domain/dates';
 import { assignAlertOptions, type DeviceNotification } from '@/domain/reminders/alerts';
 import { limitToCapacity } from '@/domain/reminders/capacity';
@@ -88,7 +89,7 @@ export function createReconciler({ store, services: { scheduler, clock } }: Stor
   function isPending(notification: DeviceNotification): boolean {
     const held = pending.get(notification.id);
     // A summary that was rebuilt has new nested lists, even if their content is the same.
-    return shallow(notification, held) || JSON.stringify(notification) === JSON.stringify(held);
+    return shallow(notification, held) || isJsonEqual(notification, held);
   }
 
   async function cancelNotification(id: string): Promise<void> {

@@ -1,24 +1,17 @@
-import { setAssignmentStatus } from '@/domain/assignments/editing';
 import { getKindDeclaration } from '@/domain/reminders/notificationKinds';
 import type { Assignment } from '@/domain/schema';
-import { findById, upsertRows } from '@/domain/tables';
+import { findById } from '@/domain/tables';
 import { t } from '@/locales/i18n';
 import type { NotificationResponse } from '@/services/scheduler/ReminderScheduler';
 
+import type { AssignmentActions } from '../actions/assignmentActions';
 import type { ReminderActions } from '../actions/reminderActions';
 import type { StoreContext } from '../context';
 import type { NavigationRequest } from '../state';
 
 const MAX_HANDLED_KEY_COUNT = 20;
 
-function completeAssignment(context: StoreContext, assignment: Assignment): void {
-  context.updateTables(
-    ({ assignments }, { now }) => ({
-      assignments: upsertRows(assignments, [setAssignmentStatus(assignment, 'completed', now)]),
-    }),
-    { message: t('undo.completed', { name: assignment.title }) },
-  );
-}
+type ButtonActions = Pick<AssignmentActions, 'toggleCompleted'> & Pick<ReminderActions, 'snoozeAssignment'>;
 
 function getNavigationRequest(response: NotificationResponse, assignment?: Assignment): NavigationRequest {
   const { tapTarget: target } = getKindDeclaration(response.notificationId, response.assignmentId);
@@ -26,11 +19,7 @@ function getNavigationRequest(response: NotificationResponse, assignment?: Assig
   return assignment ? { target, assignmentId: assignment.id } : { target: 'list' };
 }
 
-function handleResponse(
-  context: StoreContext,
-  actions: ReminderActions,
-  response: NotificationResponse,
-): void {
+function handleResponse(context: StoreContext, actions: ButtonActions, response: NotificationResponse): void {
   const { store } = context;
   const { tables, device } = store.getState();
   const handledKeys = device.handledResponseKeys ?? [];
@@ -46,14 +35,14 @@ function handleResponse(
   } else if (assignment.status === 'completed') {
     context.showNotice(t('notice.completed'));
   } else if (response.action === 'done') {
-    completeAssignment(context, assignment);
+    actions.toggleCompleted(assignment.id);
   } else {
     actions.snoozeAssignment(assignment.id);
   }
 }
 
 /** Handles taps on notifications. A tap that arrives before the data is ready waits for it. */
-export function subscribeToResponses(context: StoreContext, actions: ReminderActions): void {
+export function subscribeToResponses(context: StoreContext, actions: ButtonActions): void {
   const queue: NotificationResponse[] = [];
 
   function drainQueue(): void {
