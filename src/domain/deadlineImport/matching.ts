@@ -1,5 +1,5 @@
 import { type Due, getDueTimestamp } from '../assignments/due';
-import { DAY_MS, toDateString } from '../dates';
+import { DAY_MS, getEarliestDate, toDateString } from '../dates';
 import type { Assignment, Tables } from '../schema';
 import { getSourceDue, getSourceTitle, isListLink } from './links';
 import {
@@ -124,10 +124,7 @@ export function matchCandidates(candidates: Candidate[], tables: Tables, now: nu
   for (const rule of UID_RULES) matcher.matchByKey(linked, rule);
 
   const yesterday = toDateString(now - DAY_MS);
-  const firstDate = candidates.reduce(
-    (date, { due }) => (due.dueDate < date ? due.dueDate : date),
-    yesterday,
-  );
+  const firstDate = candidates.reduce((date, { due }) => getEarliestDate(date, due.dueDate), yesterday);
   const subjectIds = new Set(candidates.map(({ subjectId }) => subjectId));
   const recent = tables.assignments.filter(
     (row) =>
