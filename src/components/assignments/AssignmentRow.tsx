@@ -1,13 +1,16 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
 import { describeRow, type RowSource } from '@/formatting/listDescriptions';
+import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/locales/i18n';
+import type { ThemeColors } from '@/theme/colors';
+import { memoizeStyle } from '@/theme/memoizeStyle';
 
 import { type SwipeAction, SwipeableRow } from '../ui/SwipeableRow';
 import { Touchable } from '../ui/Touchable';
-import { AssignmentSummary } from './AssignmentSummary';
+import { AssignmentSummary, SUMMARY_LAYOUT } from './AssignmentSummary';
 import { TickCheckbox } from './TickCheckbox';
 
 /** Each takes the id of the row's assignment. */
@@ -18,18 +21,29 @@ interface AssignmentRowProps extends RowSource {
   handlers: RowHandlers;
 }
 
-function getSurfaceClass({ status, type }: Assignment): string {
-  if (status === 'open' && type === 'exam') return 'border-accentInk bg-raised';
-  if (status === 'open' && type === 'assessment') return 'border-accentInk bg-page';
-  return 'border-raised bg-page';
+const styles = StyleSheet.create({ summary: { ...SUMMARY_LAYOUT, paddingVertical: 12, paddingRight: 12 } });
+
+const getSurfaceStyle = memoizeStyle((borderColor: string, backgroundColor: string) => ({
+  flexDirection: 'row',
+  borderRadius: 16,
+  borderWidth: 1,
+  borderColor,
+  backgroundColor,
+}));
+
+function pickSurfaceStyle({ status, type }: Assignment, colors: ThemeColors): ViewStyle {
+  if (status === 'open' && type === 'exam') return getSurfaceStyle(colors.accentInk, colors.raised);
+  if (status === 'open' && type === 'assessment') return getSurfaceStyle(colors.accentInk, colors.page);
+  return getSurfaceStyle(colors.raised, colors.page);
 }
 
-/** Calls no hook, not even for translation: rows mount by the dozen, so the list subscribes for all of them. */
+/** Does not read the store: rows mount by the dozen, so the list subscribes for all of them. */
 export const AssignmentRow = memo(function AssignmentRow({
   isExiting,
   handlers,
   ...source
 }: AssignmentRowProps): ReactNode {
+  const { colors } = useTheme();
   const { assignment, subject } = source;
   const { id, title } = assignment;
   const isCompleted = assignment.status === 'completed';
@@ -47,25 +61,29 @@ export const AssignmentRow = memo(function AssignmentRow({
   };
 
   return (
-    <SwipeableRow itemId={id} leftSwipe={deleteAction} rightSwipe={toggleAction} isExiting={isExiting}>
-      <View className={`flex-row rounded-row border ${getSurfaceClass(assignment)}`}>
-        <TickCheckbox assignment={assignment} label={t('assignments.tick', { title })} />
-        <Touchable
-          label={text.spokenLabel}
-          onPress={() => handlers.onOpen(id)}
-          onLongPress={() => handlers.onShowActions(id)}
-          accessibilityActions={[
-            { name: 'quickActions', label: t('quickActions.open') },
-            { name: 'delete', label: deleteAction.label },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? handlers.onDelete(id) : handlers.onShowActions(id)
-          }
-          className="flex-1 gap-0.5 py-3 pr-3"
-        >
-          <AssignmentSummary assignment={assignment} subjectColor={subject?.color} text={text} />
-        </Touchable>
-      </View>
+    <SwipeableRow
+      itemId={id}
+      leftSwipe={deleteAction}
+      rightSwipe={toggleAction}
+      isExiting={isExiting}
+      style={pickSurfaceStyle(assignment, colors)}
+    >
+      <TickCheckbox assignment={assignment} label={t('assignments.tick', { title })} />
+      <Touchable
+        label={text.spokenLabel}
+        onPress={() => handlers.onOpen(id)}
+        onLongPress={() => handlers.onShowActions(id)}
+        accessibilityActions={[
+          { name: 'quickActions', label: t('quickActions.open') },
+          { name: 'delete', label: deleteAction.label },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' ? handlers.onDelete(id) : handlers.onShowActions(id)
+        }
+        style={styles.summary}
+      >
+        <AssignmentSummary assignment={assignment} subjectColor={subject?.color} text={text} />
+      </Touchable>
     </SwipeableRow>
   );
 });

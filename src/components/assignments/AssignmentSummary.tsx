@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Assignment } from '@/domain/schema';
 import type { RowText } from '@/formatting/listDescriptions';
 
+import { ColorDot } from '../ui/ColorDot';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Countdown } from './Countdown';
@@ -11,21 +12,24 @@ import { Countdown } from './Countdown';
 /** On a narrow screen, a longer title pushes the countdown onto its own line. */
 const MAX_SHORT_TITLE_LENGTH = 32;
 
-// Rows mount by the dozen, so their views skip NativeWind's wrapper.
+/** The style of the view that holds an `AssignmentSummary`. */
+export const SUMMARY_LAYOUT: ViewStyle = {
+  flex: 1,
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+  columnGap: 6,
+};
+
 const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 6,
-  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   longTitle: { minWidth: 180 },
   completedTitle: { textDecorationLine: 'line-through' },
-  detailLine: { flexDirection: 'row', gap: 6 },
-  dot: { marginTop: 4, width: 10, height: 10, borderRadius: 5 },
+  detailLine: { width: '100%', marginTop: 2, flexDirection: 'row', gap: 6 },
+  dot: { marginTop: 4 },
   details: { flex: 1 },
+  dueStep: { width: '100%', marginTop: 2 },
 });
 
 interface AssignmentSummaryProps {
@@ -42,25 +46,23 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
 
   return (
     <>
-      <View cssInterop={false} style={styles.titleLine}>
-        {type === 'exam' && <Icon name="school" size={18} tone={typeTone} />}
-        {type === 'assessment' && <Icon name="school-outline" size={18} tone={typeTone} />}
-        <Text
-          weight="semibold"
-          tone={isCompleted ? 'muted' : 'ink'}
-          numberOfLines={3}
-          style={[
-            styles.title,
-            title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle,
-            isCompleted && styles.completedTitle,
-          ]}
-        >
-          {title}
-        </Text>
-        {!isCompleted && <Countdown assignment={assignment} />}
-      </View>
+      {type === 'exam' && <Icon name="school" size={18} tone={typeTone} />}
+      {type === 'assessment' && <Icon name="school-outline" size={18} tone={typeTone} />}
+      <Text
+        weight="semibold"
+        tone={isCompleted ? 'muted' : 'ink'}
+        numberOfLines={3}
+        style={[
+          styles.title,
+          title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle,
+          isCompleted && styles.completedTitle,
+        ]}
+      >
+        {title}
+      </Text>
+      {!isCompleted && <Countdown assignment={assignment} />}
       <View cssInterop={false} style={styles.detailLine}>
-        <View cssInterop={false} style={[styles.dot, { backgroundColor: subjectColor }]} />
+        {subjectColor && <ColorDot color={subjectColor} style={styles.dot} />}
         <Text variant="caption" tone="muted" style={styles.details}>
           {text.details}
         </Text>
@@ -75,7 +77,7 @@ export function AssignmentSummary({ assignment, subjectColor, text }: Assignment
         )}
       </View>
       {text.dueStep !== null && (
-        <Text variant="caption" weight="semibold" tone="accentInk" numberOfLines={2}>
+        <Text variant="caption" weight="semibold" tone="accentInk" numberOfLines={2} style={styles.dueStep}>
           {text.dueStep}
         </Text>
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { Icon } from '../ui/Icon';
 
@@ -7,6 +8,12 @@ const ICONS = {
   done: { name: 'checkmark-circle', tone: 'success' },
 } as const;
 
-export function DayStatusIcon({ status }: { status: keyof typeof ICONS }): ReactNode {
-  return <Icon {...ICONS[status]} size={14} />;
+export function DayStatusIcon({
+  status,
+  style,
+}: {
+  status: keyof typeof ICONS;
+  style?: TextStyle;
+}): ReactNode {
+  return <Icon {...ICONS[status]} size={14} style={style} />;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { describeRow, type RowSource } from '@/formatting/listDescriptions';
 
-import { AssignmentSummary } from '../assignments/AssignmentSummary';
+import { AssignmentSummary, SUMMARY_LAYOUT } from '../assignments/AssignmentSummary';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -33,7 +33,7 @@ export const CatchUpRow = memo(function CatchUpRow({
         size={24}
         tone={isSelected ? 'accentInk' : 'controlOutline'}
       />
-      <View className="flex-1 gap-0.5">
+      <View style={SUMMARY_LAYOUT}>
         <AssignmentSummary assignment={assignment} subjectColor={subject?.color} text={text} />
       </View>
     </Touchable>

@@ -3,25 +3,30 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useTheme } from '@/hooks/useTheme';
+import { memoizeStyle } from '@/theme/memoizeStyle';
 
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// A screen mounts many chips, so their inner views skip NativeWind's wrapper.
 const styles = StyleSheet.create({
-  pill: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    borderRadius: 9999,
-    paddingHorizontal: 12,
-  },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
   text: { flexShrink: 1 },
 });
+
+const getPillStyle = memoizeStyle((backgroundColor: string) => ({
+  minHeight: 36,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: 6,
+  borderRadius: 9999,
+  paddingHorizontal: 12,
+  backgroundColor,
+}));
+
+const getOutlineStyle = memoizeStyle((borderColor: string) => ({ borderWidth: 1, borderColor }));
 
 interface ChipProps {
   text: string;
@@ -57,14 +62,15 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-expanded={isExpanded}
       onPress={onPress}
-      className="max-w-full justify-center py-1"
+      style={styles.target}
     >
-      <View
-        cssInterop={false}
-        style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.raised }]}
-      >
+      <View cssInterop={false} style={getPillStyle(isSelected ? colors.accent : colors.raised)}>
         {dotColor && (
-          <ColorDot color={dotColor} size={12} outlineColor={isSelected ? colors.onAccent : colors.raised} />
+          <ColorDot
+            color={dotColor}
+            size={12}
+            style={getOutlineStyle(isSelected ? colors.onAccent : colors.raised)}
+          />
         )}
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="detail" tone={tone} numberOfLines={1} style={styles.text}>

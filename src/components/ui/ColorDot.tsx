@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+
+import { memoizeStyle } from '@/theme/memoizeStyle';
+
+const getDotStyle = memoizeStyle((backgroundColor: string, size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  backgroundColor,
+}));
 
 interface ColorDotProps {
   color: string;
   size?: number;
-  outlineColor?: string;
+  style?: ViewStyle;
 }
 
-export function ColorDot({ color, size = 10, outlineColor }: ColorDotProps): ReactNode {
-  const outline = outlineColor && { borderWidth: 1, borderColor: outlineColor };
-  return (
-    <View
-      cssInterop={false}
-      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color, ...outline }}
-    />
-  );
+export function ColorDot({ color, size = 10, style }: ColorDotProps): ReactNode {
+  return <View cssInterop={false} style={[getDotStyle(color, size), style]} />;
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -30,6 +30,7 @@ interface SwipeableRowProps {
   rightSwipe?: SwipeAction;
   /** Fades the row out while the rows below it move up. */
   isExiting?: boolean;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
@@ -39,6 +40,7 @@ function SwipeUnderlay({ action, isRightSwipe }: { action: SwipeAction; isRightS
     <View
       aria-hidden
       className={`absolute inset-0 flex-row items-center gap-2 rounded-row px-4 ${sideClass}`}
+      style={{ marginBottom: ROW_GAP }}
     >
       <Icon name={action.icon} tone="onAccent" />
       <Text variant="detail" weight="semibold" tone="onAccent">
@@ -48,15 +50,16 @@ function SwipeUnderlay({ action, isRightSwipe }: { action: SwipeAction; isRightS
   );
 }
 
-/** Runs an action when the row is released past a threshold. It never stays open. */
+/** The whole content of a list cell. It runs an action when released past a threshold, and never stays open. */
 export function SwipeableRow({
   itemId,
   leftSwipe,
   rightSwipe,
   isExiting = false,
+  style,
   children,
 }: SwipeableRowProps): ReactNode {
-  const containerRef = useRef<View>(null);
+  const rowRef = useRef<View>(null);
   const offset = useSharedValue(0);
   const swipedItemId = useSharedValue(itemId);
   const collapsedHeight = useSharedValue(0);
@@ -88,24 +91,26 @@ export function SwipeableRow({
 
   useEffect(() => {
     if (!isExiting) return undefined;
-    collapsedHeight.set(withTiming(containerRef.current?.offsetHeight ?? 0, TRANSITION));
+    collapsedHeight.set(withTiming(rowRef.current?.offsetHeight ?? 0, TRANSITION));
     return () => collapsedHeight.set(0);
   }, [collapsedHeight, isExiting]);
 
-  const rowStyle = useAnimatedStyle(() => ({
+  const motionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
     marginBottom: ROW_GAP - collapsedHeight.get(),
     opacity: Math.max(0, 1 - collapsedHeight.get() / FADE_DISTANCE),
   }));
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View ref={containerRef} cssInterop={false} collapsable={false}>
-        {direction !== 0 && revealedAction && (
-          <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
-        )}
-        <Animated.View style={rowStyle}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      {direction !== 0 && revealedAction && (
+        <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
+      )}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View ref={rowRef} style={[style, motionStyle]}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 }

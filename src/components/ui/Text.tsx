@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  StyleSheet,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { memoizeStyle } from '@/theme/memoizeStyle';
 import { FONT_FAMILIES, MAX_TITLE_SCALE, TEXT_SIZES } from '@/theme/typography';
 
 type Variant = keyof typeof TEXT_SIZES;
@@ -22,16 +18,14 @@ const DEFAULT_WEIGHTS: Record<Variant, Weight> = {
   caption: 'regular',
 };
 
-const styleCache: Record<string, TextStyle> = {};
-
-/** Cached, because NativeWind resolves a component's classes again whenever its `style` changes identity. */
-function getTextStyle(variant: Variant, weight: Weight, color: string): TextStyle {
-  const key = `${variant} ${weight} ${color}`;
-  styleCache[key] ??= StyleSheet.create({
-    text: { ...TEXT_SIZES[variant], fontFamily: FONT_FAMILIES[weight], color, minWidth: 0, maxWidth: '100%' },
-  }).text;
-  return styleCache[key];
-}
+// NativeWind resolves a component's classes again whenever its `style` changes identity.
+const getTextStyle = memoizeStyle((variant: Variant, weight: Weight, color: string) => ({
+  ...TEXT_SIZES[variant],
+  fontFamily: FONT_FAMILIES[weight],
+  color,
+  minWidth: 0,
+  maxWidth: '100%',
+}));
 
 interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -49,7 +43,6 @@ export function Text({
   const textStyle = getTextStyle(variant, weight, useTheme().colors[tone]);
   return (
     <NativeText
-      // NativeWind's wrapper costs a component and six hooks on a phone.
       cssInterop={props.className !== undefined}
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       style={style ? [textStyle, style] : textStyle}
