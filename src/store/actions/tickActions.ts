@@ -2,13 +2,15 @@ import { toggleItem } from '@/domain/collections';
 import { TICK_HOLD_MS, TRANSITION } from '@/theme/motion';
 
 import type { StoreContext } from '../context';
-import type { TickHold } from '../state';
 import { getActiveTickHold } from '../tickHold';
 import { createTimer } from '../timer';
 import type { AssignmentActions } from './assignmentActions';
 
 export interface TickActions {
-  /** Completes or reopens at once, while lists keep the row in place for a moment. Each tick restarts that moment. */
+  /**
+   * Shows the tick at once, and completes or reopens in the next task. Lists keep the row in place for a moment,
+   * which each tick restarts.
+   */
   tickAssignment(id: string): void;
 }
 
@@ -17,32 +19,52 @@ export function createTickActions(
   { toggleCompleted }: AssignmentActions,
 ): TickActions {
   const timer = createTimer(services.clock);
+  const unwrittenIds: string[] = [];
 
-  function startExit(hold: TickHold): void {
-    store.setState({ tickHold: { ...hold, isExiting: true } });
+  function startExit(): void {
+    const hold = getActiveTickHold(store.getState());
+    store.setState({ tickHold: hold && { ...hold, isExiting: true } });
     timer.start(() => store.setState({ tickHold: null }), TRANSITION.duration);
   }
 
+  function writeTick(id: string): void {
+    const hold = getActiveTickHold(store.getState());
+    if (!hold) return toggleCompleted(id);
+    // The hold stays active during the write, so that no list sees the new table and schedules a render.
+    store.setState({ tickHold: { ...hold, storedAssignments: null } });
+    toggleCompleted(id);
+
+    const storedAssignments = store.getState().tables.assignments;
+    const wasRefused = storedAssignments === hold.storedAssignments;
+    const toggledIds = wasRefused ? toggleItem(hold.toggledIds, id) : hold.toggledIds;
+    store.setState({ tickHold: { ...hold, storedAssignments, toggledIds } });
+  }
+
+  function writeTicks(): void {
+    for (const id of unwrittenIds.splice(0)) writeTick(id);
+  }
+
+  // Android suspends timers in the background.
+  store.subscribe(({ isForeground }) => {
+    if (!isForeground) writeTicks();
+  });
+
   return {
     tickAssignment(id) {
-      const before = store.getState();
-      const activeHold = getActiveTickHold(before);
+      const state = store.getState();
+      const activeHold = getActiveTickHold(state);
       const extendedHold = activeHold?.isExiting ? null : activeHold;
-      const pendingHold = {
-        listedAssignments: extendedHold?.listedAssignments ?? before.tables.assignments,
-        storedAssignments: null,
-        toggledIds: toggleItem(extendedHold?.toggledIds ?? [], id),
-        isExiting: false,
-      };
-      // The hold starts before the write, so that no list sees the new table and schedules a render.
-      store.setState({ tickHold: pendingHold });
-      toggleCompleted(id);
-
-      const storedAssignments = store.getState().tables.assignments;
-      if (storedAssignments === before.tables.assignments) return store.setState({ tickHold: activeHold });
-      const tickHold = { ...pendingHold, storedAssignments };
-      store.setState({ tickHold });
-      timer.start(() => startExit(tickHold), TICK_HOLD_MS);
+      unwrittenIds.push(id);
+      store.setState({
+        tickHold: {
+          listedAssignments: extendedHold?.listedAssignments ?? state.tables.assignments,
+          storedAssignments: state.tables.assignments,
+          toggledIds: toggleItem(extendedHold?.toggledIds ?? [], id),
+          isExiting: false,
+        },
+      });
+      services.clock.setTimeout(writeTicks, 0);
+      timer.start(startExit, TICK_HOLD_MS);
     },
   };
 }
