@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isOccurrence } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
+import { t } from '@/locales/i18n';
 
 import { FormTextField } from '../ui/FormTextField';
 import { LinkedMarkRow, PriorityRow, RemindersRow, TypeRow } from './DetailRows';
@@ -21,12 +21,11 @@ interface AssignmentFieldsProps {
   isNew: boolean;
 }
 
-/** Memoised, because `useForm` renders the screen again after mounting and when `isDirty` changes. */
+/** Memoised, because the editor renders again when `isDirty` changes. */
 export const AssignmentFields = memo(function AssignmentFields({
   original,
   isNew,
 }: AssignmentFieldsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       {!isNew && original?.status !== 'open' && <StatusLine assignment={original} />}
