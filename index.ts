@@ -13,8 +13,10 @@ import { devicePhotos } from '@/services/photos/devicePhotos';
 import { createDeviceScheduler } from '@/services/scheduler/deviceScheduler';
 import { createDeviceSystem } from '@/services/system/deviceSystem';
 import { startPlanner } from '@/store/planner';
+import { preloadFonts } from '@/theme/fonts';
 
 void preventAutoHideAsync();
+preloadFonts();
 
 // Android can remount the root component in a running process, and the store must have only one writer.
 const planner = startPlanner({

@@ -8,6 +8,7 @@ import { InteractionManager } from 'react-native';
 
 import { App } from '@/app/App';
 import { startPlanner } from '@/store/planner';
+import { preloadFonts } from '@/theme/fonts';
 
 import { addClickTimestamps } from './preview/addClickTimestamps';
 import { cancelClickAfterDrag } from './preview/cancelClickAfterDrag';
@@ -23,6 +24,8 @@ import { browserPhotos } from './standIns/browserPhotos';
 import { createBrowserScheduler } from './standIns/browserScheduler';
 import { createBrowserSystem } from './standIns/browserSystem';
 import { createMemoryErrorLog } from './standIns/memoryErrorLog';
+
+preloadFonts();
 
 const clock = createBrowserClock();
 const scheduler = createBrowserScheduler(clock);

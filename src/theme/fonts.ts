@@ -3,7 +3,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
-import type { FontSource } from 'expo-font';
+import { type FontSource, loadAsync } from 'expo-font';
 
 import { FONT_FAMILIES } from './typography';
 
@@ -13,3 +13,8 @@ export const FONT_ASSETS: Record<string, FontSource> = {
   [FONT_FAMILIES.bold]: Poppins_700Bold,
   ...Ionicons.font,
 };
+
+/** Lets the fonts load while the planner starts. `App` waits for them, and handles a failure. */
+export function preloadFonts(): void {
+  loadAsync(FONT_ASSETS).catch(() => undefined);
+}
