@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AssignmentList } from '@/components/assignments/AssignmentList';
@@ -18,13 +17,13 @@ import { useToday } from '@/hooks/useClock';
 import { useGroupingTimestamp } from '@/hooks/useGroupingTimestamp';
 import { useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useSubjects } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 import { getListedAssignments } from '@/store/tickHold';
 
 /** The rows that fit under the month grid on a phone. */
 const VISIBLE_ROW_COUNT = 4;
 
 export function CalendarScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -52,7 +51,8 @@ export function CalendarScreen(): ReactNode {
     <Screen isTab isScrollable={false}>
       <AssignmentList
         items={items}
-        initialItemCount={VISIBLE_ROW_COUNT}
+        selection={selectedDate}
+        visibleItemCount={VISIBLE_ROW_COUNT}
         header={
           <>
             <MonthSwitcher date={selectedDate} onChange={setPickedDate} />

@@ -4,29 +4,32 @@ import { type FlatList, Keyboard } from 'react-native';
 
 import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
 import { useActions } from '@/hooks/usePlanner';
+import { type IdleSlot, useRecycledItems } from '@/hooks/useRecycledItems';
 import { useRowSource } from '@/hooks/useRowSource';
 
 import { playHapticFeedback } from '../ui/haptics';
 import { List } from '../ui/List';
 import { AssignmentRow, type RowHandlers } from './AssignmentRow';
 import { QuickActions, type QuickActionsTarget } from './QuickActions';
+import { RecyclingCell } from './RecyclingCell';
 
 interface AssignmentListProps {
   items: ListItem[];
-  /** How many items the first frame has. The rest follow. */
-  initialItemCount: number;
-  getItemKey?: (item: ListItem) => string;
+  /** Identifies the filter or the day that selects `items`. */
+  selection: string;
+  /** How many items the first frame of a selection has. The rest follow. */
+  visibleItemCount: number;
   /** The assignments whose rows are about to be removed from `items`. */
   exitingIds?: string[];
   header?: ReactElement | null;
   renderSectionItem?: (item: SectionItem) => ReactElement;
-  ref?: Ref<FlatList<ListItem>>;
+  ref?: Ref<FlatList>;
 }
 
 export function AssignmentList({
   items,
-  initialItemCount,
-  getItemKey,
+  selection,
+  visibleItemCount,
   exitingIds,
   header,
   renderSectionItem,
@@ -35,6 +38,7 @@ export function AssignmentList({
   const navigation = useNavigation();
   const actions = useActions();
   const getRowSource = useRowSource();
+  const recycledItems = useRecycledItems(items, selection, visibleItemCount);
   const [actionsTarget, setActionsTarget] = useState<QuickActionsTarget | null>(null);
 
   const handlers = useMemo<RowHandlers>(
@@ -57,7 +61,8 @@ export function AssignmentList({
     [actions, navigation],
   );
 
-  function renderItem({ item }: { item: ListItem }): ReactElement | null {
+  function renderItem({ item }: { item: ListItem | IdleSlot }): ReactElement | null {
+    if (item.kind === 'idleSlot') return null;
     if (item.kind !== 'assignment') return renderSectionItem?.(item) ?? null;
     return (
       <AssignmentRow
@@ -72,9 +77,9 @@ export function AssignmentList({
     <>
       <List
         ref={ref}
-        data={items}
-        initialNumToRender={initialItemCount}
-        keyExtractor={getItemKey}
+        data={recycledItems}
+        initialNumToRender={visibleItemCount}
+        CellRendererComponent={RecyclingCell}
         renderItem={renderItem}
         ListHeaderComponent={header}
         onScrollBeginDrag={Keyboard.dismiss}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { type AssignmentFilter, isFilterActive } from '@/domain/assignments/filtering';
-import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
+import type { SectionItem } from '@/domain/assignments/listItems';
 import { useAssignmentList } from '@/hooks/useAssignmentList';
 import { usePlannerState } from '@/hooks/usePlanner';
-import { SCREEN_ITEM_COUNT, useRecycledItems } from '@/hooks/useRecycledItems';
+import { t } from '@/locales/i18n';
 import { getExitingIds } from '@/store/tickHold';
 
 import { Disclosure } from '../ui/Disclosure';
@@ -15,6 +14,9 @@ import { AssignmentList } from './AssignmentList';
 import { AssignmentsEmptyState, type EmptyStateHandlers } from './AssignmentsEmptyState';
 import { GestureHint } from './GestureHint';
 import { GroupHeader } from './GroupHeader';
+
+/** The headers and rows that fill a phone's screen. */
+const VISIBLE_ITEM_COUNT = 9;
 
 interface GroupedAssignmentsProps extends EmptyStateHandlers {
   filter: AssignmentFilter;
@@ -26,11 +28,9 @@ export function GroupedAssignments({
   query,
   ...emptyStateHandlers
 }: GroupedAssignmentsProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const listRef = useRef<FlatList<ListItem>>(null);
+  const listRef = useRef<FlatList>(null);
   const { items, emptyReason, toggleExpanded } = useAssignmentList(filter, query);
-  const recycledItems = useRecycledItems(items, filter);
   const exitingIds = usePlannerState(getExitingIds);
   const openCatchUp = useCallback(() => navigation.navigate('CatchUp', { filter }), [navigation, filter]);
 
@@ -70,8 +70,9 @@ export function GroupedAssignments({
   return (
     <AssignmentList
       ref={listRef}
-      {...recycledItems}
-      initialItemCount={SCREEN_ITEM_COUNT}
+      items={items}
+      selection={JSON.stringify([filter, query])}
+      visibleItemCount={VISIBLE_ITEM_COUNT}
       exitingIds={exitingIds}
       header={renderHeader()}
       renderSectionItem={renderSectionItem}

@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react';
+import { type CellRendererProps, StyleSheet, View } from 'react-native';
+
+import type { ListItem } from '@/domain/assignments/listItems';
+import type { IdleSlot } from '@/hooks/useRecycledItems';
+
+const styles = StyleSheet.create({ idle: { display: 'none' } });
+
+/** A list cell that hides its previous row while its slot is idle, because unmounting a row is expensive. */
+export function RecyclingCell({
+  item,
+  style,
+  onLayout,
+  onFocusCapture,
+  children,
+}: CellRendererProps<ListItem | IdleSlot>): ReactNode {
+  const isIdle = item.kind === 'idleSlot';
+  const [content, setContent] = useState(children);
+  if (!isIdle && content !== children) setContent(children);
+
+  return (
+    <View
+      cssInterop={false}
+      style={isIdle ? styles.idle : style}
+      onLayout={onLayout}
+      onFocusCapture={onFocusCapture}
+    >
+      {content}
+    </View>
+  );
+}
