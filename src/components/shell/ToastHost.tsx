@@ -1,11 +1,11 @@
 import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, usePlannerState, useServices } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 import type { PlannerState } from '@/store/state';
 import type { UndoEntry } from '@/store/undoStack';
 import { FLOATING_SHADOW } from '@/theme/colors';
@@ -55,7 +55,6 @@ function ToastMessage({
 }
 
 const UndoMessage = memo(function UndoMessage({ entry: { label } }: { entry: UndoEntry }): ReactNode {
-  const { t } = useTranslation();
   const { undoLastAction } = useActions();
   const message =
     'message' in label
@@ -73,7 +72,6 @@ const UndoMessage = memo(function UndoMessage({ entry: { label } }: { entry: Und
 });
 
 function NoticeMessage({ message }: { message: string }): ReactNode {
-  const { t } = useTranslation();
   const { system } = useServices();
   const hasSettingsLink = usePlannerState((state) => state.noticeLink === 'systemSettings');
   return (
@@ -92,7 +90,6 @@ function NoticeMessage({ message }: { message: string }): ReactNode {
 
 /** The library shows one toast at a time, so the messages are stacked inside one and none replaces Undo. */
 function ToastStack({ onResize }: { onResize: (height: number) => void }): ReactNode {
-  const { t } = useTranslation();
   const notice = useDeferredState((state) => state.notice);
   const hasSaveFailed = usePlannerState((state) => state.hasSaveFailed);
   const unlockedKey = usePlannerState((state) => state.pendingUnlocks[0]);
@@ -114,25 +111,7 @@ function ToastStack({ onResize }: { onResize: (height: number) => void }): React
   );
 }
 
-function ToastVisibility(): ReactNode {
-  const isVisible = useDeferredState(
-    (state) =>
-      state.hasSaveFailed ||
-      state.notice !== null ||
-      state.undoStack.length > 0 ||
-      state.pendingUnlocks.length > 0,
-  );
-
-  useEffect(() => {
-    if (isVisible) Toast.show({});
-    else Toast.hide();
-  }, [isVisible]);
-
-  return null;
-}
-
-/** The store decides what shows and for how long. The library slides it in. */
-export function ToastHost(): ReactNode {
+const ToastLayer = memo(function ToastLayer(): ReactNode {
   const [stackHeight, setStackHeight] = useState(0);
   const duration = useReducedMotion() ? 0 : TRANSITION.duration;
 
@@ -149,7 +128,27 @@ export function ToastHost(): ReactNode {
         avoidKeyboard={false}
         bottomOffset={0}
       />
-      <ToastVisibility />
     </ToastPositioner>
   );
+});
+
+/** The store decides what shows and for how long. The library, loaded for the first toast, slides it in. */
+export function ToastHost(): ReactNode {
+  const isVisible = useDeferredState(
+    (state) =>
+      state.hasSaveFailed ||
+      state.notice !== null ||
+      state.undoStack.length > 0 ||
+      state.pendingUnlocks.length > 0,
+  );
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    Toast.show({});
+    return () => Toast.hide();
+  }, [isVisible]);
+
+  return isMounted && <ToastLayer />;
 }
