@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { indexForSearch } from '@/domain/assignments/search';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { usePlanner } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
 import { TextInput } from '../ui/TextInput';
@@ -15,8 +17,14 @@ interface SearchBarProps {
 }
 
 export function SearchBar({ query, onChange, onClose }: SearchBarProps): ReactNode {
-  const { t } = useTranslation();
   useAndroidBack(onClose, useIsFocused());
+  const { store, services } = usePlanner();
+
+  // This runs while the keyboard opens.
+  useEffect(() => {
+    services.clock.runWhenIdle(() => indexForSearch(store.getState().tables.assignments));
+  }, [services, store]);
+
   return (
     <View className="flex-row items-center gap-2 px-4 py-1">
       <TextInput

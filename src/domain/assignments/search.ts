@@ -17,6 +17,17 @@ function normalizeText(text: string): string {
   return foldText(text.replace(APOSTROPHES, '').replace(DASHES, '-'));
 }
 
+const getSearchText = memoize<Assignment, string>(
+  ({ title, notes, steps = [] }) =>
+    normalizeText([title, notes, ...steps.map((step) => step.title)].join('\n')),
+  new WeakMap(),
+);
+
+/** Normalises each row's text ahead of the first keystroke. */
+export function indexForSearch(assignments: Assignment[]): void {
+  for (const assignment of assignments) getSearchText(assignment);
+}
+
 function splitWords(text: string): string[] {
   return normalizeText(text).split(WORD_SEPARATORS).filter(Boolean);
 }
@@ -31,6 +42,7 @@ export function searchAssignments(assignments: Assignment[], query: string, labe
   const terms = splitWords(query);
   if (terms.length === 0) return assignments;
   const splitDetail = memoize(splitWords);
+  const normalizeName = memoize(normalizeText);
 
   function matchesDetails(assignment: Assignment, term: string): boolean {
     return labels
@@ -38,11 +50,13 @@ export function searchAssignments(assignments: Assignment[], query: string, labe
       .some((detail) => splitDetail(detail).some((word) => matchesDetailWord(term, word)));
   }
 
-  return assignments.filter((assignment) => {
-    const { title, notes, steps = [] } = assignment;
-    const text = normalizeText(
-      [title, notes, labels.getSubjectName(assignment), ...steps.map((step) => step.title)].join('\n'),
+  function matchesTerm(assignment: Assignment, term: string): boolean {
+    return (
+      getSearchText(assignment).includes(term) ||
+      normalizeName(labels.getSubjectName(assignment)).includes(term) ||
+      matchesDetails(assignment, term)
     );
-    return terms.every((term) => text.includes(term) || matchesDetails(assignment, term));
-  });
+  }
+
+  return assignments.filter((assignment) => terms.every((term) => matchesTerm(assignment, term)));
 }
