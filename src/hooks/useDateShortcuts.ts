@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { addDays } from '@/domain/dates';
 import { listLessonDates } from '@/domain/lessons';
 import { describeLesson } from '@/formatting/lessonDescriptions';
+import { t } from '@/locales/i18n';
 
 import { useToday } from './useClock';
 import { useFormatter } from './usePlanner';
@@ -22,7 +21,6 @@ interface DateShortcut {
 
 /** The next two lessons of the subject, if it has lesson days, then today, tomorrow and next week. */
 export function useDateShortcuts(subjectId?: string | null): DateShortcut[] {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const lessonShortcuts = listLessonDates(useSubject(subjectId), today, 2).map((date, index) => {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { type ForecastSource, listForecastEntries } from '@/domain/reminders/forecast';
 import { isAfterDeadline } from '@/domain/reminders/reminderTimes';
 import { joinDetails } from '@/formatting/descriptions';
+import { t } from '@/locales/i18n';
 
 import { useNow } from './useClock';
 import { useFormatter, useServices, useTable } from './usePlanner';
@@ -18,7 +17,6 @@ interface ReminderForecast {
 
 /** When the student will first hear about this work, summary included, or why they will not. */
 export function useReminderForecast(source: ForecastSource): ReminderForecast {
-  const { t } = useTranslation();
   const { formatMoment } = useFormatter();
   const { system } = useServices();
   const problem = useReminderProblem();

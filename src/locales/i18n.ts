@@ -1,7 +1,5 @@
 import { createInstance } from 'i18next';
 
-import { memoize } from '@/domain/collections';
-
 import { en } from './en';
 
 declare module 'i18next' {
@@ -23,8 +21,14 @@ void i18n.init({
 type Translate = (key: string, options?: object) => string;
 
 const translate = i18n.t as Translate;
-const translateKey = memoize((key: string) => translate(key));
+const translations: Record<string, string> = {};
 
-/** For code outside React, and for list rows. The language never changes, so strings without values are cached. */
-export const t = ((key: string, options?: object) =>
-  options ? translate(key, options) : translateKey(key)) as typeof i18n.t;
+/**
+ * For code outside React, and for the kit and the assignment screens, which mount too often for a hook in each
+ * component. The language never changes, so strings are cached unless their values are text, which is unbounded.
+ */
+export const t = ((key: string, options?: object) => {
+  if (!options) return (translations[key] ??= translate(key));
+  if (Object.values(options).some((value) => typeof value !== 'number')) return translate(key, options);
+  return (translations[key + JSON.stringify(options)] ??= translate(key, options));
+}) as typeof i18n.t;

@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { t } from '@/locales/i18n';
 
 import { AssignmentsScreen } from '../screens/AssignmentsScreen';
 import { CalendarScreen } from '../screens/CalendarScreen';
@@ -19,7 +19,6 @@ const NARROW_SCREEN_WIDTH = 360;
 const Tabs = createBottomTabNavigator<TabParams>();
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const gutterClass = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'px-1' : 'px-4';
   return (
     <View

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActiveFilterNote } from '@/components/assignments/ActiveFilterNote';
 import { FilterChips } from '@/components/assignments/FilterChips';
@@ -14,11 +13,11 @@ import { Screen } from '@/components/ui/Screen';
 import { EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
 import { useAssignmentFilter } from '@/hooks/useAssignmentFilter';
 import { usePlannerState } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import type { TabParams } from '../navigation/routes';
 
 export function AssignmentsScreen({ route }: BottomTabScreenProps<TabParams, 'Assignments'>): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasAssignments = usePlannerState((state) => state.tables.assignments.length > 0);
   const [filter, updateFilter] = useAssignmentFilter();

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listOpenFollowingOccurrences, SERIES_SCOPES, type SeriesScope } from '@/domain/assignments/series';
 import type { Assignment } from '@/domain/schema';
 import { findById } from '@/domain/tables';
 import { describeLostOverrides } from '@/formatting/repeatDescriptions';
 import { useFormatter, useTable } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -17,7 +17,6 @@ interface DeleteProps {
 }
 
 function DeleteDialog({ assignment, onDelete, onClose }: DeleteProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const series = findById(useTable('series'), assignment.seriesId);
   const following = listOpenFollowingOccurrences(useTable('assignments'), assignment);
@@ -51,7 +50,6 @@ function DeleteDialog({ assignment, onDelete, onClose }: DeleteProps & { onClose
 }
 
 export function DeleteAssignmentButton(props: DeleteProps): ReactNode {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

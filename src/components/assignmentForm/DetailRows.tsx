@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { findLinkedMark } from '@/domain/markLinks';
 import { getMarkPercent } from '@/domain/marks';
@@ -9,6 +8,7 @@ import { type Assignment, ASSIGNMENT_TYPES, PRIORITIES } from '@/domain/schema';
 import { joinDetails } from '@/formatting/descriptions';
 import { useFormatter, usePlannerState } from '@/hooks/usePlanner';
 import { useReminderForecast } from '@/hooks/useReminderForecast';
+import { t } from '@/locales/i18n';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
@@ -53,7 +53,6 @@ function ChoiceRow<Value>({
 }
 
 export function TypeRow(): ReactNode {
-  const { t } = useTranslation();
   const [type, setType] = useDraftField('type');
   return (
     <ChoiceRow
@@ -68,7 +67,6 @@ export function TypeRow(): ReactNode {
 }
 
 export function PriorityRow(): ReactNode {
-  const { t } = useTranslation();
   const [priority, setPriority] = useDraftField('priority');
   return (
     <ChoiceRow
@@ -83,7 +81,6 @@ export function PriorityRow(): ReactNode {
 }
 
 function RemindersSheet({ original, onClose }: { original?: Assignment; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const form = useFormContext();
   return (
     <Sheet
@@ -100,7 +97,6 @@ function RemindersSheet({ original, onClose }: { original?: Assignment; onClose:
 }
 
 export function RemindersRow({ original }: { original?: Assignment }): ReactNode {
-  const { t } = useTranslation();
   const { text, isWarning } = useReminderForecast(useDraftReminderSource(original));
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -118,7 +114,6 @@ export function RemindersRow({ original }: { original?: Assignment }): ReactNode
 }
 
 export function LinkedMarkRow({ assignmentId }: { assignmentId: string }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent } = useFormatter();
   const mark = usePlannerState((state) => findLinkedMark(state.tables.marks, assignmentId));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
 import { DateTimeButton } from '../ui/DateTimeButton';
@@ -23,7 +24,6 @@ export function DueButtons({
   onChangeDate,
   onChangeTime,
 }: DueButtonsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       <DateTimeButton

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { alignRepeat } from '@/domain/assignments/recurrence';
+import { t } from '@/locales/i18n';
 
 import { ChipGroup } from '../ui/Chip';
 import { DateShortcutChips } from './DateShortcutChips';
@@ -9,7 +9,6 @@ import { DueButtons } from './DueButtons';
 import { useDraftField } from './useDraftField';
 
 export function DueFields(): ReactNode {
-  const { t } = useTranslation();
   const [subjectId] = useDraftField('subjectId');
   const [dueDate, setDueDate] = useDraftField('dueDate');
   const [dueTime, setDueTime] = useDraftField('dueTime');

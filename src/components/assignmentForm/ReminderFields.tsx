@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '@/domain/schema';
 import { useActions } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { ExtraRemindersField } from '../reminders/ExtraRemindersField';
 import { ForecastList } from '../reminders/ForecastList';
@@ -14,7 +14,6 @@ import { useDraftReminderSource } from './useDraftReminderSource';
 
 /** The offsets, the extra reminders and the snooze, then when each notification will fire. */
 export function ReminderFields({ original }: { original?: Assignment }): ReactNode {
-  const { t } = useTranslation();
   const { removeSnooze } = useActions();
   const [reminderOffsets, setReminderOffsets] = useDraftField('reminderOffsets');
   const [extraReminders, setExtraReminders] = useDraftField('extraReminders');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -11,7 +11,6 @@ import { Text } from '../ui/Text';
 
 /** Says when a completed assignment was finished, or that a missing one was deleted. */
 export function StatusLine({ assignment }: { assignment: Assignment | undefined }): ReactNode {
-  const { t } = useTranslation();
   const { formatMoment } = useFormatter();
   if (!assignment) return <FieldError message={t('assignmentForm.deleted')} />;
   return (

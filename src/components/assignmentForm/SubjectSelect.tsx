@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
 import { describeSubject } from '@/formatting/describeSubject';
 import { describeValidationError } from '@/formatting/descriptions';
 import { useSubject } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { SubjectChips } from '../subjects/SubjectChips';
 import { ChipGroup } from '../ui/Chip';
@@ -15,7 +15,6 @@ import { Sheet } from '../ui/Sheet';
 
 /** One line however many subjects there are. The choices open in a sheet. */
 export function SubjectSelect(): ReactNode {
-  const { t } = useTranslation();
   const { field, fieldState } = useController<AssignmentDraft, 'subjectId'>({ name: 'subjectId' });
   const subject = useSubject(field.value);
   const [isOpen, setIsOpen] = useState(false);

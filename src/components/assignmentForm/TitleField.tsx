@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
 import { describeValidationError } from '@/formatting/descriptions';
+import { t } from '@/locales/i18n';
 import { FONT_FAMILIES, TEXT_SIZES } from '@/theme/typography';
 
 import { FieldError } from '../ui/Field';
@@ -16,7 +16,6 @@ const TITLE_STYLE = {
 };
 
 export function TitleField({ autoFocus }: { autoFocus: boolean }): ReactNode {
-  const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     fieldState,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AssignmentFilter } from '@/domain/assignments/filtering';
 import { describeSubject } from '@/formatting/describeSubject';
 import { joinDetails } from '@/formatting/descriptions';
 import { useSubject } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { DismissibleNote } from './DismissibleNote';
 
@@ -17,7 +17,6 @@ export function ActiveFilterNote({
   filter: AssignmentFilter;
   onClear: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const subject = useSubject(filter.subjectId);
   const conditions = joinDetails([
     filter.isUpNext && t('filter.upNext'),

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listActiveSubjects } from '@/domain/subjects';
 import type { EmptyReason } from '@/hooks/useAssignmentList';
 import { useSubjects } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -19,7 +19,6 @@ export interface EmptyStateHandlers {
 }
 
 function FirstAssignmentPrompt({ onAdd }: Pick<EmptyStateHandlers, 'onAdd'>): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [subject] = listActiveSubjects(useSubjects());
   return (
@@ -61,7 +60,6 @@ export function AssignmentsEmptyState({
   onClearFilter,
   onClearQuery,
 }: EmptyStateHandlers & { reason: EmptyReason }): ReactNode {
-  const { t } = useTranslation();
   if (reason === 'nothingYet') return <FirstAssignmentPrompt onAdd={onAdd} />;
   return (
     <EmptyState

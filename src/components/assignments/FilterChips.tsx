@@ -1,10 +1,10 @@
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type AssignmentFilter, EMPTY_FILTER, isFilterActive } from '@/domain/assignments/filtering';
 import { ASSIGNMENT_TYPES, type AssignmentType, type Subject } from '@/domain/schema';
 import { describeSubject } from '@/formatting/describeSubject';
 import { useFilterSubjects } from '@/hooks/useAssignmentFilter';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipScroller } from '../ui/Chip';
 
@@ -37,7 +37,6 @@ const SubjectFilterChip = memo(function SubjectFilterChip({
 });
 
 export const FilterChips = memo(function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
-  const { t } = useTranslation();
   const { isUpNext, subjectId, type } = filter;
   const subjects = useFilterSubjects(subjectId);
   const [areTypesShown, setAreTypesShown] = useState(false);

@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { DismissibleNote } from './DismissibleNote';
 
 /** Shown until it is dismissed, or until a row has been swiped or held. */
 export const GestureHint = memo(function GestureHint(): ReactNode {
-  const { t } = useTranslation();
   const { dismissGestureHint } = useActions();
   if (usePlannerState(({ device }) => device.isGestureHintDismissed)) return null;
   return (

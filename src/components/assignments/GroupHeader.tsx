@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroupName } from '@/domain/assignments/grouping';
+import { t } from '@/locales/i18n';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -26,7 +26,6 @@ export const GroupHeader = memo(function GroupHeader({
   onToggle,
   onCatchUp,
 }: GroupHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const title = t(`group.${name}`);
   const label = `${title}, ${count}`;
   const content = (

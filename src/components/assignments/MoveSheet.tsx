@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '@/domain/schema';
 import { useDateShortcuts } from '@/hooks/useDateShortcuts';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
@@ -15,7 +15,6 @@ interface MoveSheetProps {
 }
 
 export function MoveSheet({ assignment, onMove, onPickDay, onClose }: MoveSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const shortcutActions = useDateShortcuts(assignment.subjectId)
     .filter(({ date }) => date !== assignment.dueDate)

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLatestDate } from '@/domain/dates';
 import { findById } from '@/domain/tables';
 import { useToday } from '@/hooks/useClock';
 import { useActions, usePlannerState } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { DateTimeTrigger } from '../ui/DateTimeTrigger';
 import { MoveSheet } from './MoveSheet';
@@ -21,7 +21,6 @@ interface QuickActionsProps extends QuickActionsTarget {
 
 /** Stays mounted with no sheet, because the date picker opens after the sheets have closed. */
 export function QuickActions({ assignmentId, sheet, onSheetChange }: QuickActionsProps): ReactNode {
-  const { t } = useTranslation();
   const { moveAssignments } = useActions();
   const today = useToday();
   const assignment = usePlannerState(({ tables }) => findById(tables.assignments, assignmentId));

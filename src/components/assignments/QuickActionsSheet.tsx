@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listLastOccurrenceIds } from '@/domain/assignments/series';
 import { findLinkedMark } from '@/domain/markLinks';
@@ -9,6 +8,7 @@ import type { Assignment } from '@/domain/schema';
 import { useNow } from '@/hooks/useClock';
 import { useActions, useFormatter, useTable } from '@/hooks/usePlanner';
 import { useReminderProblem } from '@/hooks/useReminderProblem';
+import { t } from '@/locales/i18n';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
@@ -19,7 +19,6 @@ interface QuickActionsSheetProps {
 }
 
 export function QuickActionsSheet({ assignment, onMove, onClose }: QuickActionsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { duplicateAssignment, postponeAssignment, addExtraReminder, extendSeries } = useActions();
   const { formatTime } = useFormatter();

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DaySummary } from '@/domain/assignments/daySummary';
+import { t } from '@/locales/i18n';
 
 import { Text } from '../ui/Text';
 import { DayStatusIcon } from './DayStatusIcon';
@@ -15,7 +15,6 @@ export const MonthLegend = memo(function MonthLegend({
 }: {
   summaries: Map<string, DaySummary>;
 }): ReactNode {
-  const { t } = useTranslation();
   const days = [...summaries.values()];
   const usedMarkers = MARKERS.filter((marker) =>
     days.some(({ status, hasExam }) => (marker === 'exam' ? hasExam : status === marker)),

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addMonths } from '@/domain/dates';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -15,7 +15,6 @@ export function MonthSwitcher({
   date: string;
   onChange: (date: string) => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { formatDate } = useFormatter();
   return (
     <View className="flex-row items-center gap-2 py-2">

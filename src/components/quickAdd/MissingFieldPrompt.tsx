@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { hasLessonDays } from '@/domain/lessons';
@@ -9,6 +8,7 @@ import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
 import type { RequiredField } from '@/hooks/useQuickAdd';
 import { useSubject } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { DateShortcutChips } from '../assignmentForm/DateShortcutChips';
 import { SubjectChips } from '../subjects/SubjectChips';
@@ -21,7 +21,6 @@ import type { QuickAddViewProps } from './QuickAddChips';
 const MAX_WINDOW_FRACTION = 0.55;
 
 function DateAnswers({ model, result }: QuickAddViewProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -54,7 +53,6 @@ export function MissingFieldPrompt({
   model,
   result,
 }: QuickAddViewProps & { field: RequiredField }): ReactNode {
-  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const question = t(`quickAdd.question.${field}`);
   useAnnouncement(question);

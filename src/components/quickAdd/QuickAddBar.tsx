@@ -1,8 +1,8 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 
 import { useQuickAdd } from '@/hooks/useQuickAdd';
+import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
 import { FieldError } from '../ui/Field';
@@ -20,7 +20,6 @@ interface QuickAddBarProps {
 }
 
 export function QuickAddBar({ defaultSubjectId, onOpenSearch, children }: QuickAddBarProps): ReactNode {
-  const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
   // The keyboard stays open for the next item, and Enter on a blank line closes it.
   const model = useQuickAdd(defaultSubjectId, () => inputRef.current?.focus());

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChoiceKind } from '@/domain/quickAdd/entry';
 import type { QuickAddField, QuickAddResult } from '@/domain/quickAdd/parseQuickAdd';
@@ -10,6 +9,7 @@ import { useCurrentMinute, useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
 import type { QuickAddModel } from '@/hooks/useQuickAdd';
 import { useSubject } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipScroller } from '../ui/Chip';
 
@@ -19,7 +19,6 @@ export interface QuickAddViewProps {
 }
 
 function EveningReminderChip({ model }: { model: QuickAddModel }): ReactNode {
-  const { t } = useTranslation();
   const thisEvening = getThisEvening(useCurrentMinute());
   const isSelected = model.entry.extraReminders.length > 0;
   if (!thisEvening && !isSelected) return null;
@@ -36,7 +35,6 @@ function EveningReminderChip({ model }: { model: QuickAddModel }): ReactNode {
 
 /** Two rows at most. A filled chip will be saved, and a tap rejects it. A plain chip is another reading. */
 export function QuickAddChips({ model, result }: QuickAddViewProps): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const subject = useSubject(result.subjectId);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput as NativeTextInput } from 'react-native';
 
 import { listActiveSubjects } from '@/domain/subjects';
 import { useSubjects } from '@/hooks/useSubjects';
+import { t } from '@/locales/i18n';
 
 import { TextInput } from '../ui/TextInput';
 
@@ -25,7 +25,6 @@ interface QuickAddInputProps {
  * input on iOS replaces pasted line breaks with spaces before any event is sent.
  */
 export function QuickAddInput({ value, onChange, onSubmit, ...props }: QuickAddInputProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const example = listActiveSubjects(useSubjects()).find(
     ({ name }) => name.length <= MAX_EXAMPLE_NAME_LENGTH,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
@@ -8,13 +7,13 @@ import type { QuickAddResult } from '@/domain/quickAdd/parseQuickAdd';
 import { MAX_TITLE_LENGTH } from '@/domain/schema';
 import { useTable } from '@/hooks/usePlanner';
 import { useReminderForecast } from '@/hooks/useReminderForecast';
+import { t } from '@/locales/i18n';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function ReminderForecast({ draft }: { draft: AssignmentDraft }): ReactNode {
-  const { t } = useTranslation();
   const { text, isWarning, onPress } = useReminderForecast(draft);
   const tone = isWarning ? 'warning' : 'muted';
   const line = (
@@ -47,7 +46,6 @@ export function QuickAddSummary({
   entry: QuickAddEntry;
   result: QuickAddResult;
 }): ReactNode {
-  const { t } = useTranslation();
   const draft = createEntryDraft(entry, result, useTable('settings').defaultOffsets);
   const { title } = result;
   const isShortened = title.length > MAX_TITLE_LENGTH;

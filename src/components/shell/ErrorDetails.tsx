@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 /** A button that reveals the error log, newest entry first. */
 export function ErrorDetails(): ReactNode {
-  const { t } = useTranslation();
   const { errorLog } = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
 

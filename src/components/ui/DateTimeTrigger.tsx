@@ -1,8 +1,8 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/locales/i18n';
 import type { InlinePickerProps } from '@/services/dateTimePicker/DateTimePicker';
 
 import { Dialog } from './Dialog';
@@ -28,7 +28,6 @@ function InlinePickerDialog({
   onChange,
   onClose,
 }: InlinePickerDialogProps): ReactNode {
-  const { t } = useTranslation();
   const { locale } = useKitDependencies().formatter;
   const { colorScheme, colors } = useTheme();
   const [pickedValue, setPickedValue] = useState(value);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@/locales/i18n';
 import { FLOATING_SHADOW } from '@/theme/colors';
 
 import { Button, type ButtonProps } from './Button';
@@ -43,7 +43,6 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 };
 

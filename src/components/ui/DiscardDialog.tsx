@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FormExit } from '@/hooks/useFormExit';
+import { t } from '@/locales/i18n';
 
 import { Dialog } from './Dialog';
 
 /** Asks before a screen's unsaved changes are dropped. */
 export function DiscardDialog({ exit }: { exit: FormExit }): ReactNode {
-  const { t } = useTranslation();
   if (!exit.isConfirmingDiscard) return null;
   return (
     <Dialog

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { t } from '@/locales/i18n';
 
 import { Dialog } from './Dialog';
 
@@ -10,7 +11,6 @@ interface FileErrorDialogProps {
 }
 
 export function FileErrorDialog({ title, reason, onClose }: FileErrorDialogProps): ReactNode {
-  const { t } = useTranslation();
   const message = `${reason}\n\n${t('fileError.unchanged')}`;
   return <Dialog title={title} message={message} closeLabel={t('common.close')} onClose={onClose} />;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FormExit } from '@/hooks/useFormExit';
+import { t } from '@/locales/i18n';
 
 import { DiscardDialog } from './DiscardDialog';
 import { Screen } from './Screen';
@@ -30,7 +30,6 @@ export function FormScreen<Input extends FieldValues, Output>({
   secondaryButton,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
-  const { t } = useTranslation();
   const footer = (
     <View className="flex-row gap-2">
       {secondaryButton}

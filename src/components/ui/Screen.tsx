@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/locales/i18n';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -24,7 +25,6 @@ interface ScreenProps {
 }
 
 function ScreenHeader({ title }: { title: string }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/locales/i18n';
 import { TRANSITION } from '@/theme/motion';
 
 import { IconButton } from './Button';
@@ -25,7 +25,6 @@ interface SheetProps {
 }
 
 export function SheetHeader({ title, onClose }: Omit<SheetProps, 'children'>): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3 pb-2 pl-6 pr-4 pt-4">
       <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { t } from '@/locales/i18n';
 
 import { Button, type ButtonProps } from './Button';
 import { useKitDependencies } from './KitContext';
@@ -10,7 +11,6 @@ export function SubmitButton<Output>({
   onSubmit,
   ...props
 }: Omit<ButtonProps, 'onPress'> & { onSubmit: (values: Output) => void }): ReactNode {
-  const { t } = useTranslation();
   const { showNotice, dismissNotice } = useKitDependencies();
   const form = useFormContext<FieldValues, unknown, Output>();
 

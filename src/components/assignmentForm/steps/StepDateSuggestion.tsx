@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toDateString } from '@/domain/dates';
 import { findDeadline } from '@/domain/parsing/findDeadline';
@@ -8,6 +7,7 @@ import type { Step } from '@/domain/schema';
 import { collapseWhitespace } from '@/domain/text';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 
@@ -19,7 +19,6 @@ interface StepDateSuggestionProps {
 
 /** Offers a day that was typed into a step, as in "Outline on friday". */
 export function StepDateSuggestion({ title, dueDate, onAccept }: StepDateSuggestionProps): ReactNode {
-  const { t } = useTranslation();
   const { formatDate, isDayFirst } = useFormatter();
   const now = new Date(useCurrentMinute());
   const line = collapseWhitespace(title);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addDays, getEarliestDate } from '@/domain/dates';
 import type { Step } from '@/domain/schema';
 import { useToday } from '@/hooks/useClock';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet';
 import { DateTimeTrigger } from '../../ui/DateTimeTrigger';
@@ -27,7 +27,6 @@ export function StepMenu({
   onRemove,
   onClose,
 }: StepMenuProps): ReactNode {
-  const { t } = useTranslation();
   const { showNotice } = useActions();
   const { formatDate } = useFormatter();
   const today = useToday();

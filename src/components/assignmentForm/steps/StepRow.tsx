@@ -1,11 +1,11 @@
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addDays } from '@/domain/dates';
 import type { Step } from '@/domain/schema';
 import { useToday } from '@/hooks/useClock';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { IconButton } from '../../ui/Button';
 import { Checkbox } from '../../ui/Checkbox';
@@ -26,7 +26,6 @@ interface StepRowProps extends Step {
 }
 
 function StepDate({ date, isDone }: { date: string; isDone: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
   const relativeNames = { [today]: t('common.today'), [addDays(today, 1)]: t('common.tomorrow') };
@@ -55,7 +54,6 @@ export const StepRow = memo(function StepRow({
   onOpenMenu,
   onSubmit,
 }: StepRowProps): ReactNode {
-  const { t } = useTranslation();
   const { toggleStep } = useActions();
   const [initialTitle] = useState(title);
   const label = t('steps.label', { number });

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AssignmentDraft } from '@/domain/assignments/draft';
@@ -10,6 +9,7 @@ import { findById, updateWhere } from '@/domain/tables';
 import { describeValidationError } from '@/formatting/descriptions';
 import { useToday } from '@/hooks/useClock';
 import { useServices } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
@@ -18,7 +18,6 @@ import { StepMenu } from './StepMenu';
 import { StepRow } from './StepRow';
 
 export function StepsField({ original }: { original?: Assignment }): ReactNode {
-  const { t } = useTranslation();
   const { system } = useServices();
   const today = useToday();
   const { getValues } = useFormContext<AssignmentDraft>();
