@@ -221,6 +221,22 @@ describe('work that only the copy took', () => {
     await phone.setForeground(false);
     expect([phone.state.status, phone.lastGoodCopy]).toEqual(['damaged', unreadableCopy]);
   });
+
+  test('is not overwritten when the directory cannot be listed', async () => {
+    const expectedCopy = phone.lastGoodCopy;
+    phone.isListingFailing = true;
+    await phone.launchApp();
+    await phone.setForeground(false);
+    expect(phone.lastGoodCopy).toBe(expectedCopy);
+  });
+
+  test('comes back on a retry once the directory can be listed', async () => {
+    phone.isListingFailing = true;
+    await phone.launchApp();
+    phone.isListingFailing = false;
+    await phone.actions.retryLoad();
+    expect(phone.tables.assignments).toHaveLength(11);
+  });
 });
 
 test('an ordinary restart does not load the copy', async () => {

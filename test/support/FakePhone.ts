@@ -15,6 +15,7 @@ export class FakePhone {
   errorLog = createMemoryErrorLog();
   installationId = randomUUID();
   lastGoodCopy = null;
+  isListingFailing = false;
   exportedText = null;
   pickedFile = null;
   launchFileContent = null;
@@ -72,7 +73,10 @@ export class FakePhone {
           this.exportedText = text;
           return true;
         },
-        getLastGoodCopyRevision: async () => this.lastGoodCopy?.revision ?? null,
+        getLastGoodCopyRevision: async () => {
+          if (this.isListingFailing) throw new Error('Injected directory listing failure');
+          return this.lastGoodCopy?.revision ?? null;
+        },
         readLastGoodCopy: async () => this.lastGoodCopy ?? Promise.reject(new Error('File not found')),
         writeLastGoodCopy: async (text, revision) => {
           this.lastGoodCopy = { text, revision, savedAt: this.clock.timestamp };

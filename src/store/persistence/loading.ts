@@ -128,7 +128,9 @@ export function createLoader(
 
     // The copy is ahead when the store was replaced by the system, or failed to take the last changes.
     const isCopyNewer = stored ? (copyRevision ?? 0) > storeRevision : !mayStoreExist;
-    const tables = stored && !isCopyNewer && (await tryRead(() => parseWholeStore(stored)));
+    // Opening the store overwrites the copy, so a copy whose revision could not be read must not count as older.
+    const isStoreCurrent = copyRevision !== undefined && !isCopyNewer;
+    const tables = stored && isStoreCurrent && (await tryRead(() => parseWholeStore(stored)));
     if (tables) {
       const isSaved = stored.schemaVersion === SCHEMA_VERSION && device === storedDevice;
       if (isSaved) stored.reusePages({ ...tables, device });
@@ -137,11 +139,11 @@ export function createLoader(
     if (!mayStoreExist && copyRevision === null)
       return { ...base, source: 'newInstall', tables: createEmptyTables() };
 
-    const copy = copyRevision === null ? undefined : await tryRead(readCopy);
+    const copy = typeof copyRevision === 'number' ? await tryRead(readCopy) : undefined;
     const copySavedAt = copy?.savedAt ?? null;
     if (copy && isCopyNewer) return { ...base, source: 'copy', tables: copy.tables, copySavedAt };
 
-    const isWorkWhole = stored && !isCopyNewer && (await tryRead(() => parseWorkTables(stored)));
+    const isWorkWhole = stored && isStoreCurrent && (await tryRead(() => parseWorkTables(stored)));
     const repairedTables = repairTables({
       document: stored ? migrateStore(stored) : {},
       incompleteNames: Object.keys(stored?.errors ?? {}),
