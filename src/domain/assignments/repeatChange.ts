@@ -70,6 +70,25 @@ function hasSamePattern(series: Series, { frequency, weekdays }: Repeat): boolea
   );
 }
 
+/** The new date of each rule date or skipped date that `repeat` moves. */
+function mapMovedDates({ series, anchor, assignments }: SeriesAnchor, repeat: Repeat): Map<string, string> {
+  if (hasSamePattern(series, repeat)) return new Map();
+  const rule = { ...repeat, startDate: anchor.ruleDate };
+  return mapOntoRule(series, listOccurrences(assignments, series.id), rule);
+}
+
+/** Unless `changes` sets the end, it extends far enough to keep the last week's occurrences on their new weekdays. */
+export function mergeRepeatChanges(target: SeriesAnchor, changes: Partial<Repeat>): Repeat {
+  const { series, assignments } = target;
+  const repeat = { ...toRepeat(series), ...changes };
+  if (changes.endDate) return repeat;
+  const newDates = mapMovedDates(target, repeat);
+  const movedDates = listOccurrences(assignments, series.id)
+    .filter(({ ruleDate }) => ruleDate <= series.endDate)
+    .flatMap(({ ruleDate }) => newDates.get(ruleDate) ?? []);
+  return { ...repeat, endDate: getLatestDate(series.endDate, ...movedDates) };
+}
+
 function planStop({ series, anchor, assignments }: SeriesAnchor): RepeatPlan {
   const previous = listOccurrences(assignments, series.id)
     .filter(({ ruleDate }) => ruleDate < anchor.ruleDate)
@@ -95,21 +114,14 @@ export function planRepeatChange(target: SeriesAnchor, repeat: Repeat | null, no
   const today = toDateString(now);
   const occurrences = listOccurrences(target.assignments, series.id);
   const isSamePattern = hasSamePattern(series, repeat);
-  const newDates = isSamePattern
-    ? new Map<string, string>()
-    : mapOntoRule(series, occurrences, { ...repeat, startDate: anchor.ruleDate });
+  const newDates = mapMovedDates(target, repeat);
   const getNewDate = (date: string): string => newDates.get(date) ?? date;
 
-  // Unless the student chose a new end, the last week keeps its occurrences on their new weekdays.
-  const movedDates = occurrences.flatMap(({ ruleDate }) =>
-    ruleDate <= series.endDate ? getNewDate(ruleDate) : [],
-  );
-  const endDate =
-    repeat.endDate === series.endDate ? getLatestDate(series.endDate, ...movedDates) : repeat.endDate;
+  const { endDate } = repeat;
   const startDate = isSamePattern
     ? series.startDate
     : getEarliestDate(anchor.ruleDate, getNewDate(anchor.ruleDate));
-  const rule = { ...repeat, startDate, endDate };
+  const rule = { ...repeat, startDate };
 
   const removed = occurrences.filter(({ status, ruleDate }) => {
     const newDate = getNewDate(ruleDate);

@@ -1,5 +1,5 @@
 import { createDraft } from '@/domain/assignments/draft';
-import { planRepeatChange, toRepeat } from '@/domain/assignments/repeatChange';
+import { mergeRepeatChanges, planRepeatChange } from '@/domain/assignments/repeatChange';
 
 import { buildSubjects } from '../../support/builders';
 import { launchPhone } from '../../support/FakePhone';
@@ -49,18 +49,19 @@ export class SeriesDriver {
     this.actions.extendSeries(this.getOccurrence(day).id);
   }
 
+  getTarget(day) {
+    return { series: this.row, anchor: this.getOccurrence(day), assignments: this.phone.tables.assignments };
+  }
+
   /** Null `changes` stop the repeat. */
   changeRepeat(day, changes) {
-    this.actions.changeRepeat(this.getOccurrence(day).id, changes && { ...toRepeat(this.row), ...changes });
+    const target = this.getTarget(day);
+    this.actions.changeRepeat(target.anchor.id, changes && mergeRepeatChanges(target, changes));
   }
 
   planChange(day, changes) {
-    const target = {
-      series: this.row,
-      anchor: this.getOccurrence(day),
-      assignments: this.phone.tables.assignments,
-    };
-    return planRepeatChange(target, changes && { ...toRepeat(this.row), ...changes }, this.phone.clock.now());
+    const target = this.getTarget(day);
+    return planRepeatChange(target, changes && mergeRepeatChanges(target, changes), this.phone.clock.now());
   }
 }
 

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { findRepeatChangeError, planRepeatChange, toRepeat } from '@/domain/assignments/repeatChange';
+import {
+  findRepeatChangeError,
+  mergeRepeatChanges,
+  planRepeatChange,
+} from '@/domain/assignments/repeatChange';
 import { listOpenFollowingOccurrences } from '@/domain/assignments/series';
 import { addDays, countDaysBetween, getWeekday, toDateString } from '@/domain/dates';
 import { findById, indexById } from '@/domain/tables';
@@ -16,7 +20,8 @@ const TOAST_DURATION_MS = 5000;
 const frequencyArbitrary = fc.constantFrom('weekly', 'weekly', 'weekly', 'fortnightly', 'monthly');
 const weekdaysArbitrary = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1, maxLength: 3 });
 
-function changeRepeat({ phone, target }, repeat) {
+function changeRepeat({ phone, target }, changes) {
+  const repeat = changes && mergeRepeatChanges(target, changes);
   const now = phone.clock.now();
   if (repeat && findRepeatChangeError(target, repeat, toDateString(now))) return {};
   const plan = planRepeatChange(target, repeat, now);
@@ -55,14 +60,10 @@ const COMMANDS = {
     phone.actions.deleteAssignment(anchor.id, 'following');
     return { warnedAbout: listOpenFollowingOccurrences(assignments, anchor) };
   },
-  changeWeekdays: (context) =>
-    changeRepeat(context, { ...toRepeat(context.target.series), weekdays: context.input.weekdays }),
-  changeFrequency: (context) =>
-    changeRepeat(context, { ...toRepeat(context.target.series), frequency: context.input.frequency }),
-  changeEnd(context) {
-    const repeat = toRepeat(context.target.series);
-    return changeRepeat(context, { ...repeat, endDate: addDays(repeat.endDate, context.input.dayCount * 3) });
-  },
+  changeWeekdays: (context) => changeRepeat(context, { weekdays: context.input.weekdays }),
+  changeFrequency: (context) => changeRepeat(context, { frequency: context.input.frequency }),
+  changeEnd: (context) =>
+    changeRepeat(context, { endDate: addDays(context.target.series.endDate, context.input.dayCount * 3) }),
   extend: ({ phone, target }) => phone.actions.extendSeries(target.anchor.id),
   stop: (context) => changeRepeat(context, null),
 };

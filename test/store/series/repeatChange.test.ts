@@ -15,6 +15,12 @@ describe('changing a weekday', () => {
     ]);
   });
 
+  test('does not pass an end that the student chose again', async () => {
+    const series = await launchSeries();
+    series.changeRepeat('03-15', { weekdays: [2], endDate: '2027-04-05' });
+    expect(series.listDays()).toEqual(['03-16', '03-23', '03-30']);
+  });
+
   test('repeats neither a completed nor a deleted week', async () => {
     const series = await launchSeries(FRIDAYS);
     series.completeOccurrence('03-19');

@@ -33,13 +33,17 @@ function DraftRepeatSheet({ initialRepeat, dueDate, onSubmit, onClose }: DraftRe
   const [repeat, setRepeat] = useState(initialRepeat);
   const error = repeat && findNewRepeatError(repeat, dueDate);
 
+  function updateRepeat(changes: Partial<Repeat> | null): void {
+    setRepeat(changes && { ...(repeat ?? createRepeat('weekly', dueDate)), ...changes });
+  }
+
   return (
     <Sheet
       title={t('series.repeat')}
       footer={<Button label={t('series.apply')} disabled={error !== null} onPress={() => onSubmit(repeat)} />}
       onClose={onClose}
     >
-      <RepeatFields value={repeat} defaultRepeat={createRepeat('weekly', dueDate)} onChange={setRepeat} />
+      <RepeatFields value={repeat} onChange={updateRepeat} />
       {error && <FieldError message={t(`validation.${error}`)} />}
       {repeat && !error && (
         <RepeatPreview

@@ -14,13 +14,12 @@ import { Text } from '../../ui/Text';
 
 interface RepeatFieldsProps {
   value: Repeat | null;
-  /** Gives the weekdays and the end when a frequency is chosen after "Never". */
-  defaultRepeat: Repeat;
-  onChange: (repeat: Repeat | null) => void;
+  /** Receives only the field that the student set, or null for "Never". */
+  onChange: (changes: Partial<Repeat> | null) => void;
 }
 
 /** Compact, so that the preview below it is in view on a small screen. */
-export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsProps): ReactNode {
+export function RepeatFields({ value, onChange }: RepeatFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday, locale } = useFormatter();
   return (
@@ -33,7 +32,7 @@ export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsPro
             role="radio"
             text={t(`frequency.${frequency}`)}
             isSelected={frequency === value?.frequency}
-            onPress={() => onChange({ ...(value ?? defaultRepeat), frequency })}
+            onPress={() => onChange({ frequency })}
           />
         ))}
       </ChipGroup>
@@ -46,7 +45,7 @@ export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsPro
               text={formatWeekday(weekday, 'narrowWeekday')}
               label={formatWeekday(weekday, 'longWeekday')}
               isSelected={value.weekdays.includes(weekday)}
-              onPress={() => onChange({ ...value, weekdays: toggleNumber(value.weekdays, weekday) })}
+              onPress={() => onChange({ weekdays: toggleNumber(value.weekdays, weekday) })}
             />
           ))}
         </ChipGroup>
@@ -61,7 +60,7 @@ export function RepeatFields({ value, defaultRepeat, onChange }: RepeatFieldsPro
             mode="date"
             label={t('series.until')}
             value={value.endDate}
-            onChange={(endDate) => onChange({ ...value, endDate })}
+            onChange={(endDate) => onChange({ endDate })}
           />
         </View>
       )}

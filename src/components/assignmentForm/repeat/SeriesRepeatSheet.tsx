@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Repeat } from '@/domain/assignments/recurrence';
 import {
   findRepeatChangeError,
+  mergeRepeatChanges,
   planRepeatChange,
   type SeriesAnchor,
   toRepeat,
@@ -36,11 +37,11 @@ export function SeriesRepeatSheet({
   const formatter = useFormatter();
   const now = new Date(useNow());
   const { series, anchor } = target;
-  const storedRepeat = toRepeat(series);
-  const [repeat, setRepeat] = useState<Repeat | null>(storedRepeat);
+  const [changes, setChanges] = useState<Partial<Repeat> | null>({});
   const [isConfirming, setIsConfirming] = useState(false);
+  const repeat = changes && mergeRepeatChanges(target, changes);
   const error = repeat && findRepeatChangeError(target, repeat, toDateString(now));
-  const isChanged = !isJsonEqual(repeat, storedRepeat);
+  const isChanged = !isJsonEqual(repeat, toRepeat(series));
   const plan = isChanged && !error ? planRepeatChange(target, repeat, now) : null;
   const removed = plan?.removed ?? [];
   const lostOverrides = describeLostOverrides(removed, series, formatter);
@@ -66,7 +67,7 @@ export function SeriesRepeatSheet({
       }
       onClose={onClose}
     >
-      <RepeatFields value={repeat} defaultRepeat={storedRepeat} onChange={setRepeat} />
+      <RepeatFields value={repeat} onChange={(change) => setChanges(change && { ...changes, ...change })} />
       {error && <FieldError message={t(`validation.${error}`)} />}
       {!isChanged && (
         <RepeatPreview
