@@ -37,8 +37,9 @@ const getCompletionDay = memoize<Assignment, number | null>(
   new WeakMap(),
 );
 
+/** Work that a new term closed has no `completedAt`, and earns no credit. */
 function listCompleted({ assignments }: MeasuredTables): Assignment[] {
-  return assignments.filter(({ status }) => status === 'completed');
+  return assignments.filter(({ status, completedAt }) => status === 'completed' && completedAt !== null);
 }
 
 function listCompletionDays(tables: MeasuredTables): number[] {

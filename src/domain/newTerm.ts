@@ -99,6 +99,11 @@ function createSuccessor(
   };
 }
 
+/** The work was not finished at `now`, if at all, so it gets no completion time. */
+function closeAssignment(assignment: Assignment, now: Date): Assignment {
+  return { ...setAssignmentStatus(assignment, 'completed', now), completedAt: null };
+}
+
 export function startNewTerm(
   tables: Tables,
   draft: NewTermDraft,
@@ -114,7 +119,7 @@ export function startNewTerm(
       termLabel: draft.termLabel,
     }),
   );
-  const completedWork = listWork('complete').map((row) => setAssignmentStatus(row, 'completed', write.now));
+  const completedWork = listWork('complete').map((row) => closeAssignment(row, write.now));
   let result = {
     ...tables,
     subjects: upsertRows(tables.subjects, archivedSubjects),

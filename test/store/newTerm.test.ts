@@ -88,6 +88,11 @@ test('completed work stays in the archived subjects', async () => {
   ]);
 });
 
+test.each(['onTopOfIt', 'earlyBird', 'streak'])('completed work adds no progress to %s', async (key) => {
+  await startNewTerm('complete');
+  expect(phone.tables.achievements.find((row) => row.key === key).progress).toBe(0);
+});
+
 test('work moves only where its subject restarts', async () => {
   await startNewTerm('move');
   expect(phone.tables.assignments).toMatchObject([{ subjectId: findNewMaths().id }, { subjectId: 'art' }]);
