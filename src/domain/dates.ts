@@ -10,6 +10,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MONDAY = 1;
 
 export interface WallClock {
   date: string;
@@ -91,6 +92,11 @@ export function getMinuteTick(timestamp: number): number {
 /** 0 is Sunday. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
+}
+
+/** The first day from `startDate` on, inclusive, that falls on `weekday`. */
+export function getWeekdayDate(startDate: string, weekday: number): string {
+  return addDays(startDate, (weekday - getWeekday(startDate) + 7) % 7);
 }
 
 export function getWeekStart(date: string, firstWeekday: number): string {

@@ -1,11 +1,18 @@
 import * as z from 'zod';
 
-import { addDays, addMonths, countDaysBetween, countMonthsBetween, getWeekday, getWeekStart } from '../dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  getWeekday,
+  getWeekStart,
+  MONDAY,
+} from '../dates';
 import { dateSchema, type RecurrenceRule, recurrenceRuleSchema } from '../schema';
 
 const DEFAULT_SERIES_DAYS = 12 * 7;
 const MAX_SERIES_MONTHS = 12;
-const MONDAY = 1;
 
 /** The part of a series that the student chooses. */
 export const repeatSchema = recurrenceRuleSchema.omit({ startDate: true }).extend({ endDate: dateSchema });

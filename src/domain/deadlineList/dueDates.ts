@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday } from '../dates';
+import { countDaysBetween, getWeekday, getWeekdayDate } from '../dates';
 import { dateSchema } from '../schema';
 import type { Candidate } from './candidates';
 import type { ListDate } from './dateGroups';
@@ -37,7 +37,7 @@ function findDateByWeekday(
   const startDate = rowDate && completeDate(rowDate, yearStart);
   if (relativeDate?.date === today && weekday === null) return startDate;
   if (!startDate || typeof weekday !== 'number') return undefined;
-  return addDays(startDate, (weekday - getWeekday(startDate) + 7) % 7);
+  return getWeekdayDate(startDate, weekday);
 }
 
 /** In "due Oct 26/27", each group of students has one of the days. */

@@ -5,12 +5,12 @@ import { getNextWord, getPreviousWord, isInsideNounPhrase, isWorkWord } from './
 import { matchesWrittenWeekday, RECENT_PAST_DAYS, type ResolvedDate } from './resolveDate';
 import type { SpanContext } from './spans';
 import {
+  ANY_FUNCTION_WORD,
+  ANY_NUMBER_LABEL,
   ARITHMETIC_VERB,
   createWordPattern,
-  FUNCTION_WORD,
   MERIDIEM,
   MONTH,
-  NUMBER_LABEL,
   PART_OF_DAY,
 } from './vocabulary';
 
@@ -42,8 +42,6 @@ const QUALIFIERS = [
   new RegExp(`^ (?:of|in) (?:next month|${MONTH})\\b`, 'i'),
 ];
 
-const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
-const LABEL_WORD = createWordPattern(NUMBER_LABEL);
 /** These words make a date part of a longer phrase: "the Sun", "cities of tomorrow", "mon to fri". */
 const BINDING_WORD = createWordPattern(
   'the|an|of|about|and|or|&|to|from|since|after|every|each|not|following|first|w/c|beginning|commencing|assigned',
@@ -120,7 +118,7 @@ function isCertainCalendarDate(candidate: DateCandidate, daysAhead: number): boo
   const { phrase, before, written, preposition, today } = candidate;
   const previousWord = preposition ? '' : getPreviousWord(before.replace(/\. $/, ' '));
   // "chapter 5 May"
-  if (/^\d+ /.test(phrase) && LABEL_WORD.test(previousWord)) return false;
+  if (/^\d+ /.test(phrase) && ANY_NUMBER_LABEL.test(previousWord)) return false;
   // In "19 Mar 27" and "19 March 20 questions" either number could be the day.
   if (/^\d\d?$/.test(previousWord) && /^[a-z]+ \d+$/i.test(phrase))
     return endsClause(candidate) && written.day !== Number(today.slice(2, 4));

@@ -5,16 +5,15 @@ import { padTwoDigits } from '../dates';
 import { getNextWord, getPreviousWord, isInsideNounPhrase } from './neighbors';
 import { getMatchSpan, getSpanContext, maskSpans, scanText, type Span, type SpanContext } from './spans';
 import {
+  ANY_FUNCTION_WORD,
+  ANY_NUMBER_LABEL,
+  ANY_WORK_NOUN,
   ARITHMETIC_VERB,
   createPhrasePattern,
-  createWordPattern,
   DUE_WORD,
-  FUNCTION_WORD,
   MERIDIEM,
-  NUMBER_LABEL,
   NUMBER_WORDS,
   PART_OF_DAY,
-  WORK_NOUN,
 } from './vocabulary';
 
 const LAST_AFTERNOON_HOUR = 6;
@@ -59,9 +58,6 @@ const PREPOSITION = new RegExp(`(?:\\b(?:(?:(?:is )?due )?at|from|${DUE_WORD}:?)
 const GAP_BEFORE = /[ ,.@(–-]{0,3}$/;
 const GAP_AFTER = /^[ ,]{0,2}/;
 const LEADING_PART_OF_DAY = new RegExp(`^ ${PART_OF_DAY}`, 'i');
-const WORK_WORD = createWordPattern(WORK_NOUN);
-const LABEL_WORD = createWordPattern(NUMBER_LABEL);
-const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 /** Unlike "3:16" and "2:30", these are neither verses nor ratios. */
 const UNMISTAKABLE_CLOCK = /^(?:(?:0\d|1[3-9]|2\d):\d[05]|\d+:(?:00|59))/;
 
@@ -123,7 +119,7 @@ function looksLikeTime(candidate: TimeCandidate): boolean {
     return preposition !== '' && preposition !== 'from' && !countsNoun;
   }
   if (lacksColon(candidate) && precedesDate)
-    return !LABEL_WORD.test(getPreviousWord(before)) || preposition !== '';
+    return !ANY_NUMBER_LABEL.test(getPreviousWord(before)) || preposition !== '';
   // "Sheet 1 - 5pm" is not a range, and "exercise 4.10" is not a clock time.
   const needsMarker = kind === 'range' ? /^\d+ [–t-]/.test(phrase) : lacksColon(candidate);
   return !needsMarker || followsDate || (preposition !== '' && (kind === 'range' || preposition !== 'from'));
@@ -144,7 +140,7 @@ function isCertainTime(candidate: TimeCandidate): boolean {
   // "worksheet 3.10 tomorrow" may name a section, and "essay 1500 friday" a word count.
   if (lacksColon(candidate) && preposition === '') return false;
   if (preposition === 'by' && ARITHMETIC_VERB.test(before)) return false;
-  return precedesDate && (WORK_WORD.test(previousWord) || /^ (?:on|toni|today|tom|tm)/i.test(after));
+  return precedesDate && (ANY_WORK_NOUN.test(previousWord) || /^ (?:on|toni|today|tom|tm)/i.test(after));
 }
 
 function convertSpelledHour(phrase: string): string {

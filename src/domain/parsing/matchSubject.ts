@@ -1,6 +1,6 @@
 import type { Subject } from '../schema';
 import { foldText } from '../text';
-import { createWordPattern, FUNCTION_WORD, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
+import { ANY_FUNCTION_WORD, createWordPattern, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
 
 /** Letters and digits are separate words, so "cs101" equals "CS 101". "re-read", "you're" and "3.4" are one word. */
 const WORD = /(?:\b[a-z]{2}-(?=[a-z]{2}))?[\p{L}\p{M}]+(?:['’](?:re|ll|ve))?\+*|\d\.\d+|\p{N}+/giu;
@@ -11,7 +11,6 @@ const MIN_CONTRACTION_LENGTH = 4;
 const MIN_LEADING_PREFIX_LENGTH = 5;
 
 const NUMBER = /^\d+$/;
-const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const WORK_WORD = createWordPattern(`${WORK_NOUN}|${NUMBER_LABEL}|\\d{3,}`);
 /** The parts of a name that give its level rather than its field. */
 const LEVEL_WORD = createWordPattern(

@@ -1,10 +1,8 @@
 import type { Subject } from '../schema';
 import { matchSubject } from './matchSubject';
 import type { SpanContext } from './spans';
-import { createWordPattern, FUNCTION_WORD, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
+import { ANY_FUNCTION_WORD, ANY_WORK_NOUN, createWordPattern, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
 
-const ANY_WORK_NOUN = createWordPattern(WORK_NOUN);
-const ANY_FUNCTION_WORD = createWordPattern(FUNCTION_WORD);
 const WORK_WORD = createWordPattern(`${WORK_NOUN}|${NUMBER_LABEL}|.*\\d.*`);
 
 /** Empty if punctuation or the start of the text comes first. */

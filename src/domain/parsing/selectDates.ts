@@ -1,9 +1,8 @@
-import { addDays, getWeekday, getWeekStart } from '../dates';
+import { getWeekday, getWeekdayDate, getWeekStart, MONDAY } from '../dates';
 import { isNearDate, isPlausibleDeadline, isSimpleFraction } from './dateCertainty';
 import type { DateMatch } from './findDates';
 import { getSpanText } from './spans';
 
-const MONDAY = 1;
 /** Punctuation, or a time, between two parts of one date. */
 const PHRASE_GAP = /^[ ,:()]+(?:(?:at )?\d[\d:.]* ?(?:[ap]m)?[ ,(]+)?$/i;
 
@@ -33,7 +32,7 @@ function mergeWithWeek(line: string, first: DateMatch, second: DateMatch): DateM
   const [day, week] = first.kind === 'weekday' ? [first, second] : [second, first];
   if (day.kind !== 'weekday' || !day.isCertain || !day.date || !week.date || !namesWeek(line, week))
     return null;
-  const date = addDays(getWeekStart(week.date, MONDAY), (getWeekday(day.date) - MONDAY + 7) % 7);
+  const date = getWeekdayDate(getWeekStart(week.date, MONDAY), getWeekday(day.date));
   return [{ ...day, date, alternativeDate: null }, week];
 }
 

@@ -1,4 +1,4 @@
-// Regular expression sources that the finders share. All are used case-insensitively.
+// The patterns and pattern sources that the finders share. All are used case-insensitively.
 
 /** Indexed by weekday. The long forms allow for the usual misspellings. */
 const WEEKDAYS = [
@@ -40,14 +40,17 @@ export const DUE_WORD =
 /** Words that a number follows: "chapter 5". */
 export const NUMBER_LABEL =
   '(?:chapters?|ch|pages?|pp?|pg|unit|part|questions?|qs?|exercises?|ex|lesson|section|module|week|act|scene|task|set|number|no|room|period)';
+export const ANY_NUMBER_LABEL = createWordPattern(NUMBER_LABEL);
 
 /** Kinds of work. They only ever confirm a reading, so a missing one costs a question, not a wrong result. */
 export const WORK_NOUN =
   '(?:homework|hwk?|prep|(?:work)?sheet|essay|report|paper|project|poster|presentation|assignment|coursework|assessment|test|quiz|exam|midterm|final|mock|lab|practical|pset|problem|reading|revision|review|notes|vocab|spelling|draft|outline|discussion|post|response|lecture|seminar|tutorial)s?';
+export const ANY_WORK_NOUN = createWordPattern(WORK_NOUN);
 
 /** Articles, pronouns, prepositions, conjunctions and auxiliaries: the closed classes of English. */
-export const FUNCTION_WORD =
-  '(?:the|an?|and|or|but|of|to|in|on|at|by|for|from|with|about|after|before|as|is|are|was|be|can|do|it|its|me|my|we|us|our|he|his|her|you|your|their|this|that|all|not|so|if|re)';
+export const ANY_FUNCTION_WORD = createWordPattern(
+  'the|an?|and|or|but|of|to|in|on|at|by|for|from|with|about|after|before|as|is|are|was|be|can|do|it|its|me|my|we|us|our|he|his|her|you|your|their|this|that|all|not|so|if|re',
+);
 
 /** After these, "by" introduces an operand. */
 export const ARITHMETIC_VERB = /\b(?:multipl|divi[ds]|scal[ei]|enlarg|reduc|increas|decreas)/i;

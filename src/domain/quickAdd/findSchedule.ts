@@ -1,4 +1,4 @@
-import { addDays, getWeekday, toDateString } from '../dates';
+import { addDays, getEarliestDate, getWeekday, getWeekdayDate, toDateString } from '../dates';
 import { listLessonDates } from '../lessons';
 import { type DateOptions, findDates } from '../parsing/findDates';
 import { type Deadline, findDeadline } from '../parsing/findDeadline';
@@ -39,8 +39,7 @@ export interface Schedule extends Deadline {
 }
 
 function findFirstOccurrence(weekdays: number[], earliestDate: string): string {
-  const dayCounts = weekdays.map((weekday) => (weekday - getWeekday(earliestDate) + 7) % 7);
-  return addDays(earliestDate, Math.min(...dayCounts));
+  return weekdays.map((weekday) => getWeekdayDate(earliestDate, weekday)).reduce(getEarliestDate);
 }
 
 /** Null if the line has no repeat, or another date that does not fit it. */

@@ -5,9 +5,10 @@ import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, AppState, Platform } from 'react-native';
 
+import { MONDAY } from '@/domain/dates';
+
 import type { LocaleSettings, SystemService } from './SystemService';
 
-const MONDAY = 1;
 /** Languages and regions whose default calendar is Persian, Buddhist or Islamic. */
 const NON_GREGORIAN_LOCALE = /^(fa|ps|th)\b|-(AF|IR|SA|TH)\b/;
 
