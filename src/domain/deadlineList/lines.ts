@@ -1,3 +1,4 @@
+import { memoize } from '../collections';
 import { collapseWhitespace } from '../text';
 import { parseHeader } from './columns';
 import { normalizeLines } from './normalization';
@@ -31,10 +32,14 @@ function cleanCell(cell: string): string {
 }
 
 /** Spreadsheets put quotes around a cell that contains the delimiter. */
+const getCellPattern = memoize(
+  (delimiter: string) =>
+    new RegExp(`${delimiter}(?: ?"((?:[^"]|"")*)"(?=${delimiter}|$)|([^${delimiter}]*))`, 'g'),
+);
+
 function splitDelimited(line: string, delimiter: string): string[] {
-  const cell = new RegExp(`${delimiter}(?: ?"((?:[^"]|"")*)"(?=${delimiter}|$)|([^${delimiter}]*))`, 'g');
   return Array.from(
-    `${delimiter}${line}`.matchAll(cell),
+    `${delimiter}${line}`.matchAll(getCellPattern(delimiter)),
     ([, quoted, plain = '']) => quoted?.replaceAll('""', '"') ?? plain,
   );
 }

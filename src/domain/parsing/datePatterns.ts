@@ -40,35 +40,52 @@ const MONTH_THEN_DAY = `${NAMED_MONTH}(?:\\.? ?| the |-)${DAY}${RANGE_END}${NUMB
 /** In "4 Mar 19" the day is the second number, unless a suffix or the previous word marks the first. */
 const MARKED_DAY = `(?:(?=(?:the )?\\d+${ORDINAL_SUFFIX})|(?<=\\b(?:${DUE_WORD}|on|for|${WEEKDAY}),? ))`;
 
-const SOURCES: [DateKind, string][] = [
-  ['calendar', allowWeekday(`(?=\\d|the )${MARKED_DAY}${DAY_THEN_MONTH}`)],
-  ['calendar', allowWeekday(`(?<!\\d-)${MONTH_THEN_DAY}(?! ${MONTH}\\b(?!\\.? \\d))`)],
-  ['calendar', allowWeekday(DAY_THEN_MONTH)],
-  ['numeric', allowWeekday('(?<year>\\d{4})[/.-](?<month>\\d{1,2})[/.-](?<day>\\d{1,2})')],
-  [
-    'numeric',
+interface DateRule {
+  kind: DateKind;
+  /** A short pattern that every match contains. A text without it skips the much slower `pattern`. */
+  prefilter: RegExp;
+  pattern: RegExp;
+}
+
+function createRules(kind: DateKind, prefilterSource: string, sources: string[]): DateRule[] {
+  const prefilter = new RegExp(prefilterSource, 'i');
+  return sources.map((source) => ({ kind, prefilter, pattern: createPhrasePattern(source) }));
+}
+
+/** In order of precedence. */
+export const DATE_RULES = [
+  ...createRules('calendar', MONTH, [
+    allowWeekday(`(?=\\d|the )${MARKED_DAY}${DAY_THEN_MONTH}`),
+    allowWeekday(`(?<!\\d-)${MONTH_THEN_DAY}(?! ${MONTH}\\b(?!\\.? \\d))`),
+    allowWeekday(DAY_THEN_MONTH),
+  ]),
+  ...createRules('numeric', '\\d[/.-]\\d', [
+    allowWeekday('(?<year>\\d{4})[/.-](?<month>\\d{1,2})[/.-](?<day>\\d{1,2})'),
     allowWeekday(
       `${NUMBER_START}(?<first>\\d{1,2})(?<separator>[/.-])(?<second>\\d{1,2})(?:\\k<separator>(?<year>\\d{4}|\\d{2}))?${NUMBER_END}`,
     ),
-  ],
-  [
-    'ordinal',
+  ]),
+  ...createRules('ordinal', `\\d${ORDINAL_SUFFIX}`, [
     allowWeekday(`(?:the )?(?<day>\\d{1,2})${ORDINAL_SUFFIX}(?! (?:period|hour|block|lesson|class|draft))`),
-  ],
-  // A smaller number after a weekday could be an hour.
-  ['ordinal', `${LEADING_WEEKDAY}(?<day>1[3-9]|[23]\\d)(?!-)${NUMBER_END}${NO_WORD_FOLLOWS}`],
-  ['relative', `${OFFSET} (?:from |on )?(?:today|now|${TOMORROW}|${WEEKDAY})`],
-  ['relative', `${WEEKDAY} (?:after next|week(?! \\w))|(?:the )?week after next`],
-  ['weekday', `${WEEKDAY},? (?:of )?(?:this|${NEXT}) ${WEEK}`],
-  ['weekday', `(?:(?:this|${NEXT}) (?:${WEEK},? (?:on |by )?)?|(?:this )?coming |last )?${WEEKDAY}`],
-  ['relative', `(?:(?:the )?day after )?${TOMORROW}|today|tdy|2day|(?:to|2)ni(?:ght|te)|yesterday`],
-  [
-    'relative',
+  ]),
+  ...createRules('ordinal', WEEKDAY, [
+    // A smaller number after a weekday could be an hour.
+    `${LEADING_WEEKDAY}(?<day>1[3-9]|[23]\\d)(?!-)${NUMBER_END}${NO_WORD_FOLLOWS}`,
+  ]),
+  ...createRules('relative', `${WEEKS}| day|after next`, [
+    `${OFFSET} (?:from |on )?(?:today|now|${TOMORROW}|${WEEKDAY})`,
+    `${WEEKDAY} (?:after next|week(?! \\w))|(?:the )?week after next`,
+  ]),
+  ...createRules('weekday', WEEKDAY, [
+    `${WEEKDAY},? (?:of )?(?:this|${NEXT}) ${WEEK}`,
+    `(?:(?:this|${NEXT}) (?:${WEEK},? (?:on |by )?)?|(?:this )?coming |last )?${WEEKDAY}`,
+  ]),
+  ...createRules('relative', `${TOMORROW}|da?y|ni(?:ght|te)`, [
+    `(?:(?:the )?day after )?${TOMORROW}|today|tdy|2day|(?:to|2)ni(?:ght|te)|yesterday`,
+  ]),
+  ...createRules('relative', `this |in |end of|eow|${NEXT}|weekend`, [
     `this (?:morning|afternoon|evening)|(?:with)?in ${COUNT} ?(?:days?|${WEEKS}|months?)(?:['’]?s? time)?`,
-  ],
-  ['relative', `(?:the )?end of (?:(?:the |this |${NEXT} )?(?:${WEEK}|month)|${MONTH})|eow`],
-  ['relative', `(?:this|${NEXT}) (?:weekend|${WEEK})|${NEXT} month|(?:over |at )?the weekend`],
+    `(?:the )?end of (?:(?:the |this |${NEXT} )?(?:${WEEK}|month)|${MONTH})|eow`,
+    `(?:this|${NEXT}) (?:weekend|${WEEK})|${NEXT} month|(?:over |at )?the weekend`,
+  ]),
 ];
-
-/** In order of precedence. */
-export const DATE_RULES = SOURCES.map(([kind, source]) => ({ kind, pattern: createPhrasePattern(source) }));

@@ -51,7 +51,8 @@ function parseDateMatch(
 
 /** Everything in `text` that looks like a date, in written order. Words must be one space apart. */
 export function findDates(text: string, options: DateOptions): DateMatch[] {
-  const matches = scanText(text, DATE_RULES, (match, { kind }) => parseDateMatch(text, match, kind, options));
+  const rules = DATE_RULES.filter(({ prefilter }) => prefilter.test(text));
+  const matches = scanText(text, rules, (match, { kind }) => parseDateMatch(text, match, kind, options));
   const areJoined = (first?: DateMatch, second?: DateMatch): boolean =>
     first !== undefined &&
     second?.hasDueWord === false &&

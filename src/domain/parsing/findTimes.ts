@@ -1,58 +1,16 @@
-import { casual as chrono } from 'chrono-node/en';
-
-import { END_OF_DAY } from '../assignments/due';
-import { padTwoDigits } from '../dates';
 import { getNextWord, getPreviousWord, isInsideNounPhrase } from './neighbors';
+import { type ResolvedTime, resolveTime } from './resolveTime';
 import { getMatchSpan, getSpanContext, maskSpans, scanText, type Span, type SpanContext } from './spans';
+import { TIME_RULES, type TimeKind } from './timePatterns';
 import {
   ANY_FUNCTION_WORD,
   ANY_NUMBER_LABEL,
   ANY_WORK_NOUN,
   ARITHMETIC_VERB,
-  createPhrasePattern,
   DUE_WORD,
-  MERIDIEM,
   NUMBER_WORDS,
   PART_OF_DAY,
 } from './vocabulary';
-
-const LAST_AFTERNOON_HOUR = 6;
-
-// chrono-node puts "midnight" at the start of the day and "morning" at 06:00, which no deadline means.
-const NAMED_TIMES: Partial<Record<string, string>> = {
-  morning: '08:00',
-  noon: '12:00',
-  midday: '12:00',
-  afternoon: '15:00',
-  evening: '18:00',
-  night: '21:00',
-  midnight: END_OF_DAY,
-  eod: END_OF_DAY,
-  'end of day': END_OF_DAY,
-};
-
-type TimeKind = 'range' | 'meridiem' | 'named' | 'clock' | 'hour' | 'partOfDay';
-
-const DIGITS = '\\d{1,2}(?:[:.]\\d\\d){0,2}';
-const SPELLED_HOUR = `(?<=\\b(?:at|by) )(?:${NUMBER_WORDS.join('|')})`;
-/** Not the start of a place or a topic: "2pm Central Hall". */
-const ZONE_NAME = '(?:Eastern|Central|Mountain|Pacific) Time|(?:Eastern|Pacific)(?! \\w)';
-const ZONE_ABBREVIATION = '[ECMP][SD]?T|GMT|UTC|BST|CES?T|AE[SD]T|AoE';
-const ZONE = `(?: \\(?(?:(?<zoneName>${ZONE_NAME})|(?<zoneAbbreviation>${ZONE_ABBREVIATION}))(?:(?<=\\([a-z ]+)\\))?)?`;
-const SOURCES: [TimeKind, string][] = [
-  ['range', `${DIGITS}(?: ?${MERIDIEM})?(?: ?[–-] ?| to )${DIGITS}(?: ?${MERIDIEM}|(?<=:\\d\\d))`],
-  ['meridiem', `(?:${DIGITS}|\\d{3,4}|${SPELLED_HOUR}) ?${MERIDIEM}|\\d{1,2}:\\d\\d[ap]`],
-  ['named', '(?:12 )?(?:noon|midday|midnight)|eod|end of day'],
-  ['clock', '\\d{1,2}(?::\\d\\d){1,2}|\\d{1,2}\\.(?:\\d[05]|59)|[0-2]\\d(?:[03]0|59)(?! \\w)'],
-  ['hour', `(?:\\d{1,2}|${SPELLED_HOUR})(?: ?o['’]?clock|ish|[ap]|[–-]\\d{1,2}| in the ${PART_OF_DAY})?`],
-  ['partOfDay', `(?:in the )?${PART_OF_DAY}`],
-];
-const TIME_RULES = SOURCES.map(([kind, source]) => ({
-  kind,
-  pattern: createPhrasePattern(
-    `(?<!\\d[:./])(?<phrase>${source})(?![:./]\\d|%)(?: (?:in the|at) ${PART_OF_DAY})?${ZONE}`,
-  ),
-}));
 
 const PREPOSITION = new RegExp(`(?:\\b(?:(?:(?:is )?due )?at|from|${DUE_WORD}:?) |(?:\\bdue )?@ ?)$`, 'i');
 const GAP_BEFORE = /[ ,.@(–-]{0,3}$/;
@@ -62,11 +20,8 @@ const LEADING_PART_OF_DAY = new RegExp(`^ ${PART_OF_DAY}`, 'i');
 const UNMISTAKABLE_CLOCK = /^(?:(?:0\d|1[3-9]|2\d):\d[05]|\d+:(?:00|59))/;
 
 /** The span includes a leading word such as "at", the end of a range, and a zone. */
-export interface TimeMatch extends Span {
+export interface TimeMatch extends Span, ResolvedTime {
   kind: TimeKind;
-  time: string;
-  /** The other half of the day, if the text does not say which is meant. */
-  alternativeTime: string | null;
   /** An abbreviation such as EST. `convertFromZone` gives the local time. */
   zone: string | null;
   /** False if the time should be offered rather than taken. */
@@ -79,29 +34,6 @@ interface TimeCandidate extends SpanContext {
   preposition: string;
   followsDate: boolean;
   precedesDate: boolean;
-}
-
-function resolveTime({ kind, phrase }: TimeCandidate): Pick<TimeMatch, 'time' | 'alternativeTime'> | null {
-  const namedTime = NAMED_TIMES[phrase.toLowerCase().replace(/^(?:12|in the) /, '')];
-  if (namedTime) return { time: namedTime, alternativeTime: null };
-
-  const clock =
-    kind === 'hour'
-      ? phrase.replace(/^(\d+)([ap]?).*/i, '$1:00$2')
-      : phrase.replace(/^(\d\d?)(\d\d)/, '$1:$2');
-  // chrono-node rejects a one-letter meridiem, as in "11:59p".
-  const start = chrono.parse(`at ${clock.replace(/[ap]$/i, '$&m')}`, new Date(0))[0]?.start;
-  if (!start?.isCertain('hour')) return null;
-  const hour = start.get('hour') ?? 0;
-  const formatHour = (value: number): string =>
-    `${padTwoDigits(value)}:${padTwoDigits(start.get('minute') ?? 0)}`;
-  if (hour >= 12 || /^0|\d ?[ap]/i.test(phrase)) return { time: formatHour(hour), alternativeTime: null };
-
-  const [morning, afternoon] = [formatHour(hour), formatHour(hour + 12)];
-  // Course websites close at 11:55 or 11:59 at night.
-  return hour <= LAST_AFTERNOON_HOUR || morning >= '11:55'
-    ? { time: afternoon, alternativeTime: morning }
-    : { time: morning, alternativeTime: afternoon };
 }
 
 function lacksColon({ kind, phrase }: TimeCandidate): boolean {
@@ -180,7 +112,7 @@ export function findTimes(text: string, dates: Span[]): TimeMatch[] {
       followsDate: dateEnds.has(span.start - measureMatch(GAP_BEFORE, before)),
       precedesDate: dateStarts.has(span.end + measureMatch(GAP_AFTER, after)),
     };
-    const reading = looksLikeTime(candidate) ? resolveTime(candidate) : null;
+    const reading = looksLikeTime(candidate) ? resolveTime(kind, candidate.phrase) : null;
     return reading && { ...span, ...reading, kind, zone, isCertain: isCertainTime(candidate) };
   });
 }

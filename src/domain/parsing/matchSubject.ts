@@ -1,3 +1,4 @@
+import { memoize } from '../collections';
 import type { Subject } from '../schema';
 import { foldText } from '../text';
 import { ANY_FUNCTION_WORD, createWordPattern, NUMBER_LABEL, WORK_NOUN } from './vocabulary';
@@ -137,9 +138,13 @@ function isOtherCourseNumber(key: string, nameKeys: string[]): boolean {
   return NUMBER.test(key) && key.length === courseNumber?.length && key !== courseNumber;
 }
 
+const parseSubjectName = memoize<Subject, { nameKeys: string[]; initials: string | null }>(({ name }) => {
+  const nameKeys = splitWords(name).map(({ key }) => key);
+  return { nameKeys, initials: getInitials(nameKeys) };
+}, new WeakMap());
+
 function findMentions(words: Word[], subject: Subject): Mention[] {
-  const nameKeys = splitWords(subject.name).map(({ key }) => key);
-  const initials = getInitials(nameKeys);
+  const { nameKeys, initials } = parseSubjectName(subject);
   return words.flatMap(({ key }, start) => {
     const end = start + (key === initials ? 1 : measureRun(words, start, nameKeys));
     if (end === start) {

@@ -5,6 +5,7 @@ import {
   addMonths,
   countDaysBetween,
   getWeekday,
+  getWeekdayDate,
   padTwoDigits,
   toDateString,
   toTimestamp,
@@ -134,12 +135,17 @@ function rewriteForChrono(phrase: string): string {
   );
 }
 
-function parseWithChrono(text: string, today: string): string | null {
+function parseRelativeDate(text: string, today: string): string | null {
+  // The commonest phrases skip chrono-node, whose first call stalls a keystroke to compile all its patterns.
+  if (text === 'today') return today;
+  if (text === 'tomorrow') return addDays(today, 1);
+  if (WEEKDAY_NAMES.includes(text)) return getWeekdayDate(today, WEEKDAY_NAMES.indexOf(text));
+
   // chrono-node counts "a week from monday" from the nearest Monday, even a past one.
   const [, offset, startDay] = OFFSET_FROM_DAY.exec(text) ?? [];
   if (startDay) {
-    const startDate = parseWithChrono(startDay, today);
-    return startDate && parseWithChrono(`in ${offset}`, startDate);
+    const startDate = parseRelativeDate(startDay, today);
+    return startDate && parseRelativeDate(`in ${offset}`, startDate);
   }
   const forwardDate = !text.startsWith('last');
   const date = chrono.parseDate(text, new Date(toTimestamp(today, '12:00')), { forwardDate });
@@ -150,7 +156,7 @@ function resolveRelativeDate(phrase: string, today: string): ResolvedDate {
   const written = { year: null, month: null, day: null, weekday: null };
   // chrono-node reads "this weekend" as the coming Saturday, even on a Sunday.
   const isCurrentWeekend = getWeekday(today) === 0 && /(?:this|the) weekend/i.test(phrase);
-  const date = isCurrentWeekend ? today : parseWithChrono(rewriteForChrono(phrase), today);
+  const date = isCurrentWeekend ? today : parseRelativeDate(rewriteForChrono(phrase), today);
   return { ...NO_ALTERNATIVES, date, written };
 }
 

@@ -62,6 +62,8 @@ export function scanText<Rule extends { pattern: RegExp }, Match extends Span>(
 ): Match[] {
   let remainingText = text;
   const matches = rules.flatMap((rule) => {
+    // Most rules match nothing, and `matchAll` copies its pattern on every call.
+    if (remainingText.search(rule.pattern) === -1) return [];
     const accepted = [...remainingText.matchAll(rule.pattern)].flatMap(
       (match) => parseMatch(match, rule) ?? [],
     );
