@@ -1,6 +1,6 @@
 import { getDraftChanges, rebaseDraft, toDraft } from '@/domain/assignments/draft';
 import { localizeDueInstants } from '@/domain/assignments/due';
-import { copyAssignment, editAssignment, postponeAssignment } from '@/domain/assignments/editing';
+import { copyAssignment, editAssignment } from '@/domain/assignments/editing';
 import { spreadSteps } from '@/domain/assignments/steps';
 
 import { buildAssignment, getLocalDate } from '../support/builders';
@@ -62,7 +62,7 @@ describe('step days', () => {
   });
 
   test('stay when the deadline is postponed', () => {
-    expect(listDays(postponeAssignment(essay, now).steps)).toEqual([8, 14, 18]);
+    expect(listDays(editAssignment(essay, { dueDate: '2027-03-25' }, now).steps)).toEqual([8, 14, 18]);
   });
 
   test('that have passed are left out of a duplicate', () => {

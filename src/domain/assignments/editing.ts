@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, toDateString } from '../dates';
+import { countDaysBetween, toDateString } from '../dates';
 import type { Assignment, WriteContext } from '../schema';
 import { type AssignmentDraft, toDraft } from './draft';
 import { clampStepDates, shiftStepDates } from './steps';
@@ -62,10 +62,6 @@ export function copyAssignment(source: Assignment, context: WriteContext): Assig
 export function shiftAssignment(assignment: Assignment, dueDate: string, now: Date): Assignment {
   const steps = shiftStepDates(assignment.steps ?? [], countDaysBetween(assignment.dueDate, dueDate));
   return editAssignment(assignment, { dueDate, steps }, now);
-}
-
-export function postponeAssignment(assignment: Assignment, now: Date): Assignment {
-  return editAssignment(assignment, { dueDate: addDays(assignment.dueDate, 1) }, now);
 }
 
 export function toggleStep(assignment: Assignment, stepId: string, now: Date): Assignment {

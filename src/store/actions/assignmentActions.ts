@@ -1,11 +1,6 @@
 import { deleteAssignments } from '@/domain/assignments/deleteAssignments';
 import type { AssignmentDraft } from '@/domain/assignments/draft';
-import {
-  copyAssignment,
-  postponeAssignment,
-  setAssignmentStatus,
-  toggleStep,
-} from '@/domain/assignments/editing';
+import { copyAssignment, setAssignmentStatus, toggleStep } from '@/domain/assignments/editing';
 import { addFromDraft, listOpenFollowingOccurrences, type SeriesScope } from '@/domain/assignments/series';
 import { applyEdit } from '@/domain/assignments/seriesEditing';
 import type { Assignment, WriteContext } from '@/domain/schema';
@@ -24,7 +19,6 @@ export interface AssignmentActions {
   deleteAssignment(id: string, scope: SeriesScope): boolean;
   toggleCompleted(id: string): void;
   duplicateAssignment(id: string): void;
-  postponeAssignment(id: string): void;
   toggleStep(assignmentId: string, stepId: string): void;
 }
 
@@ -34,7 +28,7 @@ function toggleStatus(assignment: Assignment, now: Date): Assignment {
   return setAssignmentStatus(assignment, assignment.status === 'open' ? 'completed' : 'open', now);
 }
 
-export function createAssignmentActions({ store, services, updateTables }: StoreContext): AssignmentActions {
+export function createAssignmentActions({ store, updateTables }: StoreContext): AssignmentActions {
   const findAssignment = (id: string): Assignment | undefined =>
     findById(store.getState().tables.assignments, id);
   const getToggleUndoKey = (id: string): UndoKey =>
@@ -96,16 +90,6 @@ export function createAssignmentActions({ store, services, updateTables }: Store
 
     duplicateAssignment: (id) =>
       saveDerivedRows(id, 'duplicated', (assignment, write) => [copyAssignment(assignment, write)]),
-
-    postponeAssignment(id) {
-      const assignment = findAssignment(id);
-      if (!assignment) return;
-      const postponed = postponeAssignment(assignment, services.clock.now());
-      const date = store.getState().formatter.formatDate(postponed.dueDate);
-      updateTables(({ assignments }) => ({ assignments: upsertRows(assignments, [postponed]) }), {
-        message: t('undo.moved', { name: assignment.title, date }),
-      });
-    },
 
     toggleStep: (assignmentId, stepId) =>
       saveDerivedRows(assignmentId, null, (assignment, { now }) => [toggleStep(assignment, stepId, now)]),

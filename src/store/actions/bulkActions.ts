@@ -1,6 +1,6 @@
 import { deleteAssignments } from '@/domain/assignments/deleteAssignments';
 import { editAssignment, setAssignmentStatus } from '@/domain/assignments/editing';
-import { toDateString } from '@/domain/dates';
+import { addDays, toDateString } from '@/domain/dates';
 import { listLessonDates } from '@/domain/lessons';
 import type { Assignment } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
@@ -13,6 +13,8 @@ export interface BulkActions {
   completeAssignments(ids: string[]): boolean;
   /** Each assignment keeps its time of day. */
   moveAssignments(ids: string[], dueDate: string): boolean;
+  /** Moves one assignment a day later. */
+  postponeAssignment(id: string): boolean;
   /** Moves each to the next lesson of its own subject. */
   moveToNextLesson(ids: string[]): boolean;
   deleteAssignments(ids: string[]): boolean;
@@ -47,6 +49,13 @@ export function createBulkActions({ store, updateTables }: StoreContext): BulkAc
     );
   }
 
+  function moveAssignments(ids: string[], dueDate: string): boolean {
+    const rows = findAssignments(ids).filter((row) => row.dueDate !== dueDate);
+    const date = store.getState().formatter.formatDate(dueDate);
+    const message = t('undo.moved', { name: describeAssignments(rows), date });
+    return updateAssignments(rows, (row, now) => editAssignment(row, { dueDate }, now), message);
+  }
+
   return {
     completeAssignments(ids) {
       const rows = findAssignments(ids).filter(({ status }) => status === 'open');
@@ -54,11 +63,11 @@ export function createBulkActions({ store, updateTables }: StoreContext): BulkAc
       return updateAssignments(rows, (row, now) => setAssignmentStatus(row, 'completed', now), message);
     },
 
-    moveAssignments(ids, dueDate) {
-      const rows = findAssignments(ids).filter((row) => row.dueDate !== dueDate);
-      const date = store.getState().formatter.formatDate(dueDate);
-      const message = t('undo.moved', { name: describeAssignments(rows), date });
-      return updateAssignments(rows, (row, now) => editAssignment(row, { dueDate }, now), message);
+    moveAssignments,
+
+    postponeAssignment(id) {
+      const [assignment] = findAssignments([id]);
+      return assignment ? moveAssignments([id], addDays(assignment.dueDate, 1)) : true;
     },
 
     moveToNextLesson(ids) {
