@@ -9,7 +9,8 @@ import {
   type TableDefinition,
   type Tables,
 } from './schema';
-import { createTables } from './tables';
+import { createTables, deleteWhere } from './tables';
+import { listUniqueKeys, matchDuplicateKey } from './uniqueKeys';
 
 interface RepairSources {
   /** What could be read from the store, migrated to the current version. */
@@ -22,18 +23,11 @@ interface RepairSources {
 }
 
 /** Keeps the first row for each unique key. */
-function dropDuplicateRows({ primaryKey, uniqueFields = [] }: TableDefinition, rows: AnyRow[]): AnyRow[] {
-  let uniqueRows = rows;
-  for (const getKey of [(row: AnyRow) => row[primaryKey], ...uniqueFields.map((field) => field.getKey)]) {
-    const seenKeys = new Set<unknown>();
-    uniqueRows = uniqueRows.filter((row) => {
-      const key = getKey(row);
-      const isFirst = key === null || !seenKeys.has(key);
-      seenKeys.add(key);
-      return isFirst;
-    });
-  }
-  return uniqueRows;
+function dropDuplicateRows(table: TableDefinition, rows: AnyRow[]): AnyRow[] {
+  return listUniqueKeys(table).reduce(
+    (remainingRows, uniqueKey) => deleteWhere(remainingRows, matchDuplicateKey(uniqueKey)),
+    rows,
+  );
 }
 
 function listReferencedSubjectIds(tables: Tables): string[] {

@@ -12,6 +12,7 @@ import {
   type Tables,
 } from './schema';
 import { createTables, haveSameColumn } from './tables';
+import { listUniqueKeys, matchDuplicateKey } from './uniqueKeys';
 
 /** A compiled schema makes the same checks, several times faster. */
 const compileSchema = memoize((schema: z.ZodType<AnyRow>) => z.compile(schema));
@@ -24,16 +25,13 @@ function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: Prope
   throw new InputError('invalidField', location, issue?.message);
 }
 
-function assertUniqueKeys({ name, primaryKey, uniqueFields = [] }: TableDefinition, rows: AnyRow[]): void {
-  const primaryField = { field: primaryKey, getKey: (row: AnyRow) => row[primaryKey] };
-  for (const { field, getKey } of [primaryField, ...uniqueFields]) {
-    const seenKeys = new Set<unknown>();
-    rows.forEach((row, index) => {
-      const key = getKey(row);
-      if (seenKeys.has(key))
-        throw new InputError('duplicateValue', describeLocation([name, index, field], key));
-      if (key !== null) seenKeys.add(key);
-    });
+function assertUniqueKeys(table: TableDefinition, rows: AnyRow[]): void {
+  for (const uniqueKey of listUniqueKeys(table)) {
+    const index = rows.findIndex(matchDuplicateKey(uniqueKey));
+    const duplicate = rows[index];
+    if (!duplicate) continue;
+    const location = describeLocation([table.name, index, uniqueKey.field], uniqueKey.getKey(duplicate));
+    throw new InputError('duplicateValue', location);
   }
 }
 
