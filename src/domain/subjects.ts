@@ -88,6 +88,17 @@ export function pickFreeColor(subjects: Subject[], palette: string[]): string {
   return palette.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
 }
 
+/** A subject that has only a name, in a free colour of `palette`. */
+export function createNamedSubject(
+  subjects: Subject[],
+  name: string,
+  palette: string[],
+  write: WriteContext,
+): Subject {
+  const color = pickFreeColor(subjects, palette);
+  return createSubject(subjects, { name, color, note: '', archived: false }, write);
+}
+
 /** Appends `draft` unless it is blank, then a subject in a free colour for each unused name. */
 export function appendSubjects(
   subjects: Subject[],
@@ -96,9 +107,7 @@ export function appendSubjects(
 ): Subject[] {
   const result = draft.name === '' ? [...subjects] : [...subjects, createSubject(subjects, draft, write)];
   for (const name of names) {
-    if (findSubjectByName(result, name)) continue;
-    const color = pickFreeColor(result, palette);
-    result.push(createSubject(result, { name, color, note: '', archived: false }, write));
+    if (!findSubjectByName(result, name)) result.push(createNamedSubject(result, name, palette, write));
   }
   return result;
 }

@@ -19,6 +19,12 @@ export function getDueTimestamp({ dueDate, dueTime, dueInstant }: Due): number {
   return dueInstant ? Date.parse(dueInstant) : toTimestamp(dueDate, dueTime ?? END_OF_DAY);
 }
 
+/** The deadline at `dueInstant`, with its date and time in the current zone. */
+export function createInstantDue(dueInstant: string): Due {
+  const { date, time } = toWallClock(dueInstant);
+  return { dueDate: date, dueTime: time, dueInstant };
+}
+
 /** The distance from `now` to the deadline, in the unit that people would use. Days are calendar days. */
 export function getTimeLeft(due: Due, now: number): TimeLeft {
   const remainingMs = getDueTimestamp(due) - now;

@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   countMonthsBetween,
   getWeekday,
+  getWeekdayDate,
   getWeekStart,
   MONDAY,
 } from '../dates';
@@ -44,10 +45,12 @@ export function listRuleDates(rule: RecurrenceRule, firstDate: string, lastDate:
 }
 
 /** The first chosen weekday from `dueDate` on. */
-export function getFirstRepeatDate({ frequency, weekdays }: Repeat, dueDate: string): string {
+export function getFirstRepeatDate(
+  { frequency, weekdays }: Omit<Repeat, 'endDate'>,
+  dueDate: string,
+): string {
   if (frequency === 'monthly') return dueDate;
-  const weeklyRule = { frequency: 'weekly' as const, weekdays, startDate: dueDate };
-  return listRuleDates(weeklyRule, dueDate, addDays(dueDate, 6))[0] ?? dueDate;
+  return weekdays.map((weekday) => getWeekdayDate(dueDate, weekday)).sort()[0] ?? dueDate;
 }
 
 /** The dates of a new series whose form has `dueDate`. */

@@ -3,7 +3,7 @@ import { createDraft } from '../assignments/draft';
 import { createAssignment, editAssignment } from '../assignments/editing';
 import { inferAssignmentType } from '../assignments/inferType';
 import type { Assignment, Settings, Subject, Tables, WriteContext } from '../schema';
-import { createSubject, pickFreeColor } from '../subjects';
+import { createNamedSubject } from '../subjects';
 import { indexById, upsertRows } from '../tables';
 import { findTargetSubject, type GroupTarget } from './groups';
 import { createLink, isListOverCalendar, isOlderRevision, type SourceLink } from './links';
@@ -98,13 +98,7 @@ export function applyImport(
   function findOrCreateSubject(target: GroupTarget): Subject {
     const existing = findTargetSubject(subjects, target);
     if (existing) return existing;
-    const draft = {
-      name: target.newName,
-      color: pickFreeColor(subjects, palette),
-      note: '',
-      archived: false,
-    };
-    const created = createSubject(subjects, draft, context);
+    const created = createNamedSubject(subjects, target.newName, palette, context);
     subjects = [...subjects, created];
     return created;
   }

@@ -1,5 +1,4 @@
-import type { Due } from '../assignments/due';
-import { toWallClock } from '../dates';
+import { createInstantDue, type Due } from '../assignments/due';
 import type { Assignment } from '../schema';
 import { type ImportSource, type IncomingDeadline, serializeDue } from './source';
 
@@ -50,9 +49,8 @@ export function createLink(
 export function getSourceDue(assignment: Assignment): Due {
   const due = assignment.calendarSource?.due;
   if (due === undefined) return assignment;
-  if (!due.endsWith('Z')) return { dueDate: due.slice(0, 10), dueTime: due.slice(11) || null };
-  const { date, time } = toWallClock(due);
-  return { dueDate: date, dueTime: time, dueInstant: due };
+  if (due.endsWith('Z')) return createInstantDue(due);
+  return { dueDate: due.slice(0, 10), dueTime: due.slice(11) || null };
 }
 
 export function getSourceTitle({ calendarSource, title }: Assignment): string {

@@ -2,6 +2,7 @@ import { memoize } from '../collections';
 import { collapseWhitespace } from '../text';
 import { parseHeader } from './columns';
 import { normalizeLines } from './normalization';
+import { countWords } from './vocabulary';
 
 export interface Line {
   /** The line as the review shows it. */
@@ -59,7 +60,7 @@ function findCsvDelimiter(line: string): string | undefined {
   if (line.length > MAX_HEADER_LENGTH || /\d|[.:!?]\s*$/.test(line)) return undefined;
   return CSV_DELIMITERS.find((delimiter) => {
     const labels = splitDelimited(line, delimiter).map(cleanCell);
-    return labels.every((label) => label.split(' ').length <= 2) && parseHeader(labels);
+    return labels.every((label) => countWords(label) <= 2) && parseHeader(labels);
   });
 }
 

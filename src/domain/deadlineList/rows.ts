@@ -1,3 +1,4 @@
+import { memoize } from '../collections';
 import { matchSubject } from '../parsing/matchSubject';
 import { getSpanText } from '../parsing/spans';
 import type { Subject } from '../schema';
@@ -47,21 +48,16 @@ function isSubjectName(text: string, subjects: Subject[]): boolean {
 
 export function parseRows(lines: Line[], findDateGroups: DateGroupFinder, subjects: Subject[]): Row[] {
   // A long table repeats its dates, times and courses, which are the slowest cells to parse.
-  const cache = new Map<string, Omit<RowClause, 'line'>[]>([['', []]]);
-
-  function parseCell(text: string): Omit<RowClause, 'line'>[] {
+  const parseCell = memoize((text: string): Omit<RowClause, 'line'>[] => {
     const clauses = parseClauses(text, findDateGroups);
     const column = !clauses.some(hasDate) && isSubjectName(text, subjects) ? COURSE_COLUMN : undefined;
-    const cell = clauses.map((clause) => ({ ...clause, column }));
-    cache.set(text, cell);
-    return cell;
-  }
+    return clauses.map((clause) => ({ ...clause, column }));
+  });
 
   return lines.map((line) => {
     const texts =
       line.cells.length > 1 ? line.cells : splitAtAdjacentDates(line.cells.join(''), findDateGroups);
-    const cells = texts.map((text) => cache.get(text) ?? parseCell(text));
-    return { line, cells: cells.map((cell) => cell.map((clause) => ({ ...clause, line }))) };
+    return { line, cells: texts.map((text) => parseCell(text).map((clause) => ({ ...clause, line }))) };
   });
 }
 

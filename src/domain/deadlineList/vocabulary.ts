@@ -1,4 +1,5 @@
 import { inferAssignmentType } from '../assignments/inferType';
+import { NUMBER_WORDS } from '../parsing/vocabulary';
 
 /** What a word says about the date beside it. `notDue` is a date of release, marking or late submission. */
 export type Marker = 'due' | 'notDue' | 'moved';
@@ -28,8 +29,7 @@ const EVENT =
   /\b(?:holidays?|break|recess|vacation|half[- ]term|thanksgiving|office hours|reading week|(?:first|last) day|trip|(?:term|semester|classes) ends?)\b|^(?:guest )?lecture\b/i;
 const WORK_IN_PROGRESS = /^(?:start|begin|continue|work(?:ing)? on|intro(?:duce|duction)?|discuss)\b/i;
 const SUBMISSION_REQUEST = /^(?:submit|upload|(?:hand|turn) in) /i;
-const SESSION_LABEL =
-  '\\[?(?:week|wk|lec(?:ture)?|lesson|class|session|day|unit|module)\\.? ?(?:#?\\d+|of|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\w+teen)\\b\\]?';
+const SESSION_LABEL = `\\[?(?:week|wk|lec(?:ture)?|lesson|class|session|day|unit|module)\\.? ?(?:#?\\d+|of|${NUMBER_WORDS.join('|')}|\\w+teen)\\b\\]?`;
 const LEADING_SESSION_LABEL = new RegExp(`^${SESSION_LABEL}`, 'i');
 /** These refer to a title that came earlier. */
 const REFERENCE = 'it|they|this|these|which|th(?:e|is) (?:assignment|homework|problem set|task|work)';

@@ -1,4 +1,5 @@
-import { addDays, getEarliestDate, getWeekday, getWeekdayDate, toDateString } from '../dates';
+import { getFirstRepeatDate } from '../assignments/recurrence';
+import { addDays, getWeekday, toDateString } from '../dates';
 import { listLessonDates } from '../lessons';
 import { type DateOptions, findDates } from '../parsing/findDates';
 import { type Deadline, findDeadline } from '../parsing/findDeadline';
@@ -38,10 +39,6 @@ export interface Schedule extends Deadline {
   lesson: 'nextLesson' | 'lessonAfter' | null;
 }
 
-function findFirstOccurrence(weekdays: number[], earliestDate: string): string {
-  return weekdays.map((weekday) => getWeekdayDate(earliestDate, weekday)).reduce(getEarliestDate);
-}
-
 /** Null if the line has no repeat, or another date that does not fit it. */
 function findRepeatingSchedule(line: string, options: DateOptions): Schedule | null {
   const match = findRepeat(line);
@@ -55,14 +52,15 @@ function findRepeatingSchedule(line: string, options: DateOptions): Schedule | n
     match.weekdays.length === 0 && deadline.dueDate ? [getWeekday(deadline.dueDate)] : match.weekdays;
   if (weekdays.length === 0 || (startDate && !weekdays.includes(getWeekday(startDate)))) return null;
 
+  const repeat = { frequency: match.frequency, weekdays, endDate: end?.date ?? null };
   const today = toDateString(options.now);
   const includesToday = dates.some(({ date }) => date === today) && deadline.dueTime === null;
   return {
     ...deadline,
-    dueDate: startDate ?? findFirstOccurrence(weekdays, includesToday ? today : addDays(today, 1)),
+    dueDate: startDate ?? getFirstRepeatDate(repeat, includesToday ? today : addDays(today, 1)),
     dateSpans: [...repeatSpans, ...deadline.dateSpans],
     dateSuggestion: null,
-    repeat: { frequency: match.frequency, weekdays, endDate: end?.date ?? null },
+    repeat,
     lesson: null,
   };
 }

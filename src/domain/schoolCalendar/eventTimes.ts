@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
-import type { Due } from '../assignments/due';
-import { MINUTE_MS, SECOND_MS, toInstant, toWallClock } from '../dates';
+import { createInstantDue, type Due } from '../assignments/due';
+import { MINUTE_MS, SECOND_MS, toInstant } from '../dates';
 import { InputError } from '../inputError';
 import { dateSchema } from '../schema';
 import { truncateText } from '../text';
@@ -58,10 +58,8 @@ export function readLengthMs(component: Component, start: EventTime, resolveZone
 
 function toUncheckedDue(time: EventTime): Due {
   const instant = toInstant(Math.floor(resolveTime(time) / MINUTE_MS) * MINUTE_MS);
-  if (!time.zone)
-    return { dueDate: instant.slice(0, 10), dueTime: time.isAllDay ? null : instant.slice(11, 16) };
-  const local = toWallClock(instant);
-  return { dueDate: local.date, dueTime: local.time, dueInstant: instant };
+  if (time.zone) return createInstantDue(instant);
+  return { dueDate: instant.slice(0, 10), dueTime: time.isAllDay ? null : instant.slice(11, 16) };
 }
 
 /** The time in the device's zone. Throws an `InputError` if its date cannot be stored. */

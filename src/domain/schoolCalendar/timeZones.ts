@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
+import { memoize } from '../collections';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../dates';
 import { type Component, listProperties, readText } from './parseComponents';
 import { expandRule, parseRule, type StepCounter, toFloatingTime } from './recurrenceRules';
@@ -111,7 +112,6 @@ export function createZoneResolver(calendar: Component, countSteps: StepCounter)
       .filter(({ name, children }) => name === 'vtimezone' && children.length > 0)
       .map((definition) => [readText(definition, 'tzid'), definition]),
   );
-  const zones = new Map<string, TimeZone | null>();
 
   function createZone(zoneId: string): TimeZone | null {
     const definition = definitions.get(zoneId);
@@ -119,8 +119,5 @@ export function createZoneResolver(calendar: Component, countSteps: StepCounter)
     return createFixedZone(zoneId) ?? createNamedZone(zoneId);
   }
 
-  return (zoneId) => {
-    if (!zones.has(zoneId)) zones.set(zoneId, createZone(zoneId));
-    return zones.get(zoneId) ?? null;
-  };
+  return memoize(createZone);
 }

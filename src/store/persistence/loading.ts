@@ -10,7 +10,7 @@ import {
   TABLE_DEFINITIONS,
   type Tables,
 } from '@/domain/schema';
-import { createSubject, findSubjectByName, pickFreeColor } from '@/domain/subjects';
+import { createNamedSubject, findSubjectByName } from '@/domain/subjects';
 import { createEmptyTables } from '@/domain/tables';
 import { parseTables } from '@/domain/validation';
 import { t } from '@/locales/i18n';
@@ -103,9 +103,8 @@ export function createLoader(
   }
 
   function createPlaceholderSubject(id: string, others: Subject[]): Subject {
-    const name = pickPlaceholderName(others);
-    const draft = { name, color: pickFreeColor(others, SUBJECT_COLORS), note: '', archived: false };
-    return createSubject(others, draft, { now: clock.now(), createId: () => id });
+    const write = { now: clock.now(), createId: () => id };
+    return createNamedSubject(others, pickPlaceholderName(others), SUBJECT_COLORS, write);
   }
 
   return async function loadState() {
