@@ -32,8 +32,8 @@ export interface ImportReviewState {
 export function useImportReview(source: ImportSource, tables: Tables): ImportReviewState {
   const { t } = useTranslation();
   const [edits, setEdits] = useState(NO_EDITS);
-  const [ticks, setTicks] = useState<Record<number, boolean>>({});
-  const [tickedDeletionIds, setTickedDeletionIds] = useState<string[]>([]);
+  const [selectionOverrides, setSelectionOverrides] = useState<Record<number, boolean>>({});
+  const [selectedDeletionIds, setSelectedDeletionIds] = useState<string[]>([]);
 
   const groups = useMemo(
     () => groupDeadlines(source, tables, t('importReview.defaultSubject')),
@@ -42,7 +42,10 @@ export function useImportReview(source: ImportSource, tables: Tables): ImportRev
   const review = useMemo(() => reviewImport(source, groups, edits, tables), [edits, groups, source, tables]);
 
   const selectItems = useCallback((items: ReviewItem[], isSelected: boolean) => {
-    setTicks((current) => ({ ...current, ...Object.fromEntries(items.map(({ id }) => [id, isSelected])) }));
+    setSelectionOverrides((current) => ({
+      ...current,
+      ...Object.fromEntries(items.map(({ id }) => [id, isSelected])),
+    }));
   }, []);
 
   const correctItem = useCallback(
@@ -57,12 +60,12 @@ export function useImportReview(source: ImportSource, tables: Tables): ImportRev
   );
 
   const isSelected = (item: ReviewItem): boolean =>
-    item.status !== 'stored' && (ticks[item.id] ?? isSelectedByDefault(item));
+    item.status !== 'stored' && (selectionOverrides[item.id] ?? isSelectedByDefault(item));
   const selection = {
     itemIds: new Set(review.items.filter(isSelected).map(({ id }) => id)),
     deletedIds: review.cancellations
       .map(({ assignment }) => assignment.id)
-      .filter((id) => tickedDeletionIds.includes(id)),
+      .filter((id) => selectedDeletionIds.includes(id)),
   };
 
   return {
@@ -76,6 +79,6 @@ export function useImportReview(source: ImportSource, tables: Tables): ImportRev
     correctItem,
     setTarget: (groupKey, target) =>
       setEdits((current) => ({ ...current, targets: { ...current.targets, [groupKey]: target } })),
-    toggleDeletion: (assignmentId) => setTickedDeletionIds((ids) => toggleItem(ids, assignmentId)),
+    toggleDeletion: (assignmentId) => setSelectedDeletionIds((ids) => toggleItem(ids, assignmentId)),
   };
 }

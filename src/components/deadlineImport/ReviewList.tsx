@@ -14,7 +14,7 @@ import { List } from '../ui/List';
 import { KEYBOARD_CLEARANCE } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { CorrectionDialog } from './CorrectionDialog';
-import { GroupHeader } from './GroupHeader';
+import { ReviewGroupHeader } from './ReviewGroupHeader';
 import { CancellationRow, ReviewItemRow, UnreadRow } from './ReviewRows';
 import { ReviewSummary } from './ReviewSummary';
 
@@ -50,7 +50,7 @@ export function ReviewList({ state }: { state: ImportReviewState }): ReactNode {
         );
       case 'group':
         return (
-          <GroupHeader
+          <ReviewGroupHeader
             name={row.group.name || unnamedGroupName}
             group={row.group}
             onChange={(target) => state.setTarget(row.group.key, target)}

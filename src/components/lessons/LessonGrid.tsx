@@ -31,9 +31,9 @@ export function LessonGrid({ subjects }: { subjects: Subject[] }): ReactNode {
   const [week, setWeek] = useState<TimetableWeek>(isThisWeekA ? 'A' : 'B');
 
   // A weekend lesson sets deadlines, so its column cannot be hidden.
-  const needsWeekend = subjects.some(hasWeekendLesson);
-  const [wantsWeekend, setWantsWeekend] = useState(needsWeekend);
-  const showsWeekend = needsWeekend || wantsWeekend;
+  const isWeekendRequired = subjects.some(hasWeekendLesson);
+  const [isWeekendEnabled, setIsWeekendEnabled] = useState(isWeekendRequired);
+  const showsWeekend = isWeekendRequired || isWeekendEnabled;
   const weekdays = useMemo(
     () => (showsWeekend ? listWeekdays(locale.firstWeekday) : MONDAY_TO_FRIDAY),
     [showsWeekend, locale.firstWeekday],
@@ -82,8 +82,8 @@ export function LessonGrid({ subjects }: { subjects: Subject[] }): ReactNode {
           />
         ))}
       </View>
-      {!needsWeekend && (
-        <SwitchRow label={t('lessons.showWeekend')} value={wantsWeekend} onChange={setWantsWeekend} />
+      {!isWeekendRequired && (
+        <SwitchRow label={t('lessons.showWeekend')} value={isWeekendEnabled} onChange={setIsWeekendEnabled} />
       )}
     </>
   );

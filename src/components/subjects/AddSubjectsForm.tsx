@@ -11,7 +11,7 @@ import { FormScreen } from '../ui/FormScreen';
 import { SubmitButton } from '../ui/SubmitButton';
 import { Text } from '../ui/Text';
 import { CommonSubjectChips } from './CommonSubjectChips';
-import { SubjectFields } from './SubjectFields';
+import { SubjectDraftFields } from './SubjectDraftFields';
 import { toFormValues, useSubjectForm } from './useSubjectForm';
 
 /** Adds typed subjects one after another. A student who has none can also tick common ones. */
@@ -64,7 +64,7 @@ export function AddSubjectsForm(): ReactNode {
           {t('subjects.addedSoFar', { names: addedSubjects.map(({ name }) => name).join(', ') })}
         </Text>
       )}
-      <SubjectFields autoFocus={!isFirstSetup} />
+      <SubjectDraftFields autoFocus={!isFirstSetup} />
     </FormScreen>
   );
 }

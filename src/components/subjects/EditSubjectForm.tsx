@@ -11,7 +11,7 @@ import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { DeleteSubjectDialog } from './DeleteSubjectDialog';
-import { SubjectFields } from './SubjectFields';
+import { SubjectDraftFields } from './SubjectDraftFields';
 import { useSubjectForm } from './useSubjectForm';
 
 export function EditSubjectForm({ subjectId }: { subjectId: string }): ReactNode {
@@ -29,7 +29,7 @@ export function EditSubjectForm({ subjectId }: { subjectId: string }): ReactNode
       exit={exit}
       onSave={(draft) => exit.commitAndClose(() => updateSubject(subjectId, draft))}
     >
-      <SubjectFields />
+      <SubjectDraftFields />
       <Controller
         control={form.control}
         name="archived"

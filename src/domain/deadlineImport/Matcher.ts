@@ -9,7 +9,7 @@ const PUNCTUATION = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,:;!?'"#/_]/gu;
 /** The topic in "Homework 1: Moles", "Homework 1 - Moles" or "Homework 1 (moles)". */
 const SUBTITLE = /(?:: | \p{Pd} | \().*/u;
 
-/** An incoming deadline, with the title, due value and subject that the student settled on. */
+/** An incoming deadline, with the title, due value and subject that the student chose. */
 export interface Candidate {
   deadline: IncomingDeadline;
   link: SourceLink;

@@ -25,7 +25,7 @@ export function needsGroupSubject({ items }: ReviewGroup, { itemIds }: ImportSel
   return items.some(({ id, match, correction }) => itemIds.has(id) && !match && !correction?.target);
 }
 
-function rememberCourse(subjects: Subject[], course: string, subjectId: string): Subject[] {
+function assignCourse(subjects: Subject[], course: string, subjectId: string): Subject[] {
   const changedSubjects = subjects.flatMap((subject) => {
     const { id, courses = [] } = subject;
     if (courses.includes(course) === (id === subjectId)) return [];
@@ -38,7 +38,7 @@ function rememberCourse(subjects: Subject[], course: string, subjectId: string):
 }
 
 /** Records what was offered, so that a later import does not tick a deadline that was left out or deleted. */
-function rememberUids(settings: Settings, uids: string[]): Settings {
+function recordReviewedUids(settings: Settings, uids: string[]): Settings {
   const knownUids = new Set(settings.reviewedEventUids);
   if (uids.every((uid) => knownUids.has(uid))) return settings;
   return {
@@ -82,7 +82,7 @@ function linkAssignment(assignment: Assignment, link: SourceLink): Assignment {
   return keepsLink ? assignment : { ...assignment, calendarSource: link };
 }
 
-/** Adds, moves and deletes what is selected. Every match is linked, and every course's subject remembered. */
+/** Adds, moves and deletes what is selected. Every match is linked, and every course assigned to its subject. */
 export function applyImport(
   tables: Tables,
   { source, groups }: ImportReview,
@@ -108,9 +108,9 @@ export function applyImport(
     const needsSubject = needsGroupSubject(group, selection);
     const subject = needsSubject ? findOrCreateSubject(target) : findTargetSubject(subjects, target);
     // A calendar's unnamed deadlines go to the same subject next time, but the next list is another course's.
-    const isRemembered = course !== NO_COURSE || (source.origin === 'calendar' && name === '');
-    if (subject && isRemembered && (needsSubject || items.some(({ match }) => match?.isCertain === false))) {
-      subjects = rememberCourse(subjects, course, subject.id);
+    const isAssignable = course !== NO_COURSE || (source.origin === 'calendar' && name === '');
+    if (subject && isAssignable && (needsSubject || items.some(({ match }) => match?.isCertain === false))) {
+      subjects = assignCourse(subjects, course, subject.id);
     }
 
     for (const item of items) {
@@ -136,7 +136,7 @@ export function applyImport(
     ...tables,
     subjects,
     assignments: upsertRows(tables.assignments, changedAssignments),
-    settings: rememberUids(tables.settings, offeredUids),
+    settings: recordReviewedUids(tables.settings, offeredUids),
   };
   return selection.deletedIds.length > 0 ? deleteAssignments(imported, selection.deletedIds) : imported;
 }

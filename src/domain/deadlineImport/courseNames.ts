@@ -14,22 +14,22 @@ function countSharedCharacters(first: string, second = ''): number {
   return count;
 }
 
-/** The start of `course`, then the words that tell it from its neighbours in alphabetical order. */
-function abbreviateSharedStart(course: string, neighbours: (string | undefined)[]): string {
-  const sharedCount = Math.max(...neighbours.map((other) => countSharedCharacters(course, other)));
+/** The start of `course`, then the words that tell it from `neighbors` in alphabetical order. */
+function abbreviateSharedStart(course: string, neighbors: (string | undefined)[]): string {
+  const sharedCount = Math.max(...neighbors.map((other) => countSharedCharacters(course, other)));
   const wordStart = course.lastIndexOf(' ', sharedCount - 1) + 1;
   if (wordStart <= SHARED_START_LENGTH) return course;
   return `${truncateText(course, SHARED_START_LENGTH)} ${course.slice(wordStart)}`;
 }
 
 /** Best first. */
-function listPossibleNames(course: string, neighbours: (string | undefined)[]): string[] {
+function listPossibleNames(course: string, neighbors: (string | undefined)[]): string[] {
   if (course.length <= MAX_SUBJECT_NAME_LENGTH) return [course];
   const suffix = TRAILING_PARENTHESES.exec(course)?.[1] ?? '';
   const names = [
     COURSE_CODE.test(suffix) ? suffix : '',
     course.replace(TRAILING_PARENTHESES, ''),
-    abbreviateSharedStart(course, neighbours),
+    abbreviateSharedStart(course, neighbors),
   ];
   return [
     ...new Set(names.map((name) => truncateText(collapseWhitespace(name), MAX_SUBJECT_NAME_LENGTH))),

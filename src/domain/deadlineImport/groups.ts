@@ -82,11 +82,11 @@ export function groupDeadlines(
     namedSubject?: Subject,
   ): DeadlineGroup {
     const newName = courseNames.get(course) || fallbackName;
-    const rememberedSubject = subjects.find(({ courses }) => courses?.includes(course));
+    const assignedSubject = subjects.find(({ courses }) => courses?.includes(course));
     const possibleSubjects =
       course === NO_COURSE
-        ? [namedSubject, isList ? undefined : rememberedSubject]
-        : [rememberedSubject, findSubjectByName(subjects, newName), namedSubject];
+        ? [namedSubject, isList ? undefined : assignedSubject]
+        : [assignedSubject, findSubjectByName(subjects, newName), namedSubject];
     const isSingleCourse = isList || course !== NO_COURSE;
     const subject =
       (isList ? findListSubject(groupedDeadlines, subjects, knownUids) : undefined) ??

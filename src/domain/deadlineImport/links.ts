@@ -2,7 +2,7 @@ import { createInstantDue, type Due } from '../assignments/due';
 import type { Assignment } from '../schema';
 import { type ImportSource, type IncomingDeadline, serializeDue } from './source';
 
-/** What an assignment remembers of the event or the pasted row that it stands for. */
+/** What an assignment stores about the event or the pasted row that it stands for. */
 export type SourceLink = NonNullable<Assignment['calendarSource']>;
 
 const LIST_UID_PREFIX = 'list:';

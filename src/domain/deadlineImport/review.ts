@@ -176,9 +176,9 @@ export function isSelectedByDefault({ status, match, deadline, link }: ReviewIte
 
 /** Whether the source has nothing upcoming that the student has not seen before. */
 export function hasNothingNew({ items, cancellations }: ImportReview): boolean {
-  const isNews = ({ status, isDeclined }: ReviewItem): boolean =>
+  const isUnseen = ({ status, isDeclined }: ReviewItem): boolean =>
     status === 'new' || status === 'moved' || (status === 'doubtful' && !isDeclined);
-  return cancellations.length === 0 && !items.some(isNews);
+  return cancellations.length === 0 && !items.some(isUnseen);
 }
 
 /** The distinct names of the targets that are not subjects yet. */

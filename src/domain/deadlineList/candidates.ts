@@ -142,11 +142,11 @@ function findEntryCandidates(entry: Entry): Candidate[] {
     ({ titleClause }) => titleClause,
   );
   const dated = [...pairsByTitle.values()].flatMap(selectDueDates);
-  const settled = isDateLed(entry) ? dated.filter(({ dateClause }) => getMarker(dateClause)) : dated;
-  const settledTitles = new Set(settled.map(({ titleClause }) => titleClause));
+  const paired = isDateLed(entry) ? dated.filter(({ dateClause }) => getMarker(dateClause)) : dated;
+  const pairedTitles = new Set(paired.map(({ titleClause }) => titleClause));
   // The first line below "Due Mar 16:" names the entry, and is still one of its items.
-  settledTitles.delete(entry.body.find(hasTitle));
-  const items = pairUndatedClauses(entry).filter(({ titleClause }) => !settledTitles.has(titleClause));
+  pairedTitles.delete(entry.body.find(hasTitle));
+  const items = pairUndatedClauses(entry).filter(({ titleClause }) => !pairedTitles.has(titleClause));
 
   // A row with work in it is not offered again under its topic.
   const itemClauses = new Set(items.flatMap(({ dateClause, titleClause }) => [dateClause, titleClause]));

@@ -108,7 +108,7 @@ function toGroup(match: DateMatch, textAfter: string, dayFirst: boolean): DateGr
 }
 
 /** In "18th & 25th April" the first day is in the month of the second. */
-function borrowMonth(group: DateGroup, source: ListDate): void {
+function copyMonth(group: DateGroup, source: ListDate): void {
   group.dates = group.dates.map(({ date, weekday }) => ({
     ...source,
     date: source.date.slice(0, -2) + date.slice(-2),
@@ -122,7 +122,7 @@ function mergeGroup(group: DateGroup, gap: string, next: DateGroup): boolean {
   if (next.hasDueWord) return false;
   const isConnected = RANGE_CONNECTOR.test(gap) || LIST_CONNECTOR.test(gap);
   if (isConnected && group.kind === 'ordinal' && next.kind === 'calendar' && next.dates[0])
-    borrowMonth(group, next.dates[0]);
+    copyMonth(group, next.dates[0]);
 
   if (isFullDate(group) !== isFullDate(next) && WEEKDAY_CONNECTOR.test(gap)) {
     // "Friday (3/19)" and "3/19, Friday" are one date.
@@ -174,7 +174,7 @@ export function createDateGroupFinder(cells: string[], options: DateOptions): Da
     const allMatches = (matchesByCell.get(text) ?? findDates(text, options)).filter(
       (match) => !isInPath(text, match),
     );
-    // One sure numeric date, such as a final "23/03" or a leading "3/4:", vouches for the others in its cell.
+    // One certain numeric date, such as a final "23/03" or a leading "3/4:", confirms the others in its cell.
     const hasNumericDate = allMatches.some(
       (match) => isShortNumeric(match) && (isPlausible(match) || isAtCellEdge(text, match)),
     );

@@ -83,9 +83,11 @@ function describeEntry([entry, candidates]: [Entry, Candidate[]]): Description[]
 }
 
 /** Whether each date of one title is under a heading of its own, as "Draft" may. */
-function needHeadings(namesakes: Description[]): boolean {
-  const headings = new Set(namesakes.map(({ candidate }) => candidate.entry.heading));
-  const days = new Set(namesakes.map(({ candidate }) => candidate.dateClause.group?.dates[0]?.date.slice(5)));
+function hasDistinctHeadings(sameTitleDescriptions: Description[]): boolean {
+  const headings = new Set(sameTitleDescriptions.map(({ candidate }) => candidate.entry.heading));
+  const days = new Set(
+    sameTitleDescriptions.map(({ candidate }) => candidate.dateClause.group?.dates[0]?.date.slice(5)),
+  );
   return days.size > 1 && headings.size >= days.size;
 }
 
@@ -100,7 +102,7 @@ function prependHeading(description: Description): Description {
 export function describeCandidates(candidates: Candidate[]): Description[] {
   const descriptions = [...groupBy(candidates, ({ entry }) => entry)].flatMap(describeEntry);
   const ambiguous = new Set(
-    [...groupBy(descriptions, ({ title }) => title).values()].filter(needHeadings).flat(),
+    [...groupBy(descriptions, ({ title }) => title).values()].filter(hasDistinctHeadings).flat(),
   );
   return descriptions.map((description) =>
     ambiguous.has(description) ? prependHeading(description) : description,

@@ -3,7 +3,7 @@ import { dateSchema } from '../schema';
 import type { Candidate } from './candidates';
 import type { ListDate } from './dateGroups';
 import { namesExam } from './vocabulary';
-import { placeInYear } from './years';
+import { assignYear } from './years';
 
 interface DueDate {
   dueDate: string;
@@ -15,12 +15,12 @@ const MAX_PAST_DAYS = 366;
 const MAX_ALTERNATIVE_DAYS = 2;
 
 /** The date with its year, or undefined if there is no such day. */
-function completeDate({ date, isYearMissing }: ListDate, yearStart: string): string | undefined {
-  return dateSchema.safeParse(isYearMissing ? placeInYear(date, yearStart) : date).data;
+function resolveListDate({ date, isYearMissing }: ListDate, yearStart: string): string | undefined {
+  return dateSchema.safeParse(isYearMissing ? assignYear(date, yearStart) : date).data;
 }
 
 /** Work is due at the end of a range, but an exam can be on its first day. */
-function selectDates({ dateClause: { group }, titleClause }: Candidate): ListDate[] {
+function selectGroupDates({ dateClause: { group }, titleClause }: Candidate): ListDate[] {
   if (!group?.isRange) return group?.dates ?? [];
   return namesExam(titleClause?.title ?? '') ? group.dates.slice(0, 1) : group.dates.slice(-1);
 }
@@ -34,7 +34,7 @@ function findDateByWeekday(
   const relativeDate = referenceClause && dateClause.group?.dates[0];
   const weekday = relativeDate ? relativeDate.weekday : titleClause?.column?.weekday;
   const rowDate = (referenceClause ?? dateClause).group?.dates[0];
-  const startDate = rowDate && completeDate(rowDate, yearStart);
+  const startDate = rowDate && resolveListDate(rowDate, yearStart);
   if (relativeDate?.date === today && weekday === null) return startDate;
   if (!startDate || typeof weekday !== 'number') return undefined;
   return getWeekdayDate(startDate, weekday);
@@ -55,8 +55,8 @@ export function listDueDates(candidate: Candidate, yearStart: string, today: str
   const weekdayDate = findDateByWeekday(candidate, yearStart, today);
   if (weekdayDate) return [{ dueDate: weekdayDate, isDoubtful: false }];
 
-  const dueDates = selectDates(candidate).flatMap((listDate) => {
-    const dueDate = completeDate(listDate, yearStart);
+  const dueDates = selectGroupDates(candidate).flatMap((listDate) => {
+    const dueDate = resolveListDate(listDate, yearStart);
     if (!dueDate) return [];
     const hasWrongWeekday = listDate.weekday !== null && listDate.weekday !== getWeekday(dueDate);
     const isOld = countDaysBetween(dueDate, today) > MAX_PAST_DAYS;

@@ -7,7 +7,7 @@ const BACKWARD_WEIGHT = 3;
 const MIN_DENSE_DATE_COUNT = 6;
 const MAX_DENSE_STEP_DAYS = 183;
 const WEEKDAY_MISMATCH_DAYS = 2000;
-/** Enough dates to place any list in the year. */
+/** Enough dates to infer the year of any list. */
 const SAMPLE_SIZE = 100;
 
 function measureDistance(startDate: string, endDate: string): number {
@@ -22,7 +22,7 @@ function measureStep(startDate: string, endDate: string, dateCount: number): num
 }
 
 /** The month and day of `date` in the twelve months from `yearStart`. */
-export function placeInYear(date: string, yearStart: string): string {
+export function assignYear(date: string, yearStart: string): string {
   const monthAndDay = date.slice(4);
   const year = Number(yearStart.slice(0, 4)) + (monthAndDay < yearStart.slice(4) ? 1 : 0);
   return `${year}${monthAndDay}`;
@@ -32,11 +32,11 @@ function measureCost(dates: ListDate[], yearStart: string, today: string): numbe
   let cost = 0;
   let previousDate: string | undefined;
   for (const { date, weekday } of dates) {
-    const placedDate = placeInYear(date, yearStart);
-    const isMismatch = weekday !== null && weekday !== getWeekday(placedDate);
-    cost += (measureDistance(today, placedDate) + (isMismatch ? WEEKDAY_MISMATCH_DAYS : 0)) / dates.length;
-    cost += measureStep(previousDate ?? placedDate, placedDate, dates.length);
-    previousDate = placedDate;
+    const fullDate = assignYear(date, yearStart);
+    const isMismatch = weekday !== null && weekday !== getWeekday(fullDate);
+    cost += (measureDistance(today, fullDate) + (isMismatch ? WEEKDAY_MISMATCH_DAYS : 0)) / dates.length;
+    cost += measureStep(previousDate ?? fullDate, fullDate, dates.length);
+    previousDate = fullDate;
   }
   return cost;
 }

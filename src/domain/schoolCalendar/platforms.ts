@@ -46,7 +46,7 @@ function classifyCanvas({ uid, summary, url }: RawEvent): Classification {
   };
 }
 
-/** Null if only the event's place in a pair can tell. */
+/** Null if only the event's position in a pair can tell. */
 function getMoodleKind({ summary, extent }: RawEvent): EventKind | null {
   if (MOODLE_DEADLINE_MARKER.test(summary) || extent === 'window') return 'deadline';
   if (summary.endsWith(' opens')) return 'other';

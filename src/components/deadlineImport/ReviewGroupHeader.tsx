@@ -19,14 +19,14 @@ import { TextInput } from '../ui/TextInput';
 /** With more characters than this in their names, the subjects would push the deadlines off the screen. */
 const MAX_INLINE_NAMES_LENGTH = 140;
 
-interface GroupHeaderProps {
+interface ReviewGroupHeaderProps {
   name: string;
   group: ReviewGroup;
   onChange: (target: GroupTarget) => void;
 }
 
 /** A group's name, and the subject that its items go to. */
-export function GroupHeader({ name, group, onChange }: GroupHeaderProps): ReactNode {
+export function ReviewGroupHeader({ name, group, onChange }: ReviewGroupHeaderProps): ReactNode {
   const { t } = useTranslation();
   const subjects = listActiveSubjects(useSubjects());
   const [isChoosing, setIsChoosing] = useState(false);

@@ -5,7 +5,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { ColorField } from './ColorField';
 
 /** The fields that new and existing subjects share. */
-export function SubjectFields({ autoFocus = false }: { autoFocus?: boolean }): ReactNode {
+export function SubjectDraftFields({ autoFocus = false }: { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
