@@ -1,13 +1,9 @@
 import { type Due, getDueTimestamp } from '../assignments/due';
 import { groupBy } from '../collections';
 import type { Assignment, Tables } from '../schema';
-import { collapseWhitespace, foldText } from '../text';
 import { getSourceDue, getSourceTitle, type SourceLink } from './links';
 import type { IncomingDeadline } from './source';
-
-const PUNCTUATION = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,:;!?'"#/_]/gu;
-/** The topic in "Homework 1: Moles", "Homework 1 - Moles" or "Homework 1 (moles)". */
-const SUBTITLE = /(?:: | \p{Pd} | \().*/u;
+import { normalizeTitle } from './titles';
 
 /** An incoming deadline, with the title, due value and subject that the student chose. */
 export interface Candidate {
@@ -39,14 +35,6 @@ export interface MatchRule {
 /** Two courses can share a subject, and each can have its own "Lab report". */
 function hasSameCourse({ link }: Candidate, { calendarSource }: Assignment): boolean {
   return !link.course || !calendarSource?.course || link.course === calendarSource.course;
-}
-
-export function normalizeTitle(text: string): string {
-  return collapseWhitespace(foldText(text).replace(PUNCTUATION, ' '));
-}
-
-export function removeSubtitle(title: string): string {
-  return title.replace(SUBTITLE, '');
 }
 
 /** Pairs each candidate with at most one assignment, and each assignment with at most one candidate. */

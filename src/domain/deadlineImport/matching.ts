@@ -2,15 +2,9 @@ import { type Due, getDueTimestamp } from '../assignments/due';
 import { DAY_MS, getEarliestDate, toDateString } from '../dates';
 import type { Assignment, Tables } from '../schema';
 import { getSourceDue, getSourceTitle, isListLink } from './links';
-import {
-  type Candidate,
-  type Match,
-  Matcher,
-  type MatchRule,
-  normalizeTitle,
-  removeSubtitle,
-} from './Matcher';
+import { type Candidate, type Match, Matcher, type MatchRule } from './Matcher';
 import { NO_COURSE, serializeDue } from './source';
+import { normalizeTitle, removeSubtitle } from './titles';
 
 /** No course's name has a line break. */
 const ANY_COURSE = '\n';

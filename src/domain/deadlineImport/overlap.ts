@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
 import { matchSubject } from '../parsing/matchSubject';
 import type { Assignment, Subject } from '../schema';
-import { normalizeTitle, removeSubtitle } from './Matcher';
 import { type IncomingDeadline, NO_COURSE } from './source';
+import { normalizeTitle, removeSubtitle } from './titles';
 
 /** One deadline in common can be a coincidence. */
 export const MIN_OVERLAP_COUNT = 2;

@@ -1,18 +1,8 @@
 import { padTwoDigits } from '../dates';
 import { type DateMatch, type DateOptions, findDates } from '../parsing/findDates';
 import type { Span } from '../parsing/spans';
+import { hasForcedOrder, inferDayFirst, type ListDate, toListDate } from './listDates';
 import { countWords } from './vocabulary';
-
-export interface ListDate {
-  /** As written, so there may be no such day. The year is a placeholder if `isYearMissing`. */
-  date: string;
-  isYearMissing: boolean;
-  /** The weekday that was written. */
-  weekday: number | null;
-  /** "Friday" or "tomorrow". */
-  isRelative: boolean;
-  isDoubtful: boolean;
-}
 
 /** Dates that are written together: "Mar 16", "March 18th & 25th" or "Mar 9 to Mar 16". */
 export interface DateGroup extends Span {
@@ -32,7 +22,6 @@ const FURTHER_DAY = /( ?[,&/–-]| and| or) ?(\d{1,2})(?:st|nd|rd|th|(?= ?(?:$|[
 const WEEK_HEADING = /^(?:this|next|last) week$/i;
 const MAX_FURTHER_DAYS_LENGTH = 60;
 const MAX_ITEM_WORDS = 40;
-const LEAP_YEAR = 2000;
 
 function isFullDate({ kind }: DateMatch | DateGroup): boolean {
   return kind === 'calendar' || kind === 'numeric';
@@ -46,47 +35,9 @@ function isInPath(text: string, { start, end }: Span): boolean {
   return text[start - 1] === '/' && /[/_.-]/.test(text[end] ?? '');
 }
 
-function hasForcedOrder({ written }: DateMatch): boolean {
-  return (written.day ?? 0) > 12;
-}
-
 function isAtCellEdge(text: string, match: DateMatch): boolean {
   if (match.end === text.length) return hasForcedOrder(match);
   return match.start === 0 && /^ ?:/.test(text.slice(match.end));
-}
-
-/** One date such as 22/05 settles the order for the whole list. Weekdays do only if they all agree. */
-function inferDayFirst(matches: DateMatch[], defaultDayFirst: boolean): boolean {
-  const ordered = matches.filter(
-    ({ isDayFirst, written }) => isDayFirst !== null && written.day !== written.month,
-  );
-  const balance = ordered.filter(hasForcedOrder).reduce((sum, match) => sum + (match.isDayFirst ? 1 : -1), 0);
-  if (balance !== 0) return balance > 0;
-  const areAllSwapped =
-    ordered.length > 0 && ordered.every(({ isDayFirst }) => isDayFirst !== defaultDayFirst);
-  return areAllSwapped !== defaultDayFirst;
-}
-
-function toListDate(match: DateMatch, dayFirst: boolean): ListDate {
-  const { year, month, day, weekday } = match.written;
-  if (month === null || day === null) {
-    return {
-      date: match.date ?? '',
-      weekday,
-      isYearMissing: false,
-      isRelative: true,
-      isDoubtful: !match.isCertain,
-    };
-  }
-  const hasOtherOrder = match.isDayFirst === !dayFirst;
-  const monthAndDay = hasOtherOrder && !hasForcedOrder(match) ? [day, month] : [month, day];
-  return {
-    date: [year ?? LEAP_YEAR, ...monthAndDay.map(padTwoDigits)].join('-'),
-    weekday,
-    isYearMissing: year === null,
-    isRelative: false,
-    isDoubtful: hasOtherOrder && hasForcedOrder(match),
-  };
 }
 
 /** `textAfter` may hold further days of the same month. */

@@ -1,7 +1,7 @@
 import { countDaysBetween, getWeekday, getWeekdayDate } from '../dates';
 import { dateSchema } from '../schema';
 import type { Candidate } from './candidates';
-import type { ListDate } from './dateGroups';
+import type { ListDate } from './listDates';
 import { namesExam } from './vocabulary';
 import { assignYear } from './years';
 

@@ -1,5 +1,5 @@
 import { addMonths, countDaysBetween, getMonthStart, getWeekday } from '../dates';
-import type { ListDate } from './dateGroups';
+import type { ListDate } from './listDates';
 
 /** A day backwards, from today or from the previous date of the list, counts as this many forwards. */
 const BACKWARD_WEIGHT = 3;
