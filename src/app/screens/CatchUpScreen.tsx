@@ -69,7 +69,7 @@ export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>): Re
           {t('catchUp.selected', { selected: selectedIds.length, total: overdue.length })}
         </Text>
         <Chip
-          text={t(isAllSelected ? 'catchUp.selectNone' : 'catchUp.selectAll')}
+          text={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
           onPress={() => setSelection(isAllSelected ? new Set() : collectIds(overdue))}
         />
       </View>

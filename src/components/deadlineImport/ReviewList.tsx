@@ -100,7 +100,7 @@ export function ReviewList({ state }: { state: ImportReviewState }): ReactNode {
           <ReviewSummary review={review}>
             {visibleItems.length > 0 && (
               <Chip
-                text={t(isAllSelected ? 'importReview.selectNone' : 'importReview.selectAll')}
+                text={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
                 onPress={() => selectItems(isAllSelected ? review.items : visibleItems, !isAllSelected)}
               />
             )}

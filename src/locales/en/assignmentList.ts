@@ -46,8 +46,6 @@ export const assignmentListStrings = {
   catchUp: {
     title: 'Catch up',
     selected: '{{selected}} of {{total}} selected',
-    selectAll: 'Select all',
-    selectNone: 'Select none',
     emptyTitle: 'All caught up',
     emptyMessage: 'Nothing here is late.',
   },

@@ -5,6 +5,8 @@ export const commonStrings = {
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
     save: 'Save',
     undo: 'Undo',
     remove: 'Remove {{name}}',

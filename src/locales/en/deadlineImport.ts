@@ -29,8 +29,6 @@ export const deadlineImportStrings = {
     nameExists: 'You already have this subject, so they’ll go there.',
     storedInGroup_one: 'You already have {{count}} of these.',
     storedInGroup_other: 'You already have {{count}} of these.',
-    selectAll: 'Select all',
-    selectNone: 'Select none',
     collapsed_one: '{{count}} past or other event',
     collapsed_other: '{{count}} past and other events',
     edit: 'Edit {{title}}',
