@@ -21,7 +21,7 @@ export const WORK_OUTCOMES = ['complete', 'move', 'keep', 'delete'] as const;
 /** `overdue` and `upcoming` are the open work of the subjects that are archived. */
 export const WORK_GROUPS = ['overdue', 'upcoming', 'continuedOverdue'] as const;
 
-export type SubjectOutcome = (typeof SUBJECT_OUTCOMES)[number];
+type SubjectOutcome = (typeof SUBJECT_OUTCOMES)[number];
 export type WorkOutcome = (typeof WORK_OUTCOMES)[number];
 export type WorkGroup = (typeof WORK_GROUPS)[number];
 

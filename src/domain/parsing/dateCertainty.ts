@@ -55,7 +55,7 @@ const IDIOM = createWordPattern(
 );
 
 /** A date phrase with everything that the rules look at. `before` ends ahead of `preposition`. */
-export interface DateCandidate extends ResolvedDate, SpanContext {
+interface DateCandidate extends ResolvedDate, SpanContext {
   kind: DateKind;
   phrase: string;
   /** The lower-case "due", "on" or the like in front of the phrase, or an empty string. */

@@ -28,7 +28,7 @@ const DATED_MATERIAL = createPhrasePattern(
   `(?:\\d\\w{0,3} )?${MONTH}(?: \\d\\w{0,3},?)? (?<year>[12]\\d{3})(?<![03]0)|(?:week|wk) ?\\d+(?= ${WORK_NOUN})`,
 );
 
-export interface QuickRepeat extends Pick<RepeatMatch, 'frequency' | 'weekdays'> {
+interface QuickRepeat extends Pick<RepeatMatch, 'frequency' | 'weekdays'> {
   /** Null for the default length. */
   endDate: string | null;
 }

@@ -12,7 +12,7 @@ type EventContent = Required<Classification> &
     isUidShared?: boolean;
   };
 
-export type CalendarEvent = EventContent & (Due | { dueDate: null; dueTime: null });
+type CalendarEvent = EventContent & (Due | { dueDate: null; dueTime: null });
 
 function toCalendarEvent(rawEvent: RawEvent, classification: Classification): CalendarEvent {
   const { description, sequence, isRecurring, isCancelled, error, due } = rawEvent;
