@@ -4,13 +4,11 @@ import { findDueStep, getUpNextDayRange, getUpNextReason } from '@/domain/assign
 import { addDays } from '@/domain/dates';
 import { ASSIGNMENT_TYPES, PRIORITIES } from '@/domain/schema';
 
-import { buildAssignment, getLocalDate } from '../support/builders';
+import { buildAssignment, buildStep, getLocalDate } from '../support/builders';
 import { TIME_ZONES } from '../support/timeZones';
 
 const DUE_DATE = '2027-03-16';
 const LATE_WEEK = [1, 2, 3, 4, 5, 6, 7];
-
-const buildStep = (fields) => ({ id: 'outline', title: 'Outline', done: false, ...fields });
 
 function getReasonAt(wallClock, fields) {
   return getUpNextReason(
@@ -51,19 +49,19 @@ test.each([
 });
 
 test('an unticked step keeps its work up next from its day until the late week ends', () => {
-  const steps = [buildStep({ date: addDays(DUE_DATE, -4) })];
+  const steps = [buildStep('outline', { date: addDays(DUE_DATE, -4) })];
   expect(listUpNextDays({ steps })).toEqual([-4, -3, -2, -1, 0, ...LATE_WEEK]);
 });
 
 test.each([{ date: '2027-03-10', done: true }, {}])('the step %o does not put its work up next', (fields) => {
-  expect(getReasonAt('2027-03-12T17:00', { steps: [buildStep(fields)] })).toBeNull();
+  expect(getReasonAt('2027-03-12T17:00', { steps: [buildStep('outline', fields)] })).toBeNull();
 });
 
 test('the due step is the first unticked one whose day has come', () => {
   const steps = [
-    buildStep({ id: 'read', date: '2027-03-09', done: true }),
-    buildStep({ id: 'proofread', date: '2027-03-12' }),
-    buildStep({ id: 'draft', date: '2027-03-10' }),
+    buildStep('read', { date: '2027-03-09', done: true }),
+    buildStep('proofread', { date: '2027-03-12' }),
+    buildStep('draft', { date: '2027-03-10' }),
   ];
   expect(findDueStep({ steps }, '2027-03-11').id).toBe('draft');
 });

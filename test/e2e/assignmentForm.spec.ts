@@ -1,4 +1,4 @@
-import { buildAssignment, buildMark, buildSubjects } from '../support/builders';
+import { buildAssignment, buildMark, buildStep, buildSubjects } from '../support/builders';
 import { expect, test } from './support/fixtures';
 
 async function startAssignment(app, title) {
@@ -11,7 +11,7 @@ const ESSAY = buildAssignment({
   title: 'Essay',
   dueDate: '2027-03-19',
   notes: 'Compare two poems.\nAbout 800 words.',
-  steps: ['Outline', 'Draft', 'Proofread'].map((title) => ({ id: title, title, done: false })),
+  steps: ['Outline', 'Draft', 'Proofread'].map((title) => buildStep(title)),
 });
 
 async function openEssay(app, tables = {}) {

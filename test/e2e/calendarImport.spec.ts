@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { buildAssignment, buildCalendar, buildCanvasTerm } from '../support/builders';
+import { readCalendarFixture } from '../support/imports';
 import { expect, test } from './support/fixtures';
 
-const CANVAS_TEXT = readFileSync('test/fixtures/calendars/canvas.ics', 'utf8');
+const CANVAS_TEXT = readCalendarFixture('canvas');
 
 async function pickCalendar(app, text) {
   await app.openFromMore('Import a school calendar');
@@ -64,25 +63,23 @@ test('any other file gets a message that names the cause', async ({ app, page })
   await expect(page.getByRole('dialog')).toContainText('This is a web page, not a calendar.');
 });
 
-const openFile = (page, text) => page.evaluate((content) => window.preview.openFile(content), text);
-
-test('Back from "Nothing new" links typed work, so that a later move finds it', async ({ app, page }) => {
+test('Back from "Nothing new" links typed work, so that a later move finds it', async ({ app }) => {
   const buildFile = (date) =>
     buildCalendar('Canvas', [['UID:event-assignment-1', 'SUMMARY:Algebra sheet [Maths]', `DTSTART:${date}`]]);
   await app.launchWithTables({ assignments: [buildAssignment()] });
-  await openFile(page, buildFile('20270312'));
+  await app.openFile(buildFile('20270312'));
   await expect(app.getByRole('heading', 'Nothing new')).toBeVisible();
   await app.tapButton('Back');
-  await openFile(page, buildFile('20270319'));
+  await app.openFile(buildFile('20270319'));
   await app.tapButton('Import 1 item');
   await expect(app.getRow('Algebra sheet')).toHaveText([/19 Mar/]);
 });
 
-test('a cancelled deadline can be deleted from the review', async ({ app, page }) => {
+test('a cancelled deadline can be deleted from the review', async ({ app }) => {
   await app.launchEmpty();
-  await openFile(page, CANVAS_TEXT);
+  await app.openFile(CANVAS_TEXT);
   await app.tapButton('Import 2 items');
-  await openFile(page, CANVAS_TEXT.replace('SUMMARY:Lab report', 'STATUS:CANCELLED\r\n$&'));
+  await app.openFile(CANVAS_TEXT.replace('SUMMARY:Lab report', 'STATUS:CANCELLED\r\n$&'));
   await app.tapCheckbox(/^Lab report.*Cancelled by your school/);
   await app.tapButton('Delete 1 item');
   await expect(app.getRow('Problem set 4 (part b)')).toBeVisible();
@@ -117,25 +114,25 @@ test('a file that starts a new install opens the review', async ({ app, page }) 
   await expect(app.getRow('Lab report')).toBeVisible();
 });
 
-test('a file opened over a form returns to that form', async ({ app, page }) => {
+test('a file opened over a form returns to that form', async ({ app }) => {
   await app.launchWithTables({ assignments: [buildAssignment()] });
   await app.tapLocator(app.getRow('Algebra sheet'));
   await app.fillField('Title', 'Half typed');
-  await openFile(page, CANVAS_TEXT);
+  await app.openFile(CANVAS_TEXT);
   await app.tapButton('Import 2 items');
   await expect(app.getByRole('textbox', 'Title')).toHaveValue('Half typed');
 });
 
 test('a review of 500 events mounts only the rows near the screen', async ({ app, page }) => {
   await app.launchEmpty();
-  await openFile(page, buildCanvasTerm(500));
+  await app.openFile(buildCanvasTerm(500));
   await expect(app.getByRole('button', 'Import 500 items')).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
 });
 
 test('scrolling a long review reaches its last row', async ({ app, page }) => {
   await app.launchEmpty();
-  await openFile(page, buildCanvasTerm(80));
+  await app.openFile(buildCanvasTerm(80));
   await page.getByRole('checkbox').first().hover();
   async function scrollAndCountLastRow() {
     await page.mouse.wheel(0, 1200);

@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TextInput } from '@/components/ui/TextInput';
 
-import { buildAssignment } from '../support/builders';
+import { buildAssignment, buildStep } from '../support/builders';
 import { pressControl, renderApp } from './renderApp';
 
 jest.mock('@/components/ui/TextInput', () => ({
   TextInput: jest.fn(jest.requireActual('@/components/ui/TextInput').TextInput),
 }));
 
-const steps = ['Outline', 'Draft', 'Proofread'].map((title) => ({ id: title, title, done: false }));
+const steps = ['Outline', 'Draft', 'Proofread'].map((title) => buildStep(title));
 const listRenderedLabels = () => TextInput.mock.calls.map(([{ label }]) => label);
 
 beforeEach(async () => {

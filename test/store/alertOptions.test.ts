@@ -1,5 +1,5 @@
 import { buildAssignment, buildAssignments } from '../support/builders';
-import { launchPhone } from '../support/FakePhone';
+import { launchPhone, launchWithAssignment } from '../support/FakePhone';
 
 const listAudibleIds = (notifications) =>
   notifications.filter(({ isSilent }) => !isSilent).map(({ id }) => id);
@@ -32,7 +32,7 @@ describe('a timer that ends in a reminder’s minute', () => {
 
   beforeEach(async () => {
     const fields = { dueDate: '2027-03-10', dueTime: '10:25', reminderOffsets: [0] };
-    phone = await launchPhone({ assignments: [buildAssignment(fields)] });
+    phone = await launchWithAssignment(fields);
     phone.actions.startSession({ focusMinutes: 25, breakMinutes: 5 }, null);
     await phone.waitUntilIdle();
   });
@@ -52,6 +52,6 @@ test.each([
   ['09:00', 1440, false],
   [null, 0, false],
 ])('with due time %s and offset %i, isTimeSensitive is %s', async (dueTime, offset, isTimeSensitive) => {
-  const phone = await launchPhone({ assignments: [buildAssignment({ dueTime, reminderOffsets: [offset] })] });
+  const phone = await launchWithAssignment({ dueTime, reminderOffsets: [offset] });
   expect(phone.pending).toMatchObject([{ isTimeSensitive }]);
 });

@@ -4,7 +4,7 @@ import { parseBackup } from '@/domain/backup';
 import { parseTables } from '@/domain/validation';
 
 import { buildAssignment, buildAssignments, buildTables } from '../support/builders';
-import { FakePhone, launchPhone } from '../support/FakePhone';
+import { FakePhone, launchPhone, launchWithAssignment } from '../support/FakePhone';
 
 /** Has every field of every table. Later releases must keep reading it. */
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
@@ -97,7 +97,7 @@ test.each([
 ])(
   'a backup that %s is refused with the cause and changes nothing',
   async (_description, text, expectedReason) => {
-    const phone = await launchPhone({ assignments: [buildAssignment()] });
+    const phone = await launchWithAssignment();
     const { tables } = phone;
     expect(await phone.importBackup(text)).toEqual({
       status: 'failed',
@@ -118,7 +118,7 @@ test('a file over 100 MB is refused without being read', async () => {
 });
 
 test('an export made right after a delete can be imported', async () => {
-  const phone = await launchPhone({ assignments: [buildAssignment()] });
+  const phone = await launchWithAssignment();
   phone.actions.deleteAssignment('algebra', 'single');
   await phone.actions.exportBackup('directory');
   expect(parseBackup(phone.exportedText).assignments).toEqual([]);
@@ -142,7 +142,7 @@ test('an import keeps the photos on this phone', async () => {
 });
 
 test('erase leaves no tables, photos, files or notifications', async () => {
-  const phone = await launchPhone({ assignments: [buildAssignment()] });
+  const phone = await launchWithAssignment();
   await phone.actions.addPhoto();
   await phone.actions.exportBackup('directory');
 
@@ -190,7 +190,7 @@ describe('while writes fail, erase', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await launchPhone({ assignments: [buildAssignment()] });
+    phone = await launchWithAssignment();
     phone.storage.failOperations('write');
     await phone.actions.eraseAllData();
   });

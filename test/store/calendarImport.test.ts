@@ -1,8 +1,8 @@
 import { toDraft } from '@/domain/assignments/draft';
 import { hasNothingNew, isSelectedByDefault } from '@/domain/deadlineImport/review';
 
-import { buildAssignment, buildCalendar } from '../support/builders';
-import { FakePhone, launchPhone, listFireTimes } from '../support/FakePhone';
+import { buildCalendar } from '../support/builders';
+import { FakePhone, launchPhone, launchWithAssignment, listFireTimes } from '../support/FakePhone';
 import { confirmReview, importCalendar, readCalendarFixture, reviewCalendar } from '../support/imports';
 
 function buildCanvasFile({
@@ -32,7 +32,7 @@ test('the same file imports nothing twice', async () => {
 });
 
 test('work that was typed in by hand is not duplicated', async () => {
-  const phone = await launchPhone({ assignments: [buildAssignment({ dueDate: '2027-03-18' })] });
+  const phone = await launchWithAssignment({ dueDate: '2027-03-18' });
   await importCalendar(phone, buildCanvasFile({ summary: 'Algebra Sheet [Maths]' }));
   expect(phone.tables.assignments).toMatchObject([{ id: 'algebra' }]);
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { buildAssignment, buildCalendar, buildSubject, buildSubjects } from '../support/builders';
-import { launchPhone } from '../support/FakePhone';
+import { launchPhone, launchWithAssignment } from '../support/FakePhone';
 import { confirmReview, importCalendar, readCalendarFixture, reviewCalendar } from '../support/imports';
 
 const CANVAS_TEXT = readCalendarFixture('canvas');
@@ -44,7 +44,7 @@ describe('typed work', () => {
   test.each(['Problem set 4 (part b)', 'maths problem set 4, part B'])(
     '"%s" is matched in the chosen subject',
     async (title) => {
-      const phone = await launchPhone({ assignments: [buildAssignment({ title, dueDate: '2027-03-16' })] });
+      const phone = await launchWithAssignment({ title, dueDate: '2027-03-16' });
       await importCalendar(phone, CANVAS_TEXT, { subjectId: 'maths' });
       expect(listWork(phone)).toEqual(['Lab report 03-18', `${title} 03-16`]);
     },
@@ -57,14 +57,14 @@ describe('typed work', () => {
     ['20270312', 'stored'],
     ['20270319T170000', 'new'],
   ])('due on the 12th at 17:00 makes an event at %s %s', async (start, status) => {
-    const phone = await launchPhone({ assignments: [buildAssignment({ dueTime: '17:00' })] });
+    const phone = await launchWithAssignment({ dueTime: '17:00' });
     expect((await reviewCalendar(phone, buildFile([1, 'Algebra sheet', start]))).items).toMatchObject([
       { status },
     ]);
   });
 
   test('keeps its time if the move is unticked, and is not asked about again', async () => {
-    const phone = await launchPhone({ assignments: [buildAssignment({ dueTime: '17:00' })] });
+    const phone = await launchWithAssignment({ dueTime: '17:00' });
     const text = buildFile([1, 'Algebra sheet', '20270312T100000']);
     confirmReview(phone, await reviewCalendar(phone, text), { isSelected: () => false });
     await importCalendar(phone, text);
@@ -72,7 +72,7 @@ describe('typed work', () => {
   });
 
   test('of another subject is not matched', async () => {
-    const phone = await launchPhone({ assignments: [buildAssignment()] });
+    const phone = await launchWithAssignment();
     await importCalendar(phone, buildFile([1, 'Algebra sheet', '20270312', 'Physics']));
     expect(phone.tables.assignments).toHaveLength(2);
   });

@@ -3,11 +3,9 @@ import * as fc from 'fast-check';
 import { MINUTE_MS } from '@/domain/dates';
 import { createDocumentStore } from '@/store/persistence/documentStore';
 
-import { buildAssignment, buildAssignments, buildMark } from '../support/builders';
-import { FakePhone, launchPhone } from '../support/FakePhone';
+import { buildAssignments, buildMark } from '../support/builders';
+import { FakePhone, launchPhone, launchWithAssignment } from '../support/FakePhone';
 import { FakeStorage } from '../support/FakeStorage';
-
-const launchWithAssignment = () => launchPhone({ assignments: [buildAssignment()] });
 
 const openStore = (storage) => createDocumentStore(storage, () => crypto.randomUUID());
 const readDocuments = async (storage) => (await openStore(storage).read()).documents;
@@ -158,7 +156,7 @@ describe.each([
   ],
 ])('%s', (_description, runAction) => {
   test('is refused with a notice', async () => {
-    const phone = await launchPhone({ assignments: [buildAssignment({ dueDate: '8999-12-31' })] });
+    const phone = await launchWithAssignment({ dueDate: '8999-12-31' });
     const { tables } = phone;
     runAction(phone.actions);
     expect(phone.tables).toBe(tables);

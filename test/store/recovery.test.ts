@@ -1,14 +1,6 @@
-import {
-  buildAssignment,
-  buildAssignments,
-  buildBackup,
-  buildCanvasTerm,
-  buildSubject,
-} from '../support/builders';
-import { FakePhone, launchPhone } from '../support/FakePhone';
+import { buildAssignments, buildBackup, buildCanvasTerm, buildSubject } from '../support/builders';
+import { FakePhone, launchPhone, launchWithAssignment } from '../support/FakePhone';
 import { importCalendar } from '../support/imports';
-
-const launchWithAssignment = () => launchPhone({ assignments: [buildAssignment()] });
 
 /** Kills the app in the foreground, deletes one page of a table and starts again. */
 async function restartWithoutPage(phone, tableName) {

@@ -1,13 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/dates';
 import { getReminderProblem } from '@/store/reminders/reminderProblem';
 
-import { buildAssignment } from '../support/builders';
-import { launchPhone, listFireTimes } from '../support/FakePhone';
+import { launchWithAssignment, listFireTimes } from '../support/FakePhone';
 
 const THIS_EVENING = { date: '2027-03-10', time: '18:00' };
 
-const launchWithAssignment = (fields, options) =>
-  launchPhone({ assignments: [buildAssignment(fields)] }, options);
 const rejectCalls = (phone, name) =>
   jest.spyOn(phone.scheduler, name).mockRejectedValue(new Error('Injected failure'));
 

@@ -5,7 +5,7 @@ import { startPlanner } from '@/store/planner';
 import { createMemoryErrorLog } from '../../dev/standIns/memoryErrorLog';
 import { createMemoryIncoming } from '../../dev/standIns/memoryIncoming';
 import { createMemoryScheduler } from '../../dev/standIns/memoryScheduler';
-import { buildTables, getLocalDate } from './builders';
+import { buildAssignment, buildTables, getLocalDate } from './builders';
 import { FakeClock } from './FakeClock';
 import { FakeStorage } from './FakeStorage';
 
@@ -180,6 +180,10 @@ export async function launchPhone(tables = {}, options = {}) {
   await phone.actions.restoreBackup(buildTables(tables));
   await phone.waitUntilIdle();
   return phone;
+}
+
+export function launchWithAssignment(fields, options) {
+  return launchPhone({ assignments: [buildAssignment(fields)] }, options);
 }
 
 /** Local times such as `2027-03-11 08:00`. */

@@ -50,6 +50,10 @@ export function buildAssignments(count, getFields = () => ({})) {
   );
 }
 
+export function buildStep(title, fields = {}) {
+  return { id: title, title, done: false, ...fields };
+}
+
 export function buildMark(fields = {}) {
   return {
     id: 'quiz',

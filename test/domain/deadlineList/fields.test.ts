@@ -17,7 +17,7 @@ function getErrorMessage(text) {
   }
 }
 
-it('returns an array of deadlines', () => {
+test('returns an array of deadlines', () => {
   const options = { now: new Date(2027, 2, 10, 16), subjects: [], dayFirst: false };
   expect(parseDeadlineList('Essay due Mar 19 at 5pm', options)).toMatchObject([
     { title: 'Essay', dueDate: '2027-03-19', dueTime: '17:00', isDeadline: true },
@@ -25,7 +25,7 @@ it('returns an array of deadlines', () => {
 });
 
 describe('the time', () => {
-  it.each([
+  test.each([
     [
       'comes from a rule unless the row has one',
       'Everything is due at 2pm.⏎Sheet 1: Tuesday 3/16⏎Sheet 2: Tuesday 3/23 (by 5pm)',
@@ -46,14 +46,14 @@ describe('the time', () => {
     expect(listField('dueTime', text)).toEqual(expected);
   });
 
-  it('is converted from a written zone', () => {
+  test('is converted from a written zone', () => {
     setTimeZone('Europe/Berlin');
     expect(summarizeList('Essay due Mar 19, 23:30 UTC')).toEqual(['Essay @ 03-20 00:30']);
   });
 });
 
 describe('a missing year', () => {
-  it.each([
+  test.each([
     [
       'is the next only after New Year',
       '2026-11-10',
@@ -80,29 +80,29 @@ describe('a missing year', () => {
 });
 
 describe('the order of day and month', () => {
-  it('is settled for all rows by one', () => {
+  test('is settled for all rows by one', () => {
     const text = 'Work→Course→Due⏎Quiz→CS 101→04/05/2027⏎Sheet→Maths→22/05/2027';
     expect(summarizeList(text)).toEqual(['Quiz @ 05-04', 'Sheet @ 05-22']);
   });
 
-  it.each([
+  test.each([
     [false, '2027-04-05'],
     [true, '2027-05-04'],
   ])('is otherwise that of dayFirst=%s', (dayFirst, expected) => {
     expect(listField('dueDate', 'Quiz: 4/5', { dayFirst })).toEqual([expected]);
   });
 
-  it('unticks a row that contradicts the others', () => {
+  test('unticks a row that contradicts the others', () => {
     expect(listField('isDeadline', 'Sheet 1: 3/16⏎Sheet 2: 3/23⏎Sheet 3: 30/3')).toEqual([true, true, false]);
   });
 
-  it('does not make a date of a fraction among named months', () => {
+  test('does not make a date of a fraction among named months', () => {
     expect(summarizeList('Finish questions 1/2 by Mar 16')).toEqual(['Finish questions 1/2 @ 03-16']);
   });
 });
 
 describe('the subject', () => {
-  it.each([
+  test.each([
     ['a course column', 'Work→Course→Due⏎Quiz→CS 101→04/05/2027⏎Sheet→Maths→22/05/2027'],
     ['a cell without a header', 'CS 101→Quiz→May 4⏎Maths→Sheet→May 22'],
     ['the title', 'cs101 quiz May 4⏎Maths sheet May 22'],
@@ -113,12 +113,12 @@ describe('the subject', () => {
     expect(listSubjectNames(text)).toEqual(['CS 101', 'Maths']);
   });
 
-  it('is never an archived one', () => {
+  test('is never an archived one', () => {
     const subjects = SUBJECTS.map((subject) => ({ ...subject, archived: true }));
     expect(listField('subjectId', 'Maths sheet May 22', { subjects })).toEqual([null]);
   });
 
-  it('leaves an unknown course as text', () => {
+  test('leaves an unknown course as text', () => {
     expect(readList('Work→Course→Due⏎History of jazz→Music→May 4').deadlines).toMatchObject([
       { subjectId: null, course: 'Music' },
     ]);
@@ -126,13 +126,13 @@ describe('the subject', () => {
 });
 
 describe('the notes', () => {
-  it('hold a remark', () => {
+  test('hold a remark', () => {
     expect(readList('Sheet 4, due Monday Mar 22, 2027 (no lesson on Mar 19)').deadlines).toMatchObject([
       { title: 'Sheet 4', dueDate: '2027-03-22', isDeadline: true, notes: 'no lesson on Mar 19' },
     ]);
   });
 
-  it('hold the other cells of the row', () => {
+  test('hold the other cells of the row', () => {
     expect(listField('notes', 'Task→Due→Weight→Notes⏎Essay→Mar 16→20%→Two pages')).toEqual([
       '20%\nTwo pages',
     ]);
@@ -140,23 +140,23 @@ describe('the notes', () => {
 });
 
 describe('identity', () => {
-  it('lists a repeated deadline once', () => {
+  test('lists a repeated deadline once', () => {
     expect(summarizeList('Essay due Mar 16⏎Key dates⏎essay: March 16 at 5pm')).toEqual([
       'Essay @ 03-16 17:00',
     ]);
   });
 
-  it('keeps the source key when a date moves', () => {
+  test('keeps the source key when a date moves', () => {
     expect(listField('sourceKey', 'Essay: Mar 23')).toEqual(listField('sourceKey', 'Essay: Mar 16'));
   });
 
-  it('gives equal titles different source keys', () => {
+  test('gives equal titles different source keys', () => {
     expect(new Set(listField('sourceKey', 'Quiz: Mar 16⏎Quiz: Mar 23')).size).toBe(2);
   });
 });
 
 describe('unread lines', () => {
-  it.each([
+  test.each([
     ['include undated work', 'Mar 16: Essay⏎Final exam: TBA⏎Mar 23: Poster', ['Final exam: TBA']],
     ['include an undated table row', 'Task→Due⏎Essay→Mar 16⏎Poster→Week 12', ['Poster Week 12']],
     ['include a day that does not exist', 'Essay: Mar 16⏎Poster: Apr 31', ['Poster: Apr 31']],
@@ -182,15 +182,15 @@ describe('unread lines', () => {
 });
 
 describe('refusal', () => {
-  it.each(['', 'Essay⏎Poster', 'Task→Due⏎Essay→soon'])('names the lack of dates in %j', (text) => {
+  test.each(['', 'Essay⏎Poster', 'Task→Due⏎Essay→soon'])('names the lack of dates in %j', (text) => {
     expect(getErrorMessage(text)).toContain('no dates');
   });
 
-  it('names the length limit', () => {
+  test('names the length limit', () => {
     expect(getErrorMessage('Essay Mar 16'.padEnd(MAX_LIST_LENGTH + 1))).toContain('50,000 characters');
   });
 
-  it('spares text of exactly the limit', () => {
+  test('spares text of exactly the limit', () => {
     expect(summarizeList('Essay Mar 16'.padEnd(MAX_LIST_LENGTH))).toEqual(['Essay @ 03-16']);
   });
 });

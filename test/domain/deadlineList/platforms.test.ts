@@ -8,7 +8,7 @@ const MOODLE_CALENDAR =
   'Moles closes⏎Thursday, 18 March, 9:00 AM⏎Course event⏎Chemistry⏎Go to activity';
 
 describe('a list from a learning platform', () => {
-  it.each([
+  test.each([
     ['the Moodle timeline', MOODLE_TIMELINE],
     ['the Moodle calendar', MOODLE_CALENDAR],
     [
@@ -28,19 +28,19 @@ describe('a list from a learning platform', () => {
     expect(summarizeList(text)).toEqual(['Castles @ 03-16 23:59', 'Moles @ 03-18 09:00']);
   });
 
-  it.each([
+  test.each([
     ['timeline', MOODLE_TIMELINE],
     ['calendar', MOODLE_CALENDAR],
   ])('takes the subject from the line below the title in the Moodle %s', (_, text) => {
     expect(listField('subjectId', text)).toEqual(listField('subjectId', 'History Mar 16⏎Chemistry Mar 18'));
   });
 
-  it('keeps the times of two items on one day apart', () => {
+  test('keeps the times of two items on one day apart', () => {
     const text = `${MOODLE_TIMELINE}⏎17:00⏎Sheet 4⏎Assignment is due · Maths⏎Add submission`;
     expect(listField('dueTime', text)).toEqual(['23:59', '09:00', '17:00']);
   });
 
-  it('offers an opening date unticked', () => {
+  test('offers an opening date unticked', () => {
     expect(summarizeList('Moles quiz opens⏎March 15⏎Moles quiz closes⏎March 18')).toEqual([
       '? Moles quiz @ 03-15',
       'Moles quiz @ 03-18',

@@ -5,7 +5,7 @@ import { dateSchema } from '@/domain/schema';
 
 import { listField, readList } from '../../support/deadlineLists';
 
-it('reads back any term of work, whatever the day and the date format', () => {
+test('reads back any term of work, whatever the day and the date format', () => {
   const formats = [
     { month: 'short', day: 'numeric' },
     { weekday: 'long', month: 'long', day: 'numeric' },
@@ -36,7 +36,7 @@ it('reads back any term of work, whatever the day and the date format', () => {
   );
 });
 
-it('returns only real days for any mix of fragments', () => {
+test('returns only real days for any mix of fragments', () => {
   const fragment = fc.constantFrom(
     ...'→|⏎| |(|)|, |. | & |-|Due|Date|Week 2|Quiz|Mar 16|Feb 30|31st|3/4|13/13/27|Friday|5pm EST'.split('|'),
   );

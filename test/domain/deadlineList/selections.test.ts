@@ -1,7 +1,7 @@
 import { summarizeList } from '../../support/deadlineLists';
 
 describe('an assessment table', () => {
-  it.each(['Feedback due', 'Results due'])('takes no deadline from the column "%s"', (label) => {
+  test.each(['Feedback due', 'Results due'])('takes no deadline from the column "%s"', (label) => {
     expect(summarizeList(`Assessment→Deadline→${label}⏎Podcast→16 March→13 April`)).toEqual([
       'Podcast @ 03-16',
     ]);
@@ -9,12 +9,12 @@ describe('an assessment table', () => {
 });
 
 describe('an exam timetable', () => {
-  it('takes the title from the module rather than the venue', () => {
+  test('takes the title from the module rather than the venue', () => {
     const text = 'Module code→Module title→Exam date→Venue⏎LAW101→Contract Law→17 May→Sports Hall';
     expect(summarizeList(text)).toEqual(['Contract Law @ 05-17']);
   });
 
-  it('reads a column for each session', () => {
+  test('reads a column for each session', () => {
     expect(summarizeList('Date→Morning (9:00)→Afternoon (13:30)⏎17 May→Drama→Music')).toEqual([
       'Drama @ 05-17 09:00',
       'Music @ 05-17 13:30',
@@ -23,7 +23,7 @@ describe('an exam timetable', () => {
 });
 
 describe('a title without a word for work', () => {
-  it.each(['Mock exam timetable', 'Project timeline', 'Business deadlines:'])(
+  test.each(['Mock exam timetable', 'Project timeline', 'Business deadlines:'])(
     'is ticked below the heading "%s"',
     (heading) => {
       expect(summarizeList(`${heading}⏎Mar 16 Marketing⏎Unit 8 Recruitment - Mar 23`)).toEqual([
@@ -33,7 +33,7 @@ describe('a title without a word for work', () => {
     },
   );
 
-  it('is ticked among work, also beside a holiday', () => {
+  test('is ticked among work, also beside a holiday', () => {
     expect(summarizeList('Mar 16 Moot court⏎Mar 22 Spring break⏎Mar 31 Midterm')).toEqual([
       'Moot court @ 03-16',
       '? Spring break @ 03-22',
@@ -43,7 +43,7 @@ describe('a title without a word for work', () => {
 });
 
 describe('a to-do list from a platform', () => {
-  it.each([
+  test.each([
     ['a due time below each title', '16 Mar Tuesday⏎Castles⏎Due at 23:59⏎18 Mar Thursday⏎Moles⏎Due at 09:00'],
     [
       'week headings and a class below each title',
@@ -60,7 +60,7 @@ describe('a to-do list from a platform', () => {
   });
 });
 
-it.each(['1.→', '1.    ', '•→'])('reads no column in the list marker "%s"', (marker) => {
+test.each(['1.→', '1.    ', '•→'])('reads no column in the list marker "%s"', (marker) => {
   expect(summarizeList(`${marker}Castles⏎Due Mar 16⏎${marker}Moles⏎Due Mar 18`)).toEqual([
     'Castles @ 03-16',
     'Moles @ 03-18',
@@ -68,22 +68,22 @@ it.each(['1.→', '1.    ', '•→'])('reads no column in the list marker "%s"'
 });
 
 describe("a teacher's message", () => {
-  it.each(['needs to be handed in by', 'must be uploaded by', 'will take place on', 'will be given on'])(
+  test.each(['needs to be handed in by', 'must be uploaded by', 'will take place on', 'will be given on'])(
     'omits "%s" from the title',
     (phrase) => {
       expect(summarizeList(`Quiz 2 ${phrase} March 16.`)).toEqual(['Quiz 2 @ 03-16']);
     },
   );
 
-  it('omits "The due date for" from the title', () => {
+  test('omits "The due date for" from the title', () => {
     expect(summarizeList('The due date for Sheet 1 is March 16.')).toEqual(['Sheet 1 @ 03-16']);
   });
 
-  it('keeps "Note" as the first word of a title', () => {
+  test('keeps "Note" as the first word of a title', () => {
     expect(summarizeList('Note cards due March 16')).toEqual(['Note cards @ 03-16']);
   });
 
-  it('takes the titles from the lines below "Homework due"', () => {
+  test('takes the titles from the lines below "Homework due"', () => {
     expect(summarizeList('Homework due March 16:⏎- Castle map⏎- Sheet 1')).toEqual([
       'Castle map @ 03-16',
       'Sheet 1 @ 03-16',
@@ -91,7 +91,7 @@ describe("a teacher's message", () => {
   });
 });
 
-it.each([
+test.each([
   ['in a table', 'Task→Due⏎Why is the sky blue→Mar 16', 'Why is the sky blue @ 03-16'],
   ['after a label', 'Essay: Why is the sky blue - due Mar 16', 'Essay @ 03-16'],
 ])('ticks a title that is a sentence %s', (_, text, expected) => {
@@ -99,17 +99,17 @@ it.each([
 });
 
 describe('weak evidence leaves a row unticked', () => {
-  it('if its title is a sentence', () => {
+  test('if its title is a sentence', () => {
     expect(summarizeList('We will cover the homework topics by March 16')).toEqual([
       '? We will cover the homework topics @ 03-16',
     ]);
   });
 
-  it('if it is the second of two adjacent days', () => {
+  test('if it is the second of two adjacent days', () => {
     expect(summarizeList('Poster: March 16 and 17')).toEqual(['Poster @ 03-16', '? Poster @ 03-17']);
   });
 
-  it('if it is below a date on a page and has no due word', () => {
+  test('if it is below a date on a page and has no due word', () => {
     const text = 'The hall is small.⏎Seats are free.⏎Doors will be open.⏎Mar 16 Lab 1⏎Sheet 1';
     expect(summarizeList(text)).toContain('? Sheet 1 @ 03-16');
   });

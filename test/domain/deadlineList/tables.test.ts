@@ -3,7 +3,7 @@ import { summarizeList } from '../../support/deadlineLists';
 const SHEETS = ['Sheet 1 @ 03-16', 'Sheet 2 @ 03-23'];
 
 describe('the same table', () => {
-  it.each([
+  test.each([
     ['with tabs', 'Set→Due→Task⏎Mar 9→Mar 16→Sheet 1⏎Mar 16→Mar 23→Sheet 2'],
     ['with the due date first', 'Due→Set→Task⏎Mar 16→Mar 9→Sheet 1⏎Mar 23→Mar 16→Sheet 2'],
     ['without a header', 'Sheet 1→Mar 9→Mar 16⏎Sheet 2→Mar 16→Mar 23'],
@@ -54,7 +54,7 @@ describe('the same table', () => {
 });
 
 describe('work with several dates', () => {
-  it.each([
+  test.each([
     [
       'names the stages in one cell',
       'Bridge model→Plan: Thur, Mar 18th⏎Build: Thur, Apr 1st',
@@ -79,7 +79,7 @@ describe('work with several dates', () => {
 });
 
 describe('a timetable', () => {
-  it.each([
+  test.each([
     [
       'ticks what is due and offers the other rows',
       'Mar 16→Waves⏎Mar 18→Optics. Due: Sheet 1. Out: Sheet 2⏎Mar 23→No class',
@@ -211,10 +211,10 @@ describe('a timetable', () => {
   });
 });
 
-it('prefixes a topic with the number in the work column', () => {
+test('prefixes a topic with the number in the work column', () => {
   expect(summarizeList('Homework→Topic→Due⏎1→Waves→Mar 16')).toEqual(['Homework 1: Waves @ 03-16']);
 });
 
-it.each(['Lecture notes 1', 'Sheet 1 (not graded)'])('ticks "%s" beside a due date', (title) => {
+test.each(['Lecture notes 1', 'Sheet 1 (not graded)'])('ticks "%s" beside a due date', (title) => {
   expect(summarizeList(`Item→Due→File⏎${title}→Mar 16→Template`)).toEqual([`${title} @ 03-16`]);
 });

@@ -1,7 +1,7 @@
 import { summarizeList } from '../../support/deadlineLists';
 
 describe('the same list', () => {
-  it.each([
+  test.each([
     ['with bullets', '• Sheet 1 – Mar 16⏎⏎• Castle poster – Mar 23'],
     ['with numbers', '1. Sheet 1 (16 March)⏎2) Castle poster (23 March)'],
     ['with checkboxes and emoji', '- [ ] Sheet 1 3/16⏎📌 Castle poster 3/23'],
@@ -52,7 +52,7 @@ describe('the same list', () => {
 });
 
 describe('headings', () => {
-  it.each([
+  test.each([
     [
       'give their title to the dates below',
       'Lab reports⏎Friday 19th March (Week 9)⏎Friday 26th March (Week 10)',
@@ -130,7 +130,7 @@ describe('headings', () => {
 });
 
 describe('a message', () => {
-  it.each([
+  test.each([
     [
       'gives a title for each sentence',
       'Hi all,⏎Please remember that your castle poster is due on Friday 19th March. We will have a vocab quiz on March 23.⏎Thanks',
@@ -172,7 +172,7 @@ describe('a message', () => {
 });
 
 describe('a doubtful row is offered unticked', () => {
-  it.each([
+  test.each([
     ['Essay due Monday 16 March', '? Essay @ 03-16'],
     ['Feedback: March 29', '? Feedback @ 03-29'],
     ['Weekly homework is due on Friday', '? Weekly homework @ 03-12'],
@@ -193,7 +193,7 @@ describe('a doubtful row is offered unticked', () => {
   });
 });
 
-it('keeps an exam in the term whose weeks are listed below it', () => {
+test('keeps an exam in the term whose weeks are listed below it', () => {
   const weeks = ['Jan', 'Feb', 'Mar', 'Apr'].flatMap((month) =>
     [5, 12, 19, 26].map((day) => `${month} ${day}`),
   );

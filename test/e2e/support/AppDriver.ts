@@ -152,6 +152,11 @@ export class AppDriver {
     await chooser.setFiles({ name: 'file', mimeType, buffer: Buffer.from(content) });
   }
 
+  /** Hands the app a file, as another app would. */
+  openFile(text) {
+    return this.page.evaluate((content) => window.preview.openFile(content), text);
+  }
+
   async exportBackup(destination = /^Save to a folder/) {
     await this.tapButton(/^Export a backup/);
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(destination)]);

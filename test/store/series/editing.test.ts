@@ -1,10 +1,9 @@
 import { createRepeat } from '@/domain/assignments/recurrence';
 
-import { buildAssignment } from '../../support/builders';
-import { launchPhone } from '../../support/FakePhone';
+import { buildStep } from '../../support/builders';
+import { launchWithAssignment } from '../../support/FakePhone';
 import { FRIDAYS, launchSeries } from './SeriesDriver';
 
-const buildStep = (title, fields) => ({ id: title, title, done: false, ...fields });
 const listStepTitles = ({ steps = [] }) => steps.map(({ title }) => title);
 
 describe('a new series', () => {
@@ -24,7 +23,7 @@ describe('a new series', () => {
   });
 
   test('can start from a stored assignment', async () => {
-    const phone = await launchPhone({ assignments: [buildAssignment()] });
+    const phone = await launchWithAssignment();
     phone.actions.updateAssignment('algebra', { repeat: createRepeat('weekly', '2027-03-12') }, 'single');
     expect(phone.tables.assignments.filter(({ seriesId }) => seriesId)).toHaveLength(13);
   });

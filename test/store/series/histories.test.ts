@@ -10,6 +10,7 @@ import { addDays, countDaysBetween, getWeekday, toDateString } from '@/domain/da
 import { findById, indexById } from '@/domain/tables';
 import { describeLostOverrides } from '@/formatting/repeatDescriptions';
 
+import { buildStep } from '../../support/builders';
 import { launchSeries } from './SeriesDriver';
 
 // Each history runs once through the planner. Every property is then checked on the recorded transitions.
@@ -34,11 +35,7 @@ function editAnchor({ phone, target }, changes, scope) {
 }
 
 function addStep(context, title, scope) {
-  editAnchor(
-    context,
-    { steps: [...(context.target.anchor.steps ?? []), { id: title, title, done: false }] },
-    scope,
-  );
+  editAnchor(context, { steps: [...(context.target.anchor.steps ?? []), buildStep(title)] }, scope);
 }
 
 const getMovedDate = ({ target, input }) => addDays(target.anchor.dueDate, input.dayCount || 1);
@@ -85,7 +82,7 @@ const historyArbitrary = fc.record({
 });
 
 async function runHistory({ frequency, weekdays, inputs }) {
-  const steps = [{ id: 'read', title: 'Read', done: false }];
+  const steps = [buildStep('Read')];
   const { phone } = await launchSeries({ frequency, weekdays, firstDay: '03-01', lastDay: '06-01', steps });
   await phone.clock.advance(TOAST_DURATION_MS);
   const transitions = [];

@@ -1,5 +1,6 @@
 import { describeLostOverrides, describeRepeatPlan } from '@/formatting/repeatDescriptions';
 
+import { buildStep } from '../../support/builders';
 import { FRIDAYS, launchSeries } from './SeriesDriver';
 
 describe('changing a weekday', () => {
@@ -159,7 +160,7 @@ describe('the announcement', () => {
   });
 
   test('names a step date that only one occurrence has', async () => {
-    const step = { id: 'read', title: 'Read', done: false, date: '2027-03-14' };
+    const step = buildStep('Read', { date: '2027-03-14' });
     const series = await launchSeries({ steps: [step] });
     series.editOccurrence('03-29', { steps: [{ ...step, date: '2027-03-25' }] });
     const { removed } = series.planChange('03-15', null);
@@ -171,7 +172,7 @@ describe('the announcement', () => {
   test('names own notes and ticked steps, but not what every occurrence has', async () => {
     const series = await launchSeries({
       notes: 'Shared',
-      steps: [{ id: 'read', title: 'Read', done: false }],
+      steps: [buildStep('Read')],
     });
     series.editOccurrence('03-29', { notes: 'Unit 7' });
     const { id, steps } = series.getOccurrence('03-29');

@@ -12,7 +12,7 @@ const LIST_TEXT = [
   'Presentation - date to be announced',
 ].join('\n');
 
-const openFile = (text) => (app) => app.page.evaluate((content) => window.preview.openFile(content), text);
+const openFile = (text) => (app) => app.openFile(text);
 
 const calendarImport = [launchFull, openFromMore('Import a school calendar')];
 const importCanvas = [
