@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Assignment } from '@/domain/schema';
 import type { RowText } from '@/formatting/listDescriptions';

@@ -18,13 +18,10 @@ export function RecyclingCell({
   const [content, setContent] = useState(children);
   if (!isIdle && content !== children) setContent(children);
 
+  // The list reports focus through a prop that the types of `View` omit.
+  const listHandlers = { onLayout, onFocusCapture };
   return (
-    <View
-      cssInterop={false}
-      style={isIdle ? styles.idle : style}
-      onLayout={onLayout}
-      onFocusCapture={onFocusCapture}
-    >
+    <View cssInterop={false} style={isIdle ? styles.idle : style} {...listHandlers}>
       {content}
     </View>
   );
