@@ -2,7 +2,7 @@ import { getDueTimestamp } from './assignments/due';
 import { memoize } from './collections';
 import { DAY_MS, getLocalDayNumber } from './dates';
 import type { Achievement, Assignment, Tables } from './schema';
-import { collectIds, haveSameColumn } from './tables';
+import { collectIds, retainsColumn } from './tables';
 
 export const ACHIEVEMENT_KEYS = [
   'firstStep',
@@ -122,7 +122,7 @@ export function evaluateAchievements(
 }
 
 function listDeletedRows<Row extends { id: string }>(before: Row[], after: Row[]): Row[] {
-  if (haveSameColumn(before, after, 'id')) return [];
+  if (retainsColumn(before, after, 'id')) return [];
   const remainingIds = collectIds(after);
   return before.filter(({ id }) => !remainingIds.has(id));
 }

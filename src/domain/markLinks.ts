@@ -1,5 +1,5 @@
 import type { Mark, Tables } from './schema';
-import { findById, haveSameColumn, indexById, upsertRows } from './tables';
+import { findById, indexById, retainsColumn, upsertRows } from './tables';
 
 export function findLinkedMark(marks: Mark[], assignmentId: string | undefined): Mark | undefined {
   return marks.find((mark) => mark.assignmentId === assignmentId);
@@ -7,7 +7,7 @@ export function findLinkedMark(marks: Mark[], assignmentId: string | undefined):
 
 /** Keeps each link within one subject: a mark moves with its assignment, and a mark moved alone is unlinked. */
 export function alignLinkedMarks(before: Tables, after: Tables): Tables {
-  if (after.marks === before.marks && haveSameColumn(before.assignments, after.assignments, 'subjectId'))
+  if (after.marks === before.marks && retainsColumn(before.assignments, after.assignments, 'subjectId'))
     return after;
   const assignmentsById = indexById(after.assignments);
   const alignedMarks = after.marks.flatMap((mark): Mark[] => {

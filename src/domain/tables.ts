@@ -66,11 +66,11 @@ export function hasWork({ subjects, sessions }: Tables): boolean {
   return subjects.length > 0 || sessions.length > 0;
 }
 
-/** Whether both tables have the same value of `field` at every index. Identical rows are not read. */
-export function haveSameColumn<T>(first: T[], second: T[], field: keyof T): boolean {
+/** Whether `after` has every value of `field` that `before` has, at the same index. Identical rows are not read. */
+export function retainsColumn<T>(before: T[], after: T[], field: keyof T): boolean {
   return (
-    first === second ||
-    (first.length === second.length &&
-      first.every((row, index) => row === second[index] || row[field] === second[index]?.[field]))
+    before === after ||
+    (before.length <= after.length &&
+      before.every((row, index) => row === after[index] || row[field] === after[index]?.[field]))
   );
 }

@@ -11,7 +11,7 @@ import {
   type TableName,
   type Tables,
 } from './schema';
-import { createTables, haveSameColumn } from './tables';
+import { createTables, retainsColumn } from './tables';
 import { listUniqueKeys, matchDuplicateKey } from './uniqueKeys';
 
 /** A compiled schema makes the same checks, several times faster. */
@@ -37,8 +37,10 @@ function assertUniqueKeys(table: TableDefinition, rows: AnyRow[]): void {
 
 /** Validates unique keys and references. Columns that are the same in `validTables` are skipped. */
 function assertIntegrity(tables: Tables, validTables?: Tables): void {
+  const isRetained = (name: TableName, field: string): boolean =>
+    validTables !== undefined && retainsColumn<AnyRow>(validTables[name], tables[name], field);
   const hasChanged = (name: TableName, field: string): boolean =>
-    !validTables || !haveSameColumn<AnyRow>(validTables[name], tables[name], field);
+    validTables?.[name].length !== tables[name].length || !isRetained(name, field);
 
   for (const definition of TABLE_DEFINITIONS) {
     const { name, primaryKey, uniqueFields, references = [], isDerived } = definition;
@@ -47,7 +49,7 @@ function assertIntegrity(tables: Tables, validTables?: Tables): void {
     if (isDerived) continue;
 
     for (const { field, table } of references) {
-      if (!hasChanged(name, field) && !hasChanged(table, 'id')) continue;
+      if (!hasChanged(name, field) && isRetained(table, 'id')) continue;
       const index = rows.findIndex(matchDanglingReference(field, tables[table]));
       if (index >= 0)
         throw new InputError(
