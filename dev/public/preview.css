@@ -36,6 +36,10 @@ body,
 .phone textarea {
   field-sizing: content;
 }
+/* A phone scrolls under a gesture that only moves its view sideways. Gesture Handler's web version blocks that. */
+.phone [style*='translateX']:not([style*='translateY']) {
+  touch-action: pan-y !important;
+}
 .panel {
   display: none;
 }

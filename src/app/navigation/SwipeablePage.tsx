@@ -47,7 +47,7 @@ export function SwipeablePage({ name, children }: { name: TabName; children: Rea
   const pageStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <Animated.View style={[{ flex: 1 }, pageStyle]}>{children}</Animated.View>
     </GestureDetector>
   );

@@ -106,7 +106,7 @@ export function SwipeableRow({
       {direction !== 0 && revealedAction && (
         <SwipeUnderlay action={revealedAction} isRightSwipe={direction > 0} />
       )}
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <GestureDetector gesture={panGesture}>
         <Animated.View ref={rowRef} style={[style, motionStyle]}>
           {children}
         </Animated.View>
