@@ -2,7 +2,7 @@ import { truncateText } from './text';
 
 const MAX_QUOTED_LENGTH = 40;
 
-export type InputErrorCode =
+type InputErrorCode =
   | 'tooLarge'
   | 'emptyFile'
   | 'invalidEncoding'

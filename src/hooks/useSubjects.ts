@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Subject } from '@/domain/schema';
-import { sortSubjects } from '@/domain/subjects';
+import { listActiveSubjects, sortSubjects } from '@/domain/subjects';
 import { findById } from '@/domain/tables';
 
 import { usePlannerState, useTable } from './usePlanner';
@@ -10,6 +10,10 @@ import { usePlannerState, useTable } from './usePlanner';
 export function useSubjects(): Subject[] {
   const subjects = useTable('subjects');
   return useMemo(() => sortSubjects(subjects), [subjects]);
+}
+
+export function useActiveSubjects(): Subject[] {
+  return listActiveSubjects(useSubjects());
 }
 
 export function useSubject(id: string | null | undefined): Subject | undefined {

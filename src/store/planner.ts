@@ -3,6 +3,7 @@ import type { Services } from '@/services';
 
 import { trackAchievements } from './achievementTracker';
 import { type AssignmentActions, createAssignmentActions } from './actions/assignmentActions';
+import { type BackgroundActions, createBackgroundActions } from './actions/backgroundActions';
 import { type BackupActions, createBackupActions } from './actions/backupActions';
 import { type BulkActions, createBulkActions } from './actions/bulkActions';
 import { createFocusActions, type FocusActions } from './actions/focusActions';
@@ -28,6 +29,7 @@ import { startTicker } from './ticker';
 import { reloadOnTimeZoneChange } from './timeZoneReload';
 
 export type PlannerActions = AssignmentActions &
+  BackgroundActions &
   BackupActions &
   BulkActions &
   ImportActions &
@@ -86,6 +88,7 @@ export function startPlanner(services: Services): Planner {
     services,
     actions: {
       ...assignmentActions,
+      ...createBackgroundActions(context),
       ...createBackupActions(context, persistence, reminderSync),
       ...createBulkActions(context),
       ...createImportActions(context, persistence),

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { LessonGrid } from '@/components/lessons/LessonGrid';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { listActiveSubjects } from '@/domain/subjects';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function LessonDaysScreen({ navigation }: ScreenProps<'LessonDays'>): ReactNode {
   const { t } = useTranslation();
-  const subjects = listActiveSubjects(useSubjects());
+  const subjects = useActiveSubjects();
   return (
     <Screen
       title={t('lessons.title')}

@@ -18,7 +18,7 @@ import type { PlannerState } from '@/store/state';
 
 const KEEP_VALIDATION_STATE = { keepErrors: true, keepIsSubmitted: true };
 
-export interface AssignmentPrefill {
+interface AssignmentPrefill {
   subjectId?: string | null;
   type?: AssignmentType | null;
   dueDate?: string;

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { listActiveSubjects } from '@/domain/subjects';
 import type { EmptyReason } from '@/hooks/useAssignmentList';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 import { t } from '@/locales/i18n';
 
 import { Button } from '../ui/Button';
@@ -20,7 +19,7 @@ export interface EmptyStateHandlers {
 
 function FirstAssignmentPrompt({ onAdd }: Pick<EmptyStateHandlers, 'onAdd'>): ReactNode {
   const navigation = useNavigation();
-  const [subject] = listActiveSubjects(useSubjects());
+  const [subject] = useActiveSubjects();
   return (
     <EmptyState
       icon="document-text-outline"

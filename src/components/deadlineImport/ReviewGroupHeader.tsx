@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { findTargetError, findTargetSubject, type GroupTarget } from '@/domain/deadlineImport/groups';
 import type { ReviewGroup } from '@/domain/deadlineImport/review';
-import { listActiveSubjects } from '@/domain/subjects';
 import { findById } from '@/domain/tables';
 import { describeValidationError } from '@/formatting/descriptions';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 
 import { SubjectRadioChips } from '../subjects/SubjectRadioChips';
 import { SubjectSheet } from '../subjects/SubjectSheet';
@@ -28,7 +27,7 @@ interface ReviewGroupHeaderProps {
 /** A group's name, and the subject that its items go to. */
 export function ReviewGroupHeader({ name, group, onChange }: ReviewGroupHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const subjects = listActiveSubjects(useSubjects());
+  const subjects = useActiveSubjects();
   const [isChoosing, setIsChoosing] = useState(false);
   const { target, items } = group;
   const subject = findById(subjects, target.subjectId);

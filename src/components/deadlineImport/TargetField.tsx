@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupTarget } from '@/domain/deadlineImport/groups';
-import { listActiveSubjects } from '@/domain/subjects';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 
 import { SubjectRadioChips } from '../subjects/SubjectRadioChips';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -17,7 +16,7 @@ import { FormTextField } from '../ui/FormTextField';
  */
 export function TargetField({ newSubjectNames }: { newSubjectNames: string[] }): ReactNode {
   const { t } = useTranslation();
-  const subjects = listActiveSubjects(useSubjects());
+  const subjects = useActiveSubjects();
   const { value: target, onChange } = useController<{ target: GroupTarget }, 'target'>({
     name: 'target',
   }).field;

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import type { TextInput as NativeTextInput } from 'react-native';
 
-import { listActiveSubjects } from '@/domain/subjects';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 import { t } from '@/locales/i18n';
 
 import { TextInput } from '../ui/TextInput';
@@ -26,9 +25,7 @@ interface QuickAddInputProps {
  */
 export function QuickAddInput({ value, onChange, onSubmit, ...props }: QuickAddInputProps): ReactNode {
   const navigation = useNavigation();
-  const example = listActiveSubjects(useSubjects()).find(
-    ({ name }) => name.length <= MAX_EXAMPLE_NAME_LENGTH,
-  );
+  const example = useActiveSubjects().find(({ name }) => name.length <= MAX_EXAMPLE_NAME_LENGTH);
 
   function handleChangeText(text: string): void {
     const lines = text.split(LINE_BREAK);

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toggleItem } from '@/domain/collections';
-import { listActiveSubjects, type SubjectDraft } from '@/domain/subjects';
+import { type SubjectDraft } from '@/domain/subjects';
 import { useFormExit } from '@/hooks/useFormExit';
 import { usePlanner } from '@/hooks/usePlanner';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 
 import { FormScreen } from '../ui/FormScreen';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -18,7 +18,7 @@ import { toFormValues, useSubjectForm } from './useSubjectForm';
 export function AddSubjectsForm(): ReactNode {
   const { t } = useTranslation();
   const { actions, store } = usePlanner();
-  const activeSubjects = listActiveSubjects(useSubjects());
+  const activeSubjects = useActiveSubjects();
   const [initialSubjects] = useState(activeSubjects);
   const [tickedNames, setTickedNames] = useState<string[]>([]);
   const addedSubjects = activeSubjects.filter((subject) => !initialSubjects.includes(subject));

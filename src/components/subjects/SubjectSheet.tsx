@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listActiveSubjects } from '@/domain/subjects';
-import { useSubjects } from '@/hooks/useSubjects';
+import { useActiveSubjects } from '@/hooks/useSubjects';
 
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
@@ -15,7 +14,7 @@ interface SubjectSheetProps {
 
 export function SubjectSheet({ nullChoice, onSelect, onClose }: SubjectSheetProps): ReactNode {
   const { t } = useTranslation();
-  const subjectChoices = listActiveSubjects(useSubjects()).map(({ id, name, color }): SheetAction => ({
+  const subjectChoices = useActiveSubjects().map(({ id, name, color }): SheetAction => ({
     label: name,
     dotColor: color,
     onPress: () => onSelect(id),

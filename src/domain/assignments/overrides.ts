@@ -5,7 +5,7 @@ import type { Occurrence } from './series';
 
 const OVERRIDE_KINDS = ['title', 'date', 'notes', 'steps', 'ticks', 'reminders'] as const;
 
-export type OverrideKind = (typeof OVERRIDE_KINDS)[number];
+type OverrideKind = (typeof OVERRIDE_KINDS)[number];
 
 function isTemplateStep({ title, date }: Step, dueDate: string, series: Series): boolean {
   return series.steps.some(

@@ -7,7 +7,7 @@ const LATE_DAY_COUNT = 7;
 export type UpNextSource = Due & Pick<Assignment, 'status' | 'type' | 'priority' | 'steps'>;
 
 /** In order of precedence. */
-export type UpNextReason = 'late' | 'today' | 'tomorrow' | 'advanceNotice' | 'step';
+type UpNextReason = 'late' | 'today' | 'tomorrow' | 'advanceNotice' | 'step';
 
 /** How many days before its deadline big work is announced, besides the day before. */
 function listAdvanceNoticeDays({ type, priority }: UpNextSource): number[] {

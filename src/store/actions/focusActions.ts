@@ -1,11 +1,3 @@
-import { deleteRows } from '@/domain/deletion';
-import {
-  type BackgroundSource,
-  listPhotos,
-  MAX_PHOTO_COUNT,
-  selectBackground,
-} from '@/domain/focus/backgrounds';
-import type { CropRect } from '@/domain/focus/crop';
 import {
   findCurrentSession,
   isSessionActive,
@@ -18,8 +10,6 @@ import {
 } from '@/domain/focus/sessions';
 import type { FocusSession, TimerLengths } from '@/domain/schema';
 import { findById, upsertRows } from '@/domain/tables';
-import { t } from '@/locales/i18n';
-import type { PickedPhoto } from '@/services/photos/PhotoService';
 
 import type { StoreContext } from '../context';
 
@@ -30,36 +20,14 @@ export interface FocusActions {
   stopSession(): void;
   startBreak(): void;
   skipBreak(): void;
-  selectBackground(source: BackgroundSource): void;
-  pickPhoto(): Promise<PickedPhoto | null>;
-  /** Resolves to whether the photo was added. */
-  addPhoto(photo: PickedPhoto, crop: CropRect): Promise<boolean>;
-  removePhoto(id: string, name: string): void;
 }
 
-export function createFocusActions({
-  store,
-  services: { photos },
-  updateTables,
-  showNotice,
-  logError,
-}: StoreContext): FocusActions {
+export function createFocusActions({ updateTables }: StoreContext): FocusActions {
   function updateCurrentSession(transition: (session: FocusSession, now: number) => FocusSession): void {
     updateTables(({ sessions }, { now }) => {
       const session = findCurrentSession(sessions);
       return session ? { sessions: upsertRows(sessions, [transition(session, now.getTime())]) } : {};
     });
-  }
-
-  function setBackground(source: BackgroundSource): void {
-    updateTables(({ backgrounds }, { createId }) => ({
-      backgrounds: selectBackground(backgrounds, source, createId),
-    }));
-  }
-
-  function reportPhotoFailure(operation: string, error: unknown): void {
-    logError(operation, error);
-    showNotice(t('notice.photoFailed'));
   }
 
   return {
@@ -75,29 +43,5 @@ export function createFocusActions({
     stopSession: () => updateCurrentSession(stopSession),
     startBreak: () => updateCurrentSession(startBreak),
     skipBreak: () => updateCurrentSession(skipBreak),
-    selectBackground: setBackground,
-
-    async pickPhoto() {
-      try {
-        return await photos.pickPhoto();
-      } catch (error) {
-        reportPhotoFailure('pickPhoto', error);
-        return null;
-      }
-    },
-
-    async addPhoto(photo, crop) {
-      if (listPhotos(store.getState().tables.backgrounds).length >= MAX_PHOTO_COUNT) return false;
-      try {
-        setBackground({ kind: 'photo', ref: await photos.saveCroppedPhoto(photo, crop) });
-        return true;
-      } catch (error) {
-        reportPhotoFailure('addPhoto', error);
-        return false;
-      }
-    },
-
-    removePhoto: (id, name) =>
-      updateTables((tables) => deleteRows(tables, 'backgrounds', [id]), { deletedName: name }),
   };
 }
