@@ -17,9 +17,9 @@ export function StatusLine({ assignment }: { assignment: Assignment | undefined 
     <View className="flex-row items-center gap-2">
       <Icon name="checkmark-circle" size={20} tone="success" />
       <Text variant="detail" weight="semibold" tone="success" className="flex-1">
-        {t('assignmentForm.completedAt', {
-          moment: formatMoment(assignment.completedAt ?? assignment.updatedAt),
-        })}
+        {assignment.completedAt === null
+          ? t('assignmentForm.markedDone')
+          : t('assignmentForm.completedAt', { moment: formatMoment(assignment.completedAt) })}
       </Text>
     </View>
   );

@@ -18,6 +18,7 @@ export const assignmentFormStrings = {
     markDone: 'Mark done',
     reopen: 'Reopen',
     startFocus: 'Start focus',
+    markedDone: 'Marked done',
     completedAt: 'Finished {{moment}}',
     deleted: 'This assignment has been deleted. Save adds it again with what you see here.',
     delete: 'Delete assignment',
