@@ -1,9 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { type AssignmentFilter, filterAssignments, isFilterActive } from '@/domain/assignments/filtering';
 import { groupAssignments } from '@/domain/assignments/grouping';
 import { buildListItems, type ListItem } from '@/domain/assignments/listItems';
-import { searchAssignments } from '@/domain/assignments/search';
+import { prepareSearch, searchAssignments } from '@/domain/assignments/search';
 import { toggleItem } from '@/domain/collections';
 import { getMinuteTick } from '@/domain/dates';
 import { createRowLabels } from '@/formatting/listDescriptions';
@@ -11,7 +11,7 @@ import { getListedAssignments } from '@/store/tickHold';
 
 import { useToday } from './useClock';
 import { useGroupingTimestamp } from './useGroupingTimestamp';
-import { useFormatter, usePlannerState, useTable } from './usePlanner';
+import { useFormatter, usePlannerState, useServices, useTable } from './usePlanner';
 
 export type EmptyReason = 'nothingYet' | 'noFilterMatches' | 'noSearchMatches' | 'nothingUpNext' | 'allDone';
 
@@ -24,7 +24,9 @@ interface AssignmentListModel {
 /** A search shows all its matches, so Completed starts expanded there. */
 const INITIAL_EXPANDED_KEYS: Record<'browse' | 'search', string[]> = { browse: [], search: ['completed'] };
 
-export function useAssignmentList(filter: AssignmentFilter, query: string): AssignmentListModel {
+/** `query` is null while the search bar is closed. */
+export function useAssignmentList(filter: AssignmentFilter, query: string | null): AssignmentListModel {
+  const { clock } = useServices();
   const assignments = usePlannerState(getListedAssignments);
   const subjects = useTable('subjects');
   const formatter = useFormatter();
@@ -32,14 +34,19 @@ export function useAssignmentList(filter: AssignmentFilter, query: string): Assi
   const groupingTimestamp = useGroupingTimestamp(assignments);
   // Late work can leave Up next in any minute, not only when the groups change.
   const now = usePlannerState((state) => (filter.isUpNext ? getMinuteTick(state.now) : groupingTimestamp));
-  const isSearch = query.trim() !== '';
+  const isSearch = query !== null && query.trim() !== '';
   const mode = isSearch ? 'search' : 'browse';
   const [expandedKeysByMode, setExpandedKeysByMode] = useState(INITIAL_EXPANDED_KEYS);
   const expandedKeys = expandedKeysByMode[mode];
 
   const labels = useMemo(() => createRowLabels(subjects, today, formatter), [subjects, today, formatter]);
+  useEffect(() => {
+    // This runs while the keyboard opens.
+    if (query === '') clock.runWhenIdle(() => prepareSearch(assignments, labels));
+  }, [assignments, clock, labels, query]);
+
   const matches = useMemo(
-    () => searchAssignments(filterAssignments(assignments, filter, now), query, labels),
+    () => searchAssignments(filterAssignments(assignments, filter, now), query ?? '', labels),
     [assignments, filter, now, query, labels],
   );
   const groups = useMemo(() => groupAssignments(matches, now), [matches, now]);

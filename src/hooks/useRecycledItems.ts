@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import type { ListItem } from '@/domain/assignments/listItems';
 
@@ -19,11 +19,6 @@ function assignSlotKeys(items: ListItem[]): Map<string, string> {
   return new Map(rows.map(({ key }, index) => [key, toSlotKey(index)]));
 }
 
-function applySlotKey(item: ListItem, slotKeys: Map<string, string>): ListItem {
-  const key = slotKeys.get(item.key);
-  return key && item.kind === 'assignment' ? { ...item, key } : item;
-}
-
 function listIdleSlots(usedSlotCount: number): IdleSlot[] {
   return Array.from({ length: SLOT_COUNT - usedSlotCount }, (_, offset) => ({
     kind: 'idleSlot',
@@ -39,13 +34,19 @@ export function useRecycledItems(
   items: ListItem[],
   selection: string,
   visibleItemCount: number,
-): (ListItem | IdleSlot)[] {
+): { data: (ListItem | IdleSlot)[]; keyExtractor: (item: ListItem | IdleSlot) => string } {
   const [slots, setSlots] = useState(() => ({ selection, keys: assignSlotKeys(items) }));
   if (slots.selection !== selection) setSlots({ selection, keys: assignSlotKeys(items) });
-  const keyedItems = useMemo(() => items.map((item) => applySlotKey(item, slots.keys)), [items, slots]);
+
+  const keyExtractor = useCallback(
+    // Other items get new keys, because a header that moved up would make React move every row after it.
+    ({ kind, key }: ListItem | IdleSlot) =>
+      kind === 'idleSlot' ? key : (slots.keys.get(key) ?? slots.selection + key),
+    [slots],
+  );
 
   const isPainted = useDeferredValue(slots) === slots;
-  if (isPainted) return keyedItems;
-  const visibleItems = keyedItems.slice(0, visibleItemCount);
-  return [...visibleItems, ...listIdleSlots(listRows(visibleItems).length)];
+  if (isPainted) return { data: items, keyExtractor };
+  const visibleItems = items.slice(0, visibleItemCount);
+  return { data: [...visibleItems, ...listIdleSlots(listRows(visibleItems).length)], keyExtractor };
 }

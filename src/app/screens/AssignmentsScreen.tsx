@@ -54,7 +54,7 @@ export function AssignmentsScreen({ route }: BottomTabScreenProps<TabParams, 'As
       <PlannedRemindersBanner />
       <GroupedAssignments
         filter={filter}
-        query={query ?? ''}
+        query={query}
         onAdd={addAssignment}
         onClearFilter={clearFilter}
         onClearQuery={() => setQuery('')}

@@ -77,7 +77,7 @@ export function AssignmentList({
     <>
       <List
         ref={ref}
-        data={recycledItems}
+        {...recycledItems}
         initialNumToRender={visibleItemCount}
         CellRendererComponent={RecyclingCell}
         renderItem={renderItem}

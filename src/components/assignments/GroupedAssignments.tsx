@@ -20,7 +20,8 @@ const VISIBLE_ITEM_COUNT = 9;
 
 interface GroupedAssignmentsProps extends EmptyStateHandlers {
   filter: AssignmentFilter;
-  query: string;
+  /** Null while the search bar is closed. */
+  query: string | null;
 }
 
 export function GroupedAssignments({
@@ -33,14 +34,15 @@ export function GroupedAssignments({
   const { items, emptyReason, toggleExpanded } = useAssignmentList(filter, query);
   const exitingIds = usePlannerState(getExitingIds);
   const openCatchUp = useCallback(() => navigation.navigate('CatchUp', { filter }), [navigation, filter]);
+  const selection = JSON.stringify([filter, query ?? '']);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, query]);
+  }, [selection]);
 
   function renderHeader(): ReactElement | null {
     if (emptyReason) return <AssignmentsEmptyState reason={emptyReason} {...emptyStateHandlers} />;
-    return isFilterActive(filter) || query !== '' ? null : <GestureHint />;
+    return isFilterActive(filter) || query ? null : <GestureHint />;
   }
 
   function renderSectionItem(item: SectionItem): ReactElement {
@@ -71,7 +73,7 @@ export function GroupedAssignments({
     <AssignmentList
       ref={listRef}
       items={items}
-      selection={JSON.stringify([filter, query])}
+      selection={selection}
       visibleItemCount={VISIBLE_ITEM_COUNT}
       exitingIds={exitingIds}
       header={renderHeader()}

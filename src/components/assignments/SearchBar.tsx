@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { indexForSearch } from '@/domain/assignments/search';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { usePlanner } from '@/hooks/usePlanner';
 import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
@@ -18,13 +16,6 @@ interface SearchBarProps {
 
 export function SearchBar({ query, onChange, onClose }: SearchBarProps): ReactNode {
   useAndroidBack(onClose, useIsFocused());
-  const { store, services } = usePlanner();
-
-  // This runs while the keyboard opens.
-  useEffect(() => {
-    services.clock.runWhenIdle(() => indexForSearch(store.getState().tables.assignments));
-  }, [services, store]);
-
   return (
     <View className="flex-row items-center gap-2 px-4 py-1">
       <TextInput

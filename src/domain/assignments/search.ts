@@ -23,9 +23,12 @@ const getSearchText = memoize<Assignment, string>(
   new WeakMap(),
 );
 
-/** Normalises each row's text ahead of the first keystroke. */
-export function indexForSearch(assignments: Assignment[]): void {
-  for (const assignment of assignments) getSearchText(assignment);
+/** Fills the caches of a search ahead of its first keystroke. */
+export function prepareSearch(assignments: Assignment[], labels: RowLabels): void {
+  for (const assignment of assignments) {
+    getSearchText(assignment);
+    labels.listDetails(assignment);
+  }
 }
 
 function splitWords(text: string): string[] {
@@ -37,26 +40,19 @@ function matchesDetailWord(term: string, word: string): boolean {
   return word === term || (word.startsWith(term) && !/^\d+$/.test(term));
 }
 
+/** Returns a predicate for one search term. Rows share their labels, so each label is tested once. */
+function matchTerm(term: string, labels: RowLabels): (assignment: Assignment) => boolean {
+  const matchesName = memoize((name: string) => normalizeText(name).includes(term));
+  const matchesDetail = memoize((detail: string) =>
+    splitWords(detail).some((word) => matchesDetailWord(term, word)),
+  );
+  return (assignment) =>
+    getSearchText(assignment).includes(term) ||
+    matchesName(labels.getSubjectName(assignment)) ||
+    labels.listDetails(assignment).some(matchesDetail);
+}
+
 /** Every word of `query` must occur in the title, notes, steps or subject name, or start one of the details. */
 export function searchAssignments(assignments: Assignment[], query: string, labels: RowLabels): Assignment[] {
-  const terms = splitWords(query);
-  if (terms.length === 0) return assignments;
-  const splitDetail = memoize(splitWords);
-  const normalizeName = memoize(normalizeText);
-
-  function matchesDetails(assignment: Assignment, term: string): boolean {
-    return labels
-      .listDetails(assignment)
-      .some((detail) => splitDetail(detail).some((word) => matchesDetailWord(term, word)));
-  }
-
-  function matchesTerm(assignment: Assignment, term: string): boolean {
-    return (
-      getSearchText(assignment).includes(term) ||
-      normalizeName(labels.getSubjectName(assignment)).includes(term) ||
-      matchesDetails(assignment, term)
-    );
-  }
-
-  return assignments.filter((assignment) => terms.every((term) => matchesTerm(assignment, term)));
+  return splitWords(query).reduce((matches, term) => matches.filter(matchTerm(term, labels)), assignments);
 }
