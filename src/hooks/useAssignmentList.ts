@@ -41,8 +41,9 @@ export function useAssignmentList(filter: AssignmentFilter, query: string | null
 
   const labels = useMemo(() => createRowLabels(subjects, today, formatter), [subjects, today, formatter]);
   useEffect(() => {
+    if (query !== '') return undefined;
     // This runs while the keyboard opens.
-    if (query === '') clock.runWhenIdle(() => prepareSearch(assignments, labels));
+    return clock.setTimeout(() => prepareSearch(assignments, labels), 0);
   }, [assignments, clock, labels, query]);
 
   const matches = useMemo(
