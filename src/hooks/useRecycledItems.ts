@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import type { ListItem } from '@/domain/assignments/listItems';
 
 /** The rows that a phone keeps mounted at the top of a list. */
-const SLOT_COUNT = 20;
+const SLOT_COUNT = 16;
 
 /** Keeps a row's cell mounted and hidden until it gets its next row. */
 export interface IdleSlot {

@@ -4,8 +4,8 @@ import { FlatList, type FlatListProps } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE };
-/** In viewport heights: one beyond each edge. Every mounted row adds to the cost of a filter. */
-const WINDOW_SIZE = 3;
+/** In viewport heights: half beyond each edge. Every mounted row adds to the cost of a start and a filter. */
+const WINDOW_SIZE = 2;
 
 /**
  * A virtualised list with the app's gutters. It is not a FlashList, which throws outside any error
