@@ -77,6 +77,7 @@ export function startPlanner(services: Services): Planner {
   }
 
   const assignmentActions = createAssignmentActions(context);
+  const tickActions = createTickActions(context, assignmentActions);
   const reminderActions = createReminderActions(context, reminderSync);
   subscribeToResponses(context, { ...assignmentActions, ...reminderActions });
   subscribeToIncomingFiles(context);
@@ -100,9 +101,9 @@ export function startPlanner(services: Services): Planner {
       ...createSeriesActions(context),
       ...createSettingsActions(context),
       ...createSubjectActions(context),
-      ...createTickActions(context, assignmentActions),
+      ...tickActions,
       ...createUiActions(context),
-      ...createUndoActions(context),
+      ...createUndoActions(context, tickActions),
     },
   };
 }

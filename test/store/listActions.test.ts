@@ -25,6 +25,11 @@ describe('a tick', () => {
     expect(listStatuses(phone.tables.assignments)).toEqual(['completed', 'open']);
   });
 
+  test('is written without a timer when the app leaves the foreground', () => {
+    phone.appProcess.notifyForeground(false);
+    expect(listStatuses(phone.tables.assignments)).toEqual(['completed', 'open']);
+  });
+
   test('keeps its row listed until the exit animation ends', async () => {
     await phone.clock.advance(TICK_HOLD_MS);
     expect(getExitingIds(getState())).toEqual(['item-0']);
@@ -50,8 +55,9 @@ describe('a tick', () => {
     expect(listStatuses(phone.tables.assignments)).toEqual(['open', 'open']);
   });
 
-  test('does not hold back another change', () => {
+  test('does not hold back another change', async () => {
     phone.actions.deleteAssignments(['item-1']);
+    await phone.clock.advance(0);
     expect(listShownStatuses()).toEqual(['completed']);
   });
 });

@@ -12,6 +12,8 @@ export interface TickActions {
    * which each tick restarts.
    */
   tickAssignment(id: string): void;
+  /** Writes the ticks that are only shown so far. */
+  flushTicks(): void;
 }
 
 export function createTickActions(
@@ -19,7 +21,7 @@ export function createTickActions(
   { toggleCompleted }: AssignmentActions,
 ): TickActions {
   const timer = createTimer(services.clock);
-  const unwrittenIds: string[] = [];
+  const pendingIds: string[] = [];
 
   function startExit(): void {
     const hold = getActiveTickHold(store.getState());
@@ -40,21 +42,23 @@ export function createTickActions(
     store.setState({ tickHold: { ...hold, storedAssignments, toggledIds } });
   }
 
-  function writeTicks(): void {
-    for (const id of unwrittenIds.splice(0)) writeTick(id);
+  function flushTicks(): void {
+    for (const id of pendingIds.splice(0)) writeTick(id);
   }
 
   // Android suspends timers in the background.
   store.subscribe(({ isForeground }) => {
-    if (!isForeground) writeTicks();
+    if (!isForeground) flushTicks();
   });
 
   return {
+    flushTicks,
+
     tickAssignment(id) {
       const state = store.getState();
       const activeHold = getActiveTickHold(state);
       const extendedHold = activeHold?.isExiting ? null : activeHold;
-      unwrittenIds.push(id);
+      pendingIds.push(id);
       store.setState({
         tickHold: {
           listedAssignments: extendedHold?.listedAssignments ?? state.tables.assignments,
@@ -63,7 +67,7 @@ export function createTickActions(
           isExiting: false,
         },
       });
-      services.clock.setTimeout(writeTicks, 0);
+      services.clock.setTimeout(flushTicks, 0);
       timer.start(startExit, TICK_HOLD_MS);
     },
   };

@@ -1,13 +1,17 @@
 import type { StoreContext } from '../context';
 import { createTimer } from '../timer';
 import { pruneUndoStack, revertUndoEntry } from '../undoStack';
+import type { TickActions } from './tickActions';
 
 export interface UndoActions {
   /** The previous action is offered next, if its own timeout has not passed. */
   undoLastAction(): void;
 }
 
-export function createUndoActions({ store, services: { clock } }: StoreContext): UndoActions {
+export function createUndoActions(
+  { store, services: { clock } }: StoreContext,
+  { flushTicks }: TickActions,
+): UndoActions {
   const expiryTimer = createTimer(clock);
 
   store.subscribe(({ undoStack }, previous) => {
@@ -19,6 +23,7 @@ export function createUndoActions({ store, services: { clock } }: StoreContext):
 
   return {
     undoLastAction() {
+      flushTicks();
       const state = store.getState();
       const latest = state.undoStack.at(-1);
       if (!latest) return;
