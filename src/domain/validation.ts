@@ -14,8 +14,15 @@ import {
 import { createTables, retainsColumn } from './tables';
 import { listUniqueKeys, matchDuplicateKey } from './uniqueKeys';
 
+/** In a smaller table, compiling the schema costs more than it saves. */
+const MIN_COMPILED_ROW_COUNT = 100;
+
 /** A compiled schema makes the same checks, several times faster. */
 const compileSchema = memoize((schema: z.ZodType<AnyRow>) => z.compile(schema));
+
+function pickRowSchema(rowSchema: z.ZodType<AnyRow>, rowCount: number): z.ZodType<AnyRow> {
+  return rowCount < MIN_COMPILED_ROW_COUNT ? rowSchema : compileSchema(rowSchema);
+}
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
   const result = schema.safeParse(value, { reportInput: true });
@@ -67,7 +74,8 @@ export function parseTables(document: Record<string, unknown>): Tables {
   const tables = createTables(settings, ({ name, rowSchema }) => {
     const rows = document[name];
     if (!Array.isArray(rows)) throw new InputError('invalidField', describeLocation([name], rows));
-    return rows.map((row, index) => parseValue(compileSchema(rowSchema), row, [name, index]));
+    const schema = pickRowSchema(rowSchema, rows.length);
+    return rows.map((row, index) => parseValue(schema, row, [name, index]));
   });
   assertIntegrity(tables);
   return tables;
@@ -79,11 +87,12 @@ export function assertValidChange(before: Tables, after: Tables): void {
   for (const { name, rowSchema } of TABLE_DEFINITIONS) {
     if (after[name] === before[name]) continue;
     const validRows: AnyRow[] = before[name];
+    const schema = pickRowSchema(rowSchema, after[name].length);
     // Rows after an insertion or a deletion keep their index from the end.
     const shift = validRows.length - after[name].length;
     after[name].forEach((row, index) => {
       if (row !== validRows[index] && row !== validRows[index + shift])
-        parseValue(compileSchema(rowSchema), row, [name, index]);
+        parseValue(schema, row, [name, index]);
     });
   }
   assertIntegrity(after, before);
