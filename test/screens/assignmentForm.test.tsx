@@ -31,3 +31,10 @@ test('a keystroke in one step renders no other input', async () => {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Step 2'), 'Drafts'));
   expect(new Set(listRenderedLabels())).toEqual(new Set(['Step 2']));
 });
+
+test('work that a new term closed shows no finishing time', async () => {
+  await renderApp({ assignments: [buildAssignment({ status: 'completed', completedAt: null })] });
+  await pressControl('Completed, 1');
+  await pressControl(/^Algebra sheet, /);
+  expect(screen.getByText('Marked done')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/domain/dates';
 
-import { buildAssignment, buildAssignments } from '../support/builders';
+import { buildAssignment, buildAssignments, buildSubjects } from '../support/builders';
 import { openTab, pressControl, renderApp } from './renderApp';
 
 // Every row and screen contains text, so counting renders of Text shows what rendered.
@@ -38,6 +38,31 @@ test('a minute renders only the countdowns', async () => {
     '29 min left',
     'In 2 days',
   ]);
+});
+
+test('a filter reuses the mounted rows', async () => {
+  await renderApp({
+    subjects: buildSubjects('Maths', 'Art'),
+    assignments: buildAssignments(2, (index) => ({ subjectId: index === 0 ? 'maths' : 'art' })),
+  });
+  const firstTitle = screen.getByText('Item 0');
+  await pressControl('Art', 'checkbox');
+  expect(firstTitle).toHaveTextContent('Item 1');
+});
+
+test('a write renders only the calendar day that it changes', async () => {
+  const phone = await renderApp({
+    assignments: buildAssignments(3, (index) => ({ dueDate: `2027-03-2${index}` })),
+  });
+  await openTab('Calendar');
+  const texts = await listRenderedTexts(() => act(async () => phone.actions.deleteAssignments(['item-1'])));
+  expect(texts.filter((text) => /^2\d$/.test(text))).toEqual(['21']);
+});
+
+test('opening an assignment renders its controls once', async () => {
+  await renderApp({ assignments: [buildAssignment()] });
+  const texts = await listRenderedTexts(() => pressControl(/^Algebra sheet, /));
+  expect(texts.filter((text) => text === 'Save')).toHaveLength(1);
 });
 
 test('the focus clock renders nothing but itself', async () => {
