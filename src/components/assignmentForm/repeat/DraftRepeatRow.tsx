@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   createRepeat,
@@ -10,6 +9,7 @@ import {
 } from '@/domain/assignments/recurrence';
 import { describeNewDates, describeRepeat } from '@/formatting/repeatDescriptions';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/Field';
@@ -28,7 +28,6 @@ interface DraftRepeatSheetProps {
 }
 
 function DraftRepeatSheet({ initialRepeat, dueDate, onSubmit, onClose }: DraftRepeatSheetProps): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const [repeat, setRepeat] = useState(initialRepeat);
   const error = repeat && findNewRepeatError(repeat, dueDate);
@@ -57,7 +56,6 @@ function DraftRepeatSheet({ initialRepeat, dueDate, onSubmit, onClose }: DraftRe
 
 /** The repeat of work that is not in a series yet. It is saved with the form. */
 export function DraftRepeatRow(): ReactNode {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const [repeat, setRepeat] = useDraftField('repeat');
   const [dueDate, setDueDate] = useDraftField('dueDate');

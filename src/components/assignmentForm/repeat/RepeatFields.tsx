@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Repeat } from '@/domain/assignments/recurrence';
@@ -7,6 +6,7 @@ import { toggleNumber } from '@/domain/collections';
 import { listWeekdays } from '@/domain/dates';
 import { FREQUENCIES } from '@/domain/schema';
 import { useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { DateTimeButton } from '../../ui/DateTimeButton';
@@ -20,7 +20,6 @@ interface RepeatFieldsProps {
 
 /** Compact, so that the preview below it is in view on a small screen. */
 export function RepeatFields({ value, onChange }: RepeatFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const { formatWeekday, locale } = useFormatter();
   return (
     <View className="gap-1">

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listFollowingOccurrences, type Occurrence } from '@/domain/assignments/series';
 import { findById } from '@/domain/tables';
 import { describeRepeat } from '@/formatting/repeatDescriptions';
 import { useActions, useFormatter, useTable } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
@@ -13,7 +13,6 @@ import { SeriesRepeatSheet } from './SeriesRepeatSheet';
 
 /** The repeat of a stored series. Its sheet saves by itself, apart from the form. */
 export function SeriesRepeatRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
-  const { t } = useTranslation();
   const { extendSeries } = useActions();
   const formatter = useFormatter();
   const assignments = useTable('assignments');

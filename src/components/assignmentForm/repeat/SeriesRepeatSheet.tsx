@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Repeat } from '@/domain/assignments/recurrence';
 import {
@@ -15,6 +14,7 @@ import { toDateString } from '@/domain/dates';
 import { describeLostOverrides, describeRepeat, describeRepeatPlan } from '@/formatting/repeatDescriptions';
 import { useNow } from '@/hooks/useClock';
 import { useActions, useFormatter } from '@/hooks/usePlanner';
+import { t } from '@/locales/i18n';
 
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
@@ -31,7 +31,6 @@ export function SeriesRepeatSheet({
   target: SeriesAnchor;
   onClose: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { changeRepeat } = useActions();
   const formatter = useFormatter();
