@@ -1,10 +1,12 @@
 import type { Config } from 'tailwindcss';
 
 import { THEME_COLORS } from './src/theme/colors';
+import { RADII } from './src/theme/radii';
 import { FONT_FAMILIES } from './src/theme/typography';
 
 // `ThemeProvider` gives these variables their light or dark values.
 const colors = Object.fromEntries(Object.keys(THEME_COLORS.light).map((name) => [name, `var(--${name})`]));
+const borderRadius = Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]));
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
@@ -17,7 +19,7 @@ export default {
     extend: {
       colors,
       fontFamily: FONT_FAMILIES,
-      borderRadius: { field: '12px', row: '16px', sheet: '24px', card: '32px' },
+      borderRadius,
       maxWidth: { content: '680px' },
     },
   },

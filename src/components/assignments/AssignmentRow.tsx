@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/locales/i18n';
 import type { ThemeColors } from '@/theme/colors';
 import { memoizeStyle } from '@/theme/memoizeStyle';
+import { RADII } from '@/theme/radii';
 
 import { type SwipeAction, SwipeableRow } from '../ui/SwipeableRow';
 import { Touchable } from '../ui/Touchable';
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({ summary: { ...SUMMARY_LAYOUT, paddingVertical
 
 const getSurfaceStyle = memoizeStyle((borderColor: string, backgroundColor: string) => ({
   flexDirection: 'row',
-  borderRadius: 16,
+  borderRadius: RADII.row,
   borderWidth: 1,
   borderColor,
   backgroundColor,

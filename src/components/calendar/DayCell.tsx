@@ -9,6 +9,7 @@ import { describeDay } from '@/formatting/listDescriptions';
 import { useTheme } from '@/hooks/useTheme';
 import type { ThemeColors } from '@/theme/colors';
 import { memoizeStyle } from '@/theme/memoizeStyle';
+import { RADII } from '@/theme/radii';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -27,7 +28,7 @@ const getNumberStyle = memoizeStyle((isSquare: boolean, borderColor: string, bac
   paddingVertical: 4.5,
   textAlign: 'center',
   overflow: 'hidden',
-  borderRadius: isSquare ? 6 : 16,
+  borderRadius: isSquare ? 6 : RADII.row,
   borderWidth: 1,
   borderColor,
   backgroundColor,

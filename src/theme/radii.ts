@@ -1,0 +1,1 @@
+export const RADII = { field: 12, row: 16, sheet: 24, card: 32 };
