@@ -118,3 +118,25 @@ test('reopening an item and tapping All at once shows the list', async ({ app, p
     await expect(app.getByRole('button', 'Completed, 2')).toBeVisible();
   }
 });
+
+/** Runs in the page. After each DOM change, records how far down the visible rows reach. */
+function recordRowExtents() {
+  window.rowExtents = [];
+  new MutationObserver(() => {
+    const rows = [...document.querySelectorAll('[aria-label^="Done: "]')];
+    const lastRow = rows.findLast((row) => !row.closest('[aria-hidden=true]'));
+    window.rowExtents.push(lastRow.getBoundingClientRect().bottom);
+  }).observe(document.body, { subtree: true, childList: true, attributes: true });
+}
+
+test('rows fill a tablet screen throughout a filter change', async ({ app, page }) => {
+  const viewport = { width: 820, height: 1180 };
+  await page.setViewportSize(viewport);
+  await app.launchWithTables(LONG_LIST);
+  await page.evaluate(recordRowExtents);
+  await app.tapCheckbox('Maths');
+  await expect(app.getByRole('checkbox', 'Maths')).toBeChecked();
+  const extents = await page.evaluate(() => window.rowExtents);
+  expect(extents).not.toHaveLength(0);
+  expect(Math.min(...extents)).toBeGreaterThan(viewport.height * 0.9);
+});

@@ -20,8 +20,8 @@ import { useSubjects } from '@/hooks/useSubjects';
 import { t } from '@/locales/i18n';
 import { getListedAssignments } from '@/store/tickHold';
 
-/** The rows that fit under the month grid on a phone. */
-const VISIBLE_ROW_COUNT = 4;
+/** The height of the tabs, the month and the day's heading. */
+const LIST_TOP_OFFSET = 530;
 
 export function CalendarScreen(): ReactNode {
   const navigation = useNavigation();
@@ -52,7 +52,7 @@ export function CalendarScreen(): ReactNode {
       <AssignmentList
         items={items}
         selection={selectedDate}
-        visibleItemCount={VISIBLE_ROW_COUNT}
+        topOffset={LIST_TOP_OFFSET}
         header={
           <>
             <MonthSwitcher date={selectedDate} onChange={setPickedDate} />

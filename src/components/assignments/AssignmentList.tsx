@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
-import { type FlatList, Keyboard } from 'react-native';
+import { type FlatList, Keyboard, useWindowDimensions } from 'react-native';
 
 import type { ListItem, SectionItem } from '@/domain/assignments/listItems';
 import { useActions } from '@/hooks/usePlanner';
@@ -13,12 +13,14 @@ import { AssignmentRow, type RowHandlers } from './AssignmentRow';
 import { QuickActions, type QuickActionsTarget } from './QuickActions';
 import { RecyclingCell } from './RecyclingCell';
 
+const TYPICAL_ITEM_HEIGHT = 80;
+
 interface AssignmentListProps {
   items: ListItem[];
   /** Identifies the filter or the day that selects `items`. */
   selection: string;
-  /** How many items the first frame of a selection has. The rest follow. */
-  visibleItemCount: number;
+  /** About how far below the top of the window the items start. A selection's first frame fills the rest. */
+  topOffset: number;
   /** The assignments whose rows are about to be removed from `items`. */
   exitingIds?: string[];
   header?: ReactElement | null;
@@ -29,7 +31,7 @@ interface AssignmentListProps {
 export function AssignmentList({
   items,
   selection,
-  visibleItemCount,
+  topOffset,
   exitingIds,
   header,
   renderSectionItem,
@@ -38,6 +40,8 @@ export function AssignmentList({
   const navigation = useNavigation();
   const actions = useActions();
   const getRowSource = useRowSource();
+  const visibleHeight = useWindowDimensions().height - topOffset;
+  const visibleItemCount = Math.max(1, Math.ceil(visibleHeight / TYPICAL_ITEM_HEIGHT));
   const recycledItems = useRecycledItems(items, selection, visibleItemCount);
   const [actionsTarget, setActionsTarget] = useState<QuickActionsTarget | null>(null);
 

@@ -15,8 +15,8 @@ import { AssignmentsEmptyState, type EmptyStateHandlers } from './AssignmentsEmp
 import { GestureHint } from './GestureHint';
 import { GroupHeader } from './GroupHeader';
 
-/** The headers and rows that fill a phone's screen. */
-const VISIBLE_ITEM_COUNT = 9;
+/** The height of the tabs, the quick-add bar and the filter chips. */
+const LIST_TOP_OFFSET = 170;
 
 interface GroupedAssignmentsProps extends EmptyStateHandlers {
   filter: AssignmentFilter;
@@ -74,7 +74,7 @@ export function GroupedAssignments({
       ref={listRef}
       items={items}
       selection={selection}
-      visibleItemCount={VISIBLE_ITEM_COUNT}
+      topOffset={LIST_TOP_OFFSET}
       exitingIds={exitingIds}
       header={renderHeader()}
       renderSectionItem={renderSectionItem}
