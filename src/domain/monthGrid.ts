@@ -1,11 +1,9 @@
-import dayjs from 'dayjs';
-
-import { getWeekday, padTwoDigits } from './dates';
+import { addMonths, countDaysBetween, getWeekStart, padTwoDigits } from './dates';
 
 /** Rows of seven dates. Cells outside the month are null. */
 export function buildMonthGrid(monthStart: string, firstWeekday: number): (string | null)[][] {
-  const leadingCellCount = (getWeekday(monthStart) - firstWeekday + 7) % 7;
-  const dayCount = dayjs(monthStart).daysInMonth();
+  const leadingCellCount = countDaysBetween(getWeekStart(monthStart, firstWeekday), monthStart);
+  const dayCount = countDaysBetween(monthStart, addMonths(monthStart, 1));
   const weekCount = Math.ceil((leadingCellCount + dayCount) / 7);
 
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
