@@ -60,3 +60,12 @@ for (const sceneName of Object.keys(SCENES)) {
     }
   });
 }
+
+test('a keyboard scrolls a page that has no control', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openScene(app, 'privacy', DATASETS.sample);
+  await app.getByRole('button', 'Back').focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('PageDown');
+  await expect.poll(() => page.evaluate(() => document.activeElement.scrollTop)).toBeGreaterThan(0);
+});
