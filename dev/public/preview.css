@@ -52,6 +52,10 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+/* A phone cannot focus the children of a hidden view that has no height. */
+.phone [aria-hidden='true'][style*='height: 0px'] {
+  visibility: hidden;
+}
 .visually-hidden {
   position: absolute;
   width: 1px;

@@ -6,6 +6,7 @@ import { t } from '@/locales/i18n';
 
 import { IconButton } from '../ui/Button';
 import { FieldError } from '../ui/Field';
+import { HideableView } from '../ui/HideableView';
 import { MissingFieldPrompt } from './MissingFieldPrompt';
 import { QuickAddChips } from './QuickAddChips';
 import { QuickAddInput } from './QuickAddInput';
@@ -46,7 +47,7 @@ export function QuickAddBar({ defaultSubjectId, onOpenSearch, children }: QuickA
           <IconButton icon="search" label={t('search.open')} onPress={onOpenSearch} />
         )}
       </View>
-      <View style={{ display: result ? 'none' : 'flex' }}>{children}</View>
+      <HideableView isHidden={result !== null}>{children}</HideableView>
       {result && (
         <>
           <View className="px-5">
