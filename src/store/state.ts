@@ -30,7 +30,7 @@ export type NavigationRequest =
 export interface TickHold {
   /** The table as it was before the ticks. */
   listedAssignments: Assignment[];
-  /** The table that the latest tick produced. Null while that tick is being written. */
+  /** The table that the hold is valid for. Null while a tick is being written. */
   storedAssignments: Assignment[] | null;
   toggledIds: string[];
   /** True while the rows animate out. */
