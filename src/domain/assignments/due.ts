@@ -44,11 +44,11 @@ export function getTimeLeft(due: Due, now: number): TimeLeft {
 export function localizeDueInstants(assignments: Assignment[]): Assignment[] {
   const localized = assignments.map((assignment) => {
     if (!assignment.dueInstant) return assignment;
-    const { date, time } = toWallClock(assignment.dueInstant);
-    const isCurrent = date === assignment.dueDate && time === assignment.dueTime;
-    if (isCurrent || !dateSchema.safeParse(date).success) return assignment;
-    const steps = assignment.steps && clampStepDates(assignment.steps, date);
-    return { ...assignment, dueDate: date, dueTime: time, steps };
+    const { dueDate, dueTime } = createInstantDue(assignment.dueInstant);
+    const isCurrent = dueDate === assignment.dueDate && dueTime === assignment.dueTime;
+    if (isCurrent || !dateSchema.safeParse(dueDate).success) return assignment;
+    const steps = assignment.steps && clampStepDates(assignment.steps, dueDate);
+    return { ...assignment, dueDate, dueTime, steps };
   });
   return localized.every((assignment, index) => assignment === assignments[index]) ? assignments : localized;
 }
