@@ -41,11 +41,7 @@ for (const sceneName of Object.keys(SCENES)) {
     ]) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('body')).toHaveCSS('background-color', pageColor);
-      const { violations } = await new AxeBuilder({ page })
-        // Phones and Chromium focus a scroll view without a tab index.
-        .disableRules('scrollable-region-focusable')
-        .setLegacyMode()
-        .analyze();
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       expect(violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html}`)).toEqual([]);
     }
   });

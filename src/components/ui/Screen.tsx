@@ -53,6 +53,7 @@ export function Screen({
       {title !== undefined && <ScreenHeader title={title} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          tabIndex={0}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
